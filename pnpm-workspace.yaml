@@ -1,0 +1,6 @@
+nodeLinker: hoisted
+saveExact: true
+allowBuilds:
+  '@parcel/watcher': false
+  node: true
+  unrs-resolver: true
