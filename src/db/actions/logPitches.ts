@@ -1,0 +1,48 @@
+/** Saves Quick log: the pitches, and the labels that were typed for them. */
+import { planNewLabel, reviveLabel } from '@/domain/labels';
+import { planNewPitches, type Recipient, type Sending } from '@/domain/newPitches';
+import { editRow, joinPlans, type Plan } from '@/domain/plan';
+
+import type { Action } from '../localCopy';
+import { readLabelsNamed } from '../reads/labels';
+import { loadRows } from '../storedRows';
+
+export interface PitchOrder extends Sending {
+  versionIds: string[];
+  /** A label that is not stored is created from its name. */
+  labels: (Recipient & { name: string })[];
+}
+
+export const logPitches =
+  ({ versionIds, labels, ...sending }: PitchOrder): Action =>
+  async ({ db, today, newId }) => {
+    const versions = await loadRows(db, 'versions', versionIds);
+    const tracks = await loadRows(
+      db,
+      'tracks',
+      versions.map(({ trackId }) => trackId),
+    );
+    const saved = await loadRows(
+      db,
+      'labels',
+      labels.map(({ labelId }) => labelId),
+    );
+
+    const recipients = new Map<string, Recipient>();
+    const labelPlans: Plan[] = [];
+    for (const { name, ...recipient } of labels) {
+      // A sync can bring a label of the typed name while the form is open.
+      const label =
+        saved.find(({ id }) => id === recipient.labelId) ?? (await readLabelsNamed(db, name))[0];
+      const labelId = label?.id ?? newId();
+      recipients.set(labelId, { ...recipient, labelId });
+      labelPlans.push(label ? { rows: reviveLabel(label) } : planNewLabel(labelId, { name }));
+    }
+
+    return joinPlans([
+      { rows: tracks.flatMap((track) => editRow('tracks', track)) },
+      { rows: versions.flatMap((version) => editRow('versions', version)) },
+      ...labelPlans,
+      planNewPitches(versions, [...recipients.values()], sending, today, newId),
+    ]);
+  };

@@ -1,0 +1,68 @@
+/** The local copy's schema. A released migration never changes; add one after it. */
+import { sql, type Kysely } from 'kysely';
+import { Migrator, type Migration } from 'kysely/migration';
+
+const statements = (source: string): Migration => ({
+  async up(db) {
+    for (const statement of source.split(';')) await sql.raw(statement).execute(db);
+  },
+});
+
+const firstColumns = `id text primary key not null, userId text not null, createdAt text not null,
+  updatedAt text not null, deleted integer not null, fieldUpdatedAt text`;
+
+// There are no foreign keys, because sync can bring a row before its parent.
+const migrations: Record<string, Migration> = {
+  '001_tables': statements(`
+    create table profile (${firstColumns},
+      defaultFollowUpDays integer not null, reminderEnabled integer not null,
+      reminderTime text not null);
+
+    create table tracks (${firstColumns},
+      title text not null, genre text, bpm integer, musicalKey text, notes text,
+      currentVersionId text, archived integer not null, searchText text not null);
+
+    create table versions (${firstColumns},
+      trackId text not null, label text not null, demoUrl text, notes text,
+      searchText text not null, linkKey text);
+    create index versionsByTrack on versions (trackId, createdAt);
+    create index versionsByLink on versions (linkKey) where linkKey is not null;
+
+    create table labels (${firstColumns},
+      name text not null, preferredMethod text, contactNote text, submissionUrl text,
+      followUpDays integer, favorite integer not null, mergedInto text,
+      searchText text not null, nameKey text not null);
+    create index labelsByName on labels (nameKey);
+
+    create table submissions (${firstColumns},
+      trackId text not null, versionId text not null, labelId text not null, method text not null,
+      sentDate text not null, followUpDate text, status text not null, respondedAt text,
+      postponeCount integer not null, note text, sentUrl text,
+      searchText text, shown integer not null default 0);
+    create index pitchesByDate on submissions (sentDate, createdAt, id) where shown;
+    create index pitchesByStatus on submissions (status, sentDate, createdAt, id) where shown;
+    create index pitchesByTrack on submissions (trackId, createdAt) where shown;
+    create index pitchesByVersion on submissions (versionId) where shown;
+    create index pitchesByLabel on submissions (labelId, createdAt) where shown;
+    create index pitchesAwaitingParents on submissions (id) where not shown and not deleted;
+
+    create table events (${firstColumns},
+      submissionId text not null, type text not null, fromValue text, toValue text,
+      at text not null, note text, onDate text, field text, searchText text);
+    create index eventsByPitch on events (submissionId);
+    create index eventsWithNotes on events (searchText, submissionId, deleted)
+      where searchText is not null;
+
+    create table outbox (
+      id integer primary key autoincrement, "table" text not null, rowId text not null,
+      op text not null, payload text not null, attempts integer not null default 0, failure text,
+      unique ("table", rowId));
+
+    create table syncState (key text primary key not null, value text not null)`),
+};
+
+export async function migrate<Tables>(db: Kysely<Tables>): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

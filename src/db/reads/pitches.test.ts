@@ -1,0 +1,90 @@
+import { editPitch, markResponse } from '../actions/pitches';
+import { editProfile } from '../actions/profile';
+import { undo } from '../localCopy';
+import { openDevice } from '../testing/device';
+
+import { readDuePage } from './due';
+import { readLabelChoices } from './labels';
+import { countByStatus, readPitchPage } from './pitches';
+import { readTrackChoices } from './tracks';
+
+let device, night, tide, deep, cafe, pitches;
+
+beforeEach(async () => {
+  device = await openDevice();
+  night = await device.addVersion(await device.addTrack('Night Drive'), 'v2 radio');
+  tide = await device.addVersion(await device.addTrack('Low Tide'), 'club');
+  deep = await device.addLabel('Deep Field');
+  cafe = await device.addLabel('Café Müller');
+  pitches = [
+    await device.logPitch(night, deep, { sentDate: '2027-01-03', note: '100% sure' }),
+    await device.logPitch(tide, deep, {
+      sentDate: '2026-12-30',
+      note: 'mix_b',
+      method: 'social_dm',
+    }),
+    await device.logPitch(night, cafe, { sentDate: '2026-12-01' }),
+  ];
+});
+
+const positions = (rows) => rows.map(({ id }) => pitches.indexOf(id));
+const find = async (filter) => positions(await readPitchPage(device.db, filter, 50));
+const reject = (n, note) =>
+  device.write(markResponse(pitches[n], { status: 'rejected', note, onDate: null }));
+
+test.each([
+  ['', [0, 1, 2]],
+  ['field NIGHT', [0]],
+  ['muller cafe', [2]],
+  ['radio', [0, 2]],
+  ['%', [0]],
+  ['_', [1]],
+  ['night tide', []],
+])('searching %j finds pitches %j', async (search, found) => {
+  expect(await find({ search })).toEqual(found);
+});
+
+test('search covers the note of a response, until it is undone', async () => {
+  const receipt = await reject(1, 'Demasiado rápido');
+  expect(await find({ search: 'rapido tide' })).toEqual([1]);
+  await device.write(undo(receipt));
+  expect(await find({ search: 'rapido' })).toEqual([]);
+});
+
+test('filters combine, and the counts follow all but the status', async () => {
+  await reject(1, null);
+  expect(await find({ labelId: deep, status: 'pending' })).toEqual([0]);
+  expect(await countByStatus(device.db, { labelId: deep })).toEqual({ pending: 1, rejected: 1 });
+});
+
+test('pages skip and repeat nothing among pitches of one day', async () => {
+  for (let n = 0; n < 8; n++) await device.logPitch(tide, cafe, { sentDate: '2026-12-30' });
+  const paged = [];
+  for (let n = 0; n < 4; n++) paged.push(...(await readPitchPage(device.db, {}, 3, paged.at(-1))));
+  expect(paged).toHaveLength(11);
+  expect(paged).toEqual(await readPitchPage(device.db, {}, 50));
+});
+
+test('Today has the overdue first, and an undated pitch follows the default days', async () => {
+  const due = async () => positions(await readDuePage(device.db, '2027-01-06', 50, 0));
+  await device.write(editPitch(pitches[2], { followUpDate: '2027-01-06' }));
+  await device.write(editPitch(pitches[0], { followUpDate: null }));
+  expect(await due()).toEqual([2, 1]);
+  await device.write(editProfile({ defaultFollowUpDays: 2 }));
+  expect(await due()).toEqual([0, 2, 1]);
+});
+
+test('Quick log offers recent tracks first, and favourite labels before recent ones', async () => {
+  await device.addLabel('Aaa unused');
+  await device.addLabel('Zzz favourite', { favorite: true });
+  expect(await readTrackChoices(device.db)).toMatchObject([
+    { title: 'Night Drive' },
+    { title: 'Low Tide' },
+  ]);
+  expect(await readLabelChoices(device.db)).toMatchObject([
+    { name: 'Zzz favourite' },
+    { name: 'Café Müller' },
+    { name: 'Deep Field', lastMethod: 'social_dm' },
+    { name: 'Aaa unused', lastMethod: null },
+  ]);
+});

@@ -1,0 +1,113 @@
+/** Reads of pitches and their history. */
+import { sql, type SqlBool } from 'kysely';
+
+import { historyOf } from '@/domain/history';
+import { isOpen, type Pitch } from '@/domain/pitchState';
+import type { Status } from '@/domain/rows';
+import { searchWords } from '@/domain/text';
+
+import { listOf, loadRows } from '../storedRows';
+import type { Db } from '../tables';
+
+import { pitchIsShown } from './visibility';
+
+export interface PitchFilter {
+  status?: Status;
+  trackId?: string;
+  labelId?: string;
+  search?: string;
+}
+
+export type PitchDetail = NonNullable<Awaited<ReturnType<typeof readPitchDetail>>>;
+
+const shownPitches = (db: Db) => db.selectFrom('submissions').where(pitchIsShown);
+type PitchQuery = ReturnType<typeof shownPitches>;
+
+/** `instr` has no wildcards, so % and _ are plain text. */
+const mentions = (word: string) => sql<SqlBool>`(
+  +trackId in (select id from tracks where instr(searchText, ${word}))
+  or +labelId in (select id from labels where instr(searchText, ${word}))
+  or +versionId in (select id from versions where instr(searchText, ${word}))
+  or instr(submissions.searchText, ${word})
+  or +submissions.id in (select submissionId from events
+    where searchText is not null and instr(searchText, ${word}) and not deleted))`;
+
+function matching(db: Db, { status, trackId, labelId, search = '' }: PitchFilter): PitchQuery {
+  let query = shownPitches(db);
+  if (status) query = query.where('status', '=', status);
+  if (trackId) query = query.where('trackId', '=', trackId);
+  if (labelId) query = query.where('labelId', '=', labelId);
+  for (const word of new Set(searchWords(search))) query = query.where(mentions(word));
+  return query;
+}
+
+/** The pitches of a query, with what lists show beside them. */
+export const withNames = (query: PitchQuery) =>
+  query
+    .selectAll('submissions')
+    .select([
+      sql<string>`(select title from tracks where id = submissions.trackId)`.as('trackTitle'),
+      sql<string>`(select label from versions where id = versionId)`.as('versionLabel'),
+      sql<string | null>`(select demoUrl from versions where id = versionId)`.as('demoUrl'),
+      sql<string>`(select name from labels where id = labelId)`.as('labelName'),
+    ]);
+
+const newestFirst = (query: PitchQuery) =>
+  withNames(query).orderBy('sentDate', 'desc').orderBy('createdAt', 'desc').orderBy('id', 'desc');
+
+export function readPitchPage(db: Db, filter: PitchFilter, limit: number, after?: Pitch) {
+  const query = newestFirst(matching(db, filter)).limit(limit);
+  if (!after) return query.execute();
+  return query
+    .where(
+      sql<SqlBool>`(sentDate, createdAt, id) < (${after.sentDate}, ${after.createdAt}, ${after.id})`,
+    )
+    .execute();
+}
+
+/** How many pitches of each status match the rest of the filter. */
+export async function countByStatus(db: Db, filter: Omit<PitchFilter, 'status'>) {
+  const counts = await matching(db, { ...filter, status: undefined })
+    .select((eb) => ['status', eb.fn.countAll<number>().as('count')])
+    .groupBy('status')
+    .execute();
+  return Object.fromEntries(counts.map(({ status, count }) => [status, count])) as Partial<
+    Record<Status, number>
+  >;
+}
+
+export const readPitchesOfTracks = (db: Db, trackIds: string[]): Promise<Pitch[]> =>
+  newestFirst(shownPitches(db).where('trackId', 'in', listOf(trackIds))).execute();
+
+export const readPitchesById = (db: Db, ids: string[]): Promise<Pitch[]> =>
+  withNames(shownPitches(db).where('id', 'in', listOf(ids))).execute();
+
+export async function readPitchDetail(db: Db, id: string) {
+  const [pitch] = await readPitchesById(db, [id]);
+  if (!pitch) return null;
+  const events = await db
+    .selectFrom('events')
+    .selectAll()
+    .where('submissionId', '=', id)
+    .where(sql<SqlBool>`not deleted`)
+    .execute();
+  // Only an accepted pitch shows what other labels hold.
+  const labelId = pitch.status === 'accepted' ? undefined : pitch.labelId;
+  const others = await newestFirst(matching(db, { trackId: pitch.trackId, labelId }))
+    .where('id', '!=', id)
+    .execute();
+  const holders = others.filter((other) => other.labelId !== pitch.labelId && isOpen(other));
+  const labels = await loadRows(
+    db,
+    'labels',
+    [pitch, ...holders].map((one) => one.labelId),
+  );
+  return {
+    // Events merge without loss where a counter would not.
+    pitch: { ...pitch, postponeCount: events.filter(({ type }) => type === 'postponed').length },
+    history: historyOf(pitch, events),
+    alsoSent: others.filter((other) => other.labelId === pitch.labelId),
+    holders,
+    labels: Object.fromEntries(labels.map((label) => [label.id, label])),
+  };
+}

@@ -1,0 +1,24 @@
+/** Which rows the app shows. A deleted row stays while a live pitch refers to it. */
+import { sql, type SqlBool } from 'kysely';
+
+type Parent = 'tracks' | 'versions' | 'labels';
+
+const REFERENCE = { tracks: 'trackId', versions: 'versionId', labels: 'labelId' };
+
+/** Written to the letter as in the partial indexes, so that SQLite uses them. */
+export const pitchIsShown = sql<SqlBool>`submissions.shown`;
+
+const pitchesOf = (table: Parent) =>
+  sql.raw(
+    `from submissions as pitch where pitch.shown and pitch.${REFERENCE[table]} = ${table}.id`,
+  );
+
+export const isVisible = (table: Parent) =>
+  sql<SqlBool>`(not ${sql.raw(table)}.deleted or exists (select 1 ${pitchesOf(table)}))`;
+
+export const pitchCountOf = (table: Parent) => sql<number>`(select count(*) ${pitchesOf(table)})`;
+
+/** A column of the pitch that was logged last. */
+export const lastPitchOf = <Value>(table: Parent, column: 'createdAt' | 'method') =>
+  sql<Value | null>`(select pitch.${sql.raw(column)} ${pitchesOf(table)}
+    order by pitch.createdAt desc limit 1)`;

@@ -1,0 +1,74 @@
+/** Logging pitches: one for each pair of a chosen version and a chosen label. */
+import type { Day } from './days';
+import { phrase, refuseIf } from './phrase';
+import { followUpProblem, replyDateProblem, sentDateProblem } from './pitchDates';
+import { joinPlans, type NewEvent, type Plan } from './plan';
+import type { Method, ResponseStatus, Version } from './rows';
+
+export const MAX_PITCHES_AT_ONCE = 2000;
+
+export interface Recipient {
+  labelId: string;
+  method: Method;
+  followUpDate: Day;
+}
+
+export interface Sending {
+  sentDate: Day;
+  note: string | null;
+  /** How an old pitch ended, when it is entered afterwards. */
+  outcome: { status: ResponseStatus; respondedAt: Day } | null;
+}
+
+export const pitchCountProblem = (count: number) =>
+  count > MAX_PITCHES_AT_ONCE
+    ? phrase('Log at most {{max}} pitches at once.', { max: MAX_PITCHES_AT_ONCE })
+    : null;
+
+function planOne(id: string, version: Version, to: Recipient, sending: Sending): Plan {
+  const { sentDate, note, outcome } = sending;
+  const events: NewEvent[] = [
+    { submissionId: id, type: 'created', toValue: 'pending', onDate: sentDate },
+  ];
+  if (outcome) {
+    events.push({
+      submissionId: id,
+      type: 'status_changed',
+      fromValue: 'pending',
+      toValue: outcome.status,
+      onDate: outcome.respondedAt,
+    });
+  }
+  const create = {
+    trackId: version.trackId,
+    versionId: version.id,
+    sentUrl: version.demoUrl,
+    labelId: to.labelId,
+    method: to.method,
+    sentDate,
+    followUpDate: outcome ? null : to.followUpDate,
+    status: outcome?.status ?? 'pending',
+    respondedAt: outcome?.respondedAt ?? null,
+    postponeCount: 0,
+    note,
+  } as const;
+  return { rows: [{ table: 'submissions', id, create }], events };
+}
+
+export function planNewPitches(
+  versions: Version[],
+  recipients: Recipient[],
+  sending: Sending,
+  today: Day,
+  newId: () => string,
+): Plan {
+  const { sentDate, outcome } = sending;
+  refuseIf(pitchCountProblem(versions.length * recipients.length));
+  refuseIf(sentDateProblem(sentDate, today));
+  if (outcome) refuseIf(replyDateProblem(outcome.respondedAt, sentDate, today));
+  else for (const { followUpDate } of recipients) refuseIf(followUpProblem(followUpDate, sentDate));
+
+  return joinPlans(
+    versions.flatMap((version) => recipients.map((to) => planOne(newId(), version, to, sending))),
+  );
+}

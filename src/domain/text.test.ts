@@ -1,0 +1,56 @@
+import { searchByName } from './nameSearch';
+import { cleanLine, initialsOf, nameKey, searchable } from './text';
+
+test.each([
+  ['Deep Field', '  deep\u00A0 FIELD\u200B '],
+  ['Café', 'CAFE\u0301'],
+  ['Straße', 'STRASSE'],
+  ['Κόσμος', 'ΚΌΣΜΟΣ'],
+  ['Волна', 'ВОЛНА'],
+  ['ABC', 'ＡＢＣ'],
+])('%s and %s are one label', (a, b) => expect(nameKey(a)).toBe(nameKey(b)));
+
+test.each([
+  ['Café', 'Cafe'],
+  ['東京', '京都'],
+  ['ハス', 'バス'],
+  ['!!!', '???'],
+])('%s and %s are two labels', (a, b) => expect(nameKey(a)).not.toBe(nameKey(b)));
+
+test('pasted text loses what cannot be seen or stored, and keeps its emoji', () => {
+  expect(cleanLine('\uFEFFNight\u0000\r\n\tDrive \uD800👩‍🎤')).toBe('Night Drive 👩‍🎤');
+});
+
+test.each([
+  ['Night Drive', 'ND'],
+  ['glasshouse', 'G'],
+  ['(don’t) stop now', 'DS'],
+  ['東京', '東'],
+  ['🔥', '🔥'],
+])('the initials of %s are %s', (name, initials) => expect(initialsOf(name)).toBe(initials));
+
+describe('searching names', () => {
+  const names = [
+    'Anjunadeep Explorations',
+    'Anjunadeep',
+    'Røde Kløver',
+    'R&S',
+    '東京',
+    '!!!',
+    'Été',
+  ];
+  const items = names.map((name) => ({ name, searchText: searchable(name) }));
+
+  test.each([
+    ['anjuna deep', ['Anjunadeep', 'Anjunadeep Explorations']],
+    ['explorations ANJUNA', ['Anjunadeep Explorations']],
+    ['rode klover', ['Røde Kløver']],
+    ['r and s', ['R&S']],
+    ['ete', ['Été']],
+    ['京都', []],
+    ['???', []],
+    ['  ', names],
+  ])('%j finds %j', (query, found) => {
+    expect(searchByName(items, query).map(({ name }) => name)).toEqual(found);
+  });
+});

@@ -1,0 +1,56 @@
+/** How names are cleaned, compared and searched, in every script. */
+
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+const CONTROL = /[\u0000-\u0008\u000B-\u001F\u007F]/g;
+const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
+
+/** Letters that people search for without their stroke, though Unicode does not decompose them. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+  ς: 'σ',
+  '’': "'",
+  '‘': "'",
+};
+
+export const cleanNote = (typed: string) =>
+  typed
+    .replace(/\r\n?/g, '\n')
+    .replace(INVISIBLE, '')
+    .replace(CONTROL, '')
+    .replace(LONE_SURROGATE, '')
+    .trim();
+
+export const cleanLine = (typed: string) => cleanNote(typed).replace(/\s+/g, ' ').normalize('NFC');
+
+/** Two label names are the same label when their keys are equal. Going through capitals folds ß. */
+export const nameKey = (name: string) =>
+  cleanLine(name).normalize('NFKC').toLowerCase().toUpperCase().toLowerCase().normalize('NFC');
+
+/** Text as search sees it: without case or accents. */
+export const searchable = (text: string) =>
+  nameKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .replace(/[øłđðħæœþς’‘]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .normalize('NFC');
+
+export const searchWords = (query: string) => searchable(query).split(' ').filter(Boolean);
+
+/** Searchable text without spaces or punctuation, unless it has nothing else. */
+export const squeezed = (searchText: string) =>
+  searchText.replace(/&/g, 'and').replace(/[^\p{L}\p{N}\p{M}]/gu, '') || searchText;
+
+export function initialsOf(name: string): string {
+  const starts = name.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu) ?? [name];
+  return starts
+    .slice(0, 2)
+    .map((word) => [...word.toUpperCase()][0] ?? '')
+    .join('');
+}
