@@ -1,0 +1,39 @@
+/** The API for starting a session, ending it, and deleting the account. */
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import type { ServerContext } from '../context';
+import { deleteAccount } from './accounts';
+import { redeemGrant } from './grants';
+import { callerOf } from './guard';
+import { sha256 } from './secrets';
+import { endSession, startSession } from './sessions';
+import { HttpError } from '../http/errors';
+import { addressOf, limitRequests } from '../http/limits';
+
+const exchangeSchema = z.object({
+  code: z.string().min(1),
+  codeVerifier: z.string().regex(/^[\w.~-]{43,128}$/, 'Expected 43 to 128 URL-safe characters'),
+});
+
+export const sessionExchangeRoute: FastifyPluginAsyncZod<ServerContext> = async (app, context) => {
+  limitRequests(app, context.settings.MAX_REQUESTS, addressOf);
+
+  app.post('/auth/session', { schema: { body: exchangeSchema } }, async ({ body }) => {
+    const identity = await redeemGrant(context, 'code', body.code, sha256(body.codeVerifier));
+    if (!identity) throw new HttpError(400, 'The sign-in code is wrong, used or expired.');
+    return startSession(context, identity);
+  });
+};
+
+export const accountRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, context) => {
+  app.delete('/auth/session', async (request, reply) => {
+    await endSession(context, callerOf(request));
+    return reply.code(204).send();
+  });
+
+  app.delete('/account', async (request, reply) => {
+    await deleteAccount(context, callerOf(request).userId);
+    return reply.code(204).send();
+  });
+};

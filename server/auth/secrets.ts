@@ -1,0 +1,58 @@
+/** Makes and hashes secrets. Random ones need only SHA-256; passwords get argon2id. */
+import { argon2, createHash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
+
+/** OWASP's recommendation. A hash names its own cost, so this can rise later. */
+const COST = { memory: 19_456, passes: 2, parallelism: 1 };
+const STORED_HASH = /^\$argon2id\$v=19\$m=(\d+),t=(\d+),p=(\d+)\$([^$]+)\$([^$]+)$/;
+
+/** Crockford's base 32, which leaves out the letters that look like digits. */
+const RECOVERY_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+export const newSecret = () => randomBytes(32).toString('base64url');
+
+/** Also PKCE's S256. */
+export const sha256 = (secret: string) => createHash('sha256').update(secret).digest('base64url');
+
+export function newRecoveryCode(): string {
+  const character = () => RECOVERY_ALPHABET[randomInt(RECOVERY_ALPHABET.length)];
+  const group = () => Array.from({ length: 4 }, character).join('');
+  return Array.from({ length: 5 }, group).join('-');
+}
+
+/** The same for a code in any case, with any spacing, or with O, I and L read for 0 and 1. */
+export const hashRecoveryCode = (typed: string) =>
+  sha256(
+    typed
+      .normalize('NFKC')
+      .toUpperCase()
+      .replace(/[^0-9A-Z]/g, '')
+      .replace(/O/g, '0')
+      .replace(/[IL]/g, '1'),
+  );
+
+// Keyboards differ in how they compose the same letters.
+const derive = (password: string, nonce: Buffer, cost: typeof COST) =>
+  promisify(argon2)('argon2id', {
+    ...cost,
+    message: password.normalize('NFKC'),
+    nonce,
+    tagLength: 32,
+  });
+
+export async function hashPassword(password: string): Promise<string> {
+  const salt = randomBytes(16);
+  const tag = await derive(password, salt, COST);
+  const encode = (bytes: Buffer) => bytes.toString('base64').replace(/=+$/, '');
+  const cost = `m=${COST.memory},t=${COST.passes},p=${COST.parallelism}`;
+  return `$argon2id$v=19$${cost}$${encode(salt)}$${encode(tag)}`;
+}
+
+/** With no stored hash it takes just as long to say no. */
+export async function passwordMatches(password: string, stored = ''): Promise<boolean> {
+  const [, memory, passes, parallelism, salt, tag] = STORED_HASH.exec(stored) ?? [];
+  if (!salt || !tag) return hashPassword(password).then(() => false);
+  const cost = { memory: Number(memory), passes: Number(passes), parallelism: Number(parallelism) };
+  const derived = await derive(password, Buffer.from(salt, 'base64'), cost);
+  return timingSafeEqual(derived, Buffer.from(tag, 'base64'));
+}

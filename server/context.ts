@@ -1,0 +1,13 @@
+/** What the routes are given to work with. */
+import type { Database } from './db/tables';
+import type { Settings } from './settings';
+
+export interface ServerContext {
+  settings: Settings;
+  db: Database;
+  /** Milliseconds since 1970. */
+  now: () => number;
+  /** The built web app. It may be missing, and then only the API is served. */
+  webDir: string;
+  fontDir: string;
+}

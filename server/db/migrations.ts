@@ -1,0 +1,66 @@
+/** The schema's history, the same on SQLite and PostgreSQL. Add steps; never edit a released one. */
+import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+import { Migrator, type Migration } from 'kysely/migration';
+
+import type { Database } from './tables';
+
+const required = (column: ColumnDefinitionBuilder) => column.notNull();
+const key = (column: ColumnDefinitionBuilder) => column.notNull().primaryKey();
+const owner = (column: ColumnDefinitionBuilder) =>
+  column.notNull().references('accounts.id').onDelete('cascade');
+
+async function createTables({ schema }: Kysely<unknown>) {
+  await schema
+    .createTable('accounts')
+    .addColumn('id', 'text', key)
+    .addColumn('name', 'text', (column) => column.notNull().unique())
+    .addColumn('password_hash', 'text', required)
+    .addColumn('password_version', 'integer', required)
+    .addColumn('recovery_hash', 'text', required)
+    .addColumn('last_stamp', 'bigint', required)
+    .addColumn('row_count', 'integer', required)
+    .execute();
+  await schema
+    .createTable('grants')
+    .addColumn('secret_hash', 'text', key)
+    .addColumn('kind', 'text', required)
+    .addColumn('user_id', 'text', owner)
+    .addColumn('password_version', 'integer', required)
+    .addColumn('code_challenge', 'text', required)
+    .addColumn('expires_at', 'bigint', required)
+    .execute();
+  await schema
+    .createTable('sessions')
+    .addColumn('token_hash', 'text', key)
+    .addColumn('user_id', 'text', owner)
+    .addColumn('password_version', 'integer', required)
+    .addColumn('expires_at', 'bigint', required)
+    .execute();
+  await schema.createIndex('sessions_by_user').on('sessions').column('user_id').execute();
+  await schema.createIndex('sessions_by_expiry').on('sessions').column('expires_at').execute();
+  await schema
+    .createTable('synced_rows')
+    .addColumn('user_id', 'text', owner)
+    .addColumn('row_id', 'text', required)
+    .addColumn('table_name', 'text', required)
+    .addColumn('stamp', 'bigint', required)
+    .addColumn('json', 'text', required)
+    .addPrimaryKeyConstraint('synced_rows_key', ['user_id', 'row_id', 'table_name'])
+    .execute();
+  await schema
+    .createIndex('synced_rows_by_stamp')
+    .on('synced_rows')
+    .columns(['user_id', 'stamp'])
+    .unique()
+    .execute();
+}
+
+const migrations: Record<string, Migration> = { '001-accounts-and-rows': { up: createTables } };
+
+export async function migrated(db: Database): Promise<Database> {
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (!error) return db;
+  await db.destroy();
+  throw error;
+}

@@ -1,0 +1,44 @@
+/** The server's tables. Times are milliseconds since 1970. */
+import type { Kysely } from 'kysely';
+
+import type { TableName } from '@/domain/rows';
+
+interface Tables {
+  accounts: {
+    id: string;
+    /** Folded, so that one name cannot be taken twice in different spellings. */
+    name: string;
+    password_hash: string;
+    /** Rises with each new password. Grants and sessions of an earlier one no longer count. */
+    password_version: number;
+    recovery_hash: string;
+    last_stamp: number;
+    row_count: number;
+  };
+  /** One-time secrets on the way from a password to a session. */
+  grants: {
+    secret_hash: string;
+    kind: 'ticket' | 'code';
+    user_id: string;
+    password_version: number;
+    code_challenge: string;
+    expires_at: number;
+  };
+  sessions: {
+    token_hash: string;
+    user_id: string;
+    password_version: number;
+    expires_at: number;
+  };
+  synced_rows: {
+    user_id: string;
+    row_id: string;
+    table_name: TableName;
+    /** When the server last changed the row. No two rows of an account share one. */
+    stamp: number;
+    /** The row as a pull sends it. */
+    json: string;
+  };
+}
+
+export type Database = Kysely<Tables>;

@@ -1,0 +1,36 @@
+/** Turns a pushed item into a row of the caller's, or says why it cannot be one. */
+import { z } from 'zod';
+
+import { mergeRows } from '@/domain/merge';
+import { PUSH_OPS, type PushBody } from '@/domain/protocol';
+import { rowSchemas, TABLES, type AnyRow, type TableName } from '@/domain/rows';
+import { stampEdit } from '@/domain/stamps';
+
+import { describeIssue } from '../http/errors';
+
+export interface Change {
+  table: TableName;
+  row: AnyRow;
+}
+
+const actionSchema = z.object({ table: z.enum(TABLES), op: z.enum(PUSH_OPS) });
+
+export function readItem(
+  item: PushBody['items'][number],
+  userId: string,
+): Change | { message: string } {
+  const action = actionSchema.safeParse(item);
+  if (action.error) return { message: describeIssue(action.error) };
+  const { table, op } = action.data;
+
+  const { data: row, error } = rowSchemas[table].safeParse({ ...item.payload, userId });
+  if (error) return { message: describeIssue(error) };
+  if (row.id !== item.rowId) return { message: 'rowId: Expected the id of the payload' };
+  if (table === 'profile' && row.id !== userId) return { message: 'id: Expected your own profile' };
+
+  if (op === 'delete' && !row.deleted) {
+    return { table, row: stampEdit(table, row, { deleted: true }, row.updatedAt) };
+  }
+  // Merging a row with itself drops the times of unknown fields, which bounds its size.
+  return { table, row: row.fieldUpdatedAt ? mergeRows(table, row, row) : row };
+}
