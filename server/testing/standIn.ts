@@ -1,8 +1,8 @@
 /** The real server in this process, on an in-memory database, with faults that a test can order. */
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
-
-import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { buildApp } from '../app';
 import { openPostgres } from '../db/postgres';
@@ -31,30 +31,42 @@ export interface StandInOptions {
   webDir?: string;
 }
 
-function addFaults(app: FastifyInstance) {
+function withFaults(route: RequestListener) {
   let orders: (FaultOptions & { fault: Fault; times: number })[] = [];
   const requests: string[] = [];
-  const toDrop = new WeakSet<FastifyRequest>();
 
-  app.addHook('onRequest', async (request, reply) => {
-    const call = `${request.method} ${pathOf(request.url)}`;
+  const listener = createServer((request, response) => {
+    const call = `${request.method} ${pathOf(request.url!)}`;
     requests.push(call);
     const order = orders.find(
       ({ on, times }) => times > 0 && (on ? on === call : / \/(sync|account)$/.test(call)),
     );
-    if (!order) return;
+    if (!order) return route(request, response);
     order.times -= 1;
     const { fault } = order;
-    if (fault === 'drop-answer') return void toDrop.add(request);
-    if (fault === 'timeout') return void reply.hijack();
-    if (fault === 'not-json') return reply.type('text/html').send('<h1>Hotel Wi-Fi</h1>');
-    return reply.code(fault).send({ message: `The stand-in answered ${fault}.` });
+    if (fault === 'timeout') return request.resume();
+    if (fault === 'drop-answer') {
+      // Every answer starts with its head, and by then the work is done.
+      const writeHead = response.writeHead.bind(response);
+      response.writeHead = (status) => {
+        request.socket.destroy();
+        return writeHead(status);
+      };
+      return route(request, response);
+    }
+    const [status, type, body] =
+      fault === 'not-json'
+        ? [200, 'text/html', '<h1>Hotel Wi-Fi</h1>']
+        : [fault, 'application/json', `{"message":"The stand-in answered ${fault}."}`];
+    request
+      .resume()
+      .on('end', () => response.writeHead(status, { 'content-type': type }).end(body));
   });
-  app.addHook('onSend', async (request) => {
-    if (toDrop.has(request)) request.socket.destroy();
-  });
+  // Closing idle connections would be a fault that no test ordered.
+  listener.keepAliveTimeout = 0;
 
   return {
+    listener,
     /** Every request so far, such as `GET /sync`. */
     requests,
     /** Faults are used up in the order that they were given. */
@@ -76,14 +88,15 @@ export async function startStandIn({ env, now = Date.now, webDir }: StandInOptio
     webDir: webDir ?? join(dist, 'web'),
     fontDir: join(dist, 'server/fonts'),
   });
-  const faults = addFaults(app);
-  await app.listen({ host: '127.0.0.1', port: 0 });
+  await app.ready();
+  const { listener, ...faults } = withFaults(app.routing);
+  await once(listener.listen(0, '127.0.0.1'), 'listening');
   return {
     ...faults,
-    url: `http://127.0.0.1:${(app.server.address() as AddressInfo).port}`,
+    url: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     db,
     async stop() {
-      app.server.closeAllConnections();
+      listener.close().closeAllConnections();
       await app.close();
       await db.destroy();
     },
