@@ -42,30 +42,33 @@ export async function startSession(
   };
 }
 
-export async function resumeSession(
-  { db, now }: ServerContext,
-  token: string,
-): Promise<Caller | null> {
-  const tokenHash = sha256(token);
-  const session = await db
+/** Makes the check that every request runs. Its query is built once. */
+export function sessionChecker({ db, now }: ServerContext) {
+  const byTokenHash = db
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.id', 'sessions.user_id')
     .select(['user_id', 'expires_at', 'last_stamp'])
-    .where('token_hash', '=', tokenHash)
+    .where('token_hash', '=', '')
     .whereRef('sessions.password_version', '=', 'accounts.password_version')
-    .executeTakeFirst();
-  if (!session || session.expires_at <= now()) return null;
+    .compile();
 
-  // Renewed at most hourly, so that most requests write nothing.
-  const renewed = now() + LIFETIME_MS;
-  if (renewed - session.expires_at >= HOUR_MS) {
-    await db
-      .updateTable('sessions')
-      .set({ expires_at: renewed })
-      .where('token_hash', '=', tokenHash)
-      .execute();
-  }
-  return { userId: session.user_id, tokenHash, lastStamp: session.last_stamp };
+  return async (token: string): Promise<Caller | null> => {
+    const tokenHash = sha256(token);
+    const query: typeof byTokenHash = { ...byTokenHash, parameters: [tokenHash] };
+    const [session] = (await db.executeQuery(query)).rows;
+    if (!session || session.expires_at <= now()) return null;
+
+    // Renewed at most hourly, so that most requests write nothing.
+    const renewed = now() + LIFETIME_MS;
+    if (renewed - session.expires_at >= HOUR_MS) {
+      await db
+        .updateTable('sessions')
+        .set({ expires_at: renewed })
+        .where('token_hash', '=', tokenHash)
+        .execute();
+    }
+    return { userId: session.user_id, tokenHash, lastStamp: session.last_stamp };
+  };
 }
 
 export async function endSession({ db }: ServerContext, { tokenHash }: Caller): Promise<void> {

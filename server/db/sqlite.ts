@@ -61,6 +61,8 @@ export function openSqlite(path: string): Promise<Database> {
     pragma fullfsync = on;
     pragma secure_delete = on;
     pragma cache_size = -16000;
+    -- One full push touches about as many pages as the default allows between checkpoints.
+    pragma wal_autocheckpoint = 8000;
   `);
   const dialect = new NodeSqliteDialect({ database: asKyselyDatabase(file) });
   return migrated(new Kysely({ dialect }));

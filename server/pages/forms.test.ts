@@ -117,7 +117,8 @@ onBothEngines((newDatabase) => {
     const { url } = await start({ env: { MAX_FAILED_SIGN_INS: '2', TRUST_PROXY: 'loopback' } });
     const account = newAccount();
     await createSession(url, account);
-    for (const _ of [1, 2, 3]) expect((await submit(url, 'Sign in', account)).status).toBe(303);
+    for (let count = 0; count < 3; count++)
+      expect((await submit(url, 'Sign in', account)).status).toBe(303);
 
     const wrong = { name: account.name.toUpperCase(), password: 'not the password' };
     const guesses = await Promise.all([1, 2, 3, 4].map(() => submit(url, 'Sign in', wrong)));

@@ -1,5 +1,5 @@
 /** What a push stores, merges and refuses. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { mergeRows } from '@/domain/merge';
 import { STATUSES } from '@/domain/rows';
