@@ -7,7 +7,6 @@ import { editRow, NO_CHANGE } from '@/domain/plan';
 import type { Action } from '../localCopy';
 import { readLabel, readLabelsNamed } from '../reads/labels';
 import type { Db } from '../tables';
-
 import { existingRow } from './existing';
 
 async function refuseTakenName(db: Db, name: string, ownId?: string) {

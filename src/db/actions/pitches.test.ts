@@ -7,12 +7,6 @@ import { postponedBy } from '@/domain/responses';
 import { METHODS, RESPONSES } from '@/domain/rows';
 
 import { undo } from '../localCopy';
-import { countByDueDate, readDuePage } from '../reads/due';
-import { readLabels } from '../reads/labels';
-import { countByStatus, readPitchDetail, readPitchPage } from '../reads/pitches';
-import { readTracks } from '../reads/tracks';
-import { openDevice } from '../testing/device';
-
 import {
   deletePitch,
   editPitch,
@@ -23,6 +17,12 @@ import {
   reopenPitch,
 } from './pitches';
 import { editVersion } from './tracks';
+import { countByDueDate, readDuePage } from '../reads/due';
+import { readLabels } from '../reads/labels';
+import { countByStatus, readPitchDetail, readPitchPage } from '../reads/pitches';
+import { readTracks } from '../reads/tracks';
+import { openDevice } from '../testing/device';
+
 
 const TODAY = '2027-01-06';
 let device, versions, labels, id;

@@ -12,10 +12,10 @@ import {
 } from '@/domain/responses';
 
 import type { Action } from '../localCopy';
+import { existingPitch, existingRow } from './existing';
 import { readPitchesById } from '../reads/pitches';
 import { readProfile } from '../reads/profile';
 
-import { existingPitch, existingRow } from './existing';
 
 export const markResponse =
   (id: string, reply: Reply): Action =>

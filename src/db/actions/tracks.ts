@@ -10,10 +10,10 @@ import {
 } from '@/domain/tracks';
 
 import type { Action } from '../localCopy';
+import { existingRow } from './existing';
 import { readPitchesOfTracks } from '../reads/pitches';
 import { readVersions } from '../reads/tracks';
 
-import { existingRow } from './existing';
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 

@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 import type { Day } from '@/domain/days';
 
 import type { Db } from '../tables';
-
 import { withNames } from './pitches';
 import { pitchIsShown } from './visibility';
 

@@ -3,7 +3,6 @@ import type { Method } from '@/domain/rows';
 import { nameKey } from '@/domain/text';
 
 import type { Db } from '../tables';
-
 import { isVisible, lastPitchOf, pitchCountOf } from './visibility';
 
 export type LabelSummary = Awaited<ReturnType<typeof readLabels>>[number];

@@ -1,12 +1,11 @@
 import { editPitch, markResponse } from '../actions/pitches';
 import { editProfile } from '../actions/profile';
 import { undo } from '../localCopy';
-import { openDevice } from '../testing/device';
-
 import { readDuePage } from './due';
 import { readLabelChoices } from './labels';
 import { countByStatus, readPitchPage } from './pitches';
 import { readTrackChoices } from './tracks';
+import { openDevice } from '../testing/device';
 
 let device, night, tide, deep, cafe, pitches;
 

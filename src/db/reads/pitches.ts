@@ -8,7 +8,6 @@ import { searchWords } from '@/domain/text';
 
 import { listOf, loadRows } from '../storedRows';
 import type { Db } from '../tables';
-
 import { pitchIsShown } from './visibility';
 
 export interface PitchFilter {

@@ -5,7 +5,6 @@ import { linkKey } from '@/domain/links/services';
 
 import { listOf } from '../storedRows';
 import type { Db } from '../tables';
-
 import { isVisible, lastPitchOf, pitchCountOf } from './visibility';
 
 export type TrackSummary = Awaited<ReturnType<typeof readTracks>>[number];

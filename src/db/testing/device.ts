@@ -9,7 +9,6 @@ import { addLabel } from '../actions/labels';
 import { logPitches } from '../actions/logPitches';
 import { addTrack, addVersion } from '../actions/tracks';
 import { mergeIncoming, openLocalCopy } from '../localCopy';
-
 import { openNodeFile } from './nodeFile';
 
 export async function openDevice({

@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 
 import { webLinkSchema } from '../rows';
-
 import { readPastedLink } from './pastedLink';
 
 const PRIVATE = 'https://soundcloud.com/kiro/slow-burn/s-4TgHq9Lm';

@@ -7,7 +7,6 @@ import { test as isLinkified } from 'linkifyjs';
 import { phrase, type Phrase } from '../phrase';
 import { MAX_LINK_LENGTH } from '../rows';
 import { cleanNote } from '../text';
-
 import { splitLink } from './linkParts';
 import { hasOtherScheme, hasWebScheme, splitWords, trimPunctuation } from './pastedWords';
 import { serviceOf } from './services';

@@ -1,6 +1,5 @@
 /** The places where demos are hosted, recognised from a link's text alone. */
 import { phrase, type Phrase } from '../phrase';
-
 import { splitLink } from './linkParts';
 
 interface Service {
