@@ -19,6 +19,8 @@ export type Action = (context: { db: Db; today: Day; newId: () => string }) => P
 export interface LocalCopy {
   db: Db;
   userId: string;
+  /** The time by the clock that stamps this copy's edits. */
+  now(): Date;
   /** Stores an action's rows, stamps, events and outbox items together, or nothing. */
   write(action: Action): Promise<Receipt>;
   close(): Promise<void>;
@@ -29,6 +31,12 @@ interface Options {
   userId: string;
   clock: () => Date;
   newId: () => string;
+}
+
+/** Stores stamped rows with their outbox items. Call it inside a transaction. */
+export async function storeOutgoing(db: Db, rows: TableRow[]): Promise<void> {
+  await storeRows(db, rows);
+  await enqueueRows(db, rows);
 }
 
 export async function openLocalCopy({ file, userId, clock, newId }: Options): Promise<LocalCopy> {
@@ -52,8 +60,7 @@ export async function openLocalCopy({ file, userId, clock, newId }: Options): Pr
         plan.rows.filter((change) => 'set' in change),
       );
       const { rows, receipt } = applyPlan(plan, stored, { userId, now: now.toISOString(), newId });
-      await storeRows(trx, rows);
-      await enqueueRows(trx, rows);
+      await storeOutgoing(trx, rows);
       return receipt;
     });
 
@@ -64,7 +71,7 @@ export async function openLocalCopy({ file, userId, clock, newId }: Options): Pr
       .execute(async () => {})
       .finally(() => db.destroy());
 
-  return { db, userId, write, close };
+  return { db, userId, now: clock, write, close };
 }
 
 export const undo =

@@ -1,0 +1,80 @@
+/** Exports the local copy as a backup, and restores one into it. */
+import { BACKUP_LISTS, type Backup } from '@/domain/backup';
+import { buildBackup, restoredProfile, restoredRow } from '@/domain/backupRows';
+import { phrase, Refusal, type Phrase } from '@/domain/phrase';
+import type { AnyRow, TableName, TableRow } from '@/domain/rows';
+
+import { storeOutgoing, type LocalCopy } from './localCopy';
+import { readProfile } from './reads/profile';
+import { readVisibleIds } from './reads/visibleIds';
+import { loadLookup, loadRows } from './storedRows';
+import { readSyncState } from './syncState';
+import type { Db } from './tables';
+import { mergeTwinLabels } from './twinLabels';
+
+/** Bounds the size of one statement, and lets the screen draw between them. */
+const ROWS_PER_STEP = 2000;
+
+async function refuseBeforeFirstPull(db: Db, reason: Phrase) {
+  if (!(await readSyncState(db, 'lastSyncAt'))) throw new Refusal(reason);
+}
+
+const loadVisible = async <T extends Parameters<typeof readVisibleIds>[1]>(db: Db, table: T) =>
+  loadRows(db, table, await readVisibleIds(db, table));
+
+/** The text of the backup file. */
+export async function exportBackup({ db }: LocalCopy, now: Date): Promise<string> {
+  const visible = await db.transaction().execute(async (trx) => {
+    await refuseBeforeFirstPull(
+      trx,
+      phrase('The first sync has not finished, so a backup would be incomplete.'),
+    );
+    return {
+      profile: await readProfile(trx),
+      tracks: await loadVisible(trx, 'tracks'),
+      versions: await loadVisible(trx, 'versions'),
+      labels: await loadVisible(trx, 'labels'),
+      submissions: await loadVisible(trx, 'submissions'),
+      events: await loadRows(trx, 'events'),
+    };
+  });
+  return JSON.stringify(buildBackup(visible, now));
+}
+
+async function restoreRows(
+  db: Db,
+  table: TableName,
+  saved: AnyRow[],
+  author: { userId: string; now: string },
+) {
+  const stored = await loadLookup(
+    db,
+    saved.map(({ id }) => ({ table, id })),
+  );
+  const rows = saved.flatMap((row) => restoredRow(table, row, stored(table, row.id), author) ?? []);
+  await storeOutgoing(
+    db,
+    rows.map((row) => ({ table, row }) as TableRow),
+  );
+  return rows.length;
+}
+
+/** Stores all that the account lacks, or nothing, and says how many rows that was. */
+export const restoreBackup = (copy: LocalCopy, backup: Backup): Promise<number> =>
+  copy.db.transaction().execute(async (trx) => {
+    // Before then, a row that looks missing may only be on its way.
+    await refuseBeforeFirstPull(trx, phrase('Wait for the first sync to finish, then restore.'));
+    const author = { userId: copy.userId, now: copy.now().toISOString() };
+    const profile = restoredProfile(backup.profile, await readProfile(trx), author.now);
+    if (profile) await storeOutgoing(trx, [{ table: 'profile', row: profile }]);
+
+    let written = profile ? 1 : 0;
+    for (const table of BACKUP_LISTS) {
+      for (let start = 0; start < backup[table].length; start += ROWS_PER_STEP) {
+        const saved = backup[table].slice(start, start + ROWS_PER_STEP);
+        written += await restoreRows(trx, table, saved, author);
+      }
+    }
+    if (written > 0) await mergeTwinLabels(trx);
+    return written;
+  });
