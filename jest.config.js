@@ -10,4 +10,26 @@ const node = {
   transformIgnorePatterns: ['/node_modules/(?!(kysely|env-paths|is-safe-filename)/)'],
 };
 
-module.exports = { projects: [node], testTimeout: 120_000 };
+const untranspiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'kysely',
+];
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/e2e/{journeys,phone}/*.test.ts'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/e2e/support/phoneMocks.ts'],
+  moduleNameMapper: { ...alias, '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
+  transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
+});
+
+module.exports = {
+  projects: [node, phone('ios'), phone('android')],
+  testTimeout: 120_000,
+};

@@ -72,8 +72,12 @@ export const labelForm = z.object({
   favorite: label.favorite,
 });
 
+export const noteForm = z.object({ note: noteInput });
+
 export const followUpDaysForm = z.object({
-  days: wholeNumber(label.followUpDays).pipe(rowSchemas.profile.shape.defaultFollowUpDays),
+  defaultFollowUpDays: wholeNumber(label.followUpDays).pipe(
+    rowSchemas.profile.shape.defaultFollowUpDays,
+  ),
 });
 
 export type TrackValues = z.output<typeof trackForm>;

@@ -2,6 +2,7 @@
 import { plusDays, type Day } from './days';
 import type { Sending } from './newPitches';
 import type { Label, Method, ResponseStatus } from './rows';
+import { nameKey, searchable } from './text';
 
 /** A saved label, or a typed name that becomes one when the pitch is saved. */
 export interface LabelChoice extends Pick<
@@ -9,8 +10,21 @@ export interface LabelChoice extends Pick<
   'id' | 'name' | 'preferredMethod' | 'followUpDays' | 'submissionUrl' | 'favorite'
 > {
   searchText: string;
+  nameKey: string;
   lastMethod: Method | null;
 }
+
+export const typedLabel = (name: string): LabelChoice => ({
+  id: `typed ${nameKey(name)}`,
+  name,
+  nameKey: nameKey(name),
+  searchText: searchable(name),
+  preferredMethod: null,
+  lastMethod: null,
+  followUpDays: null,
+  submissionUrl: null,
+  favorite: false,
+});
 
 /** What the user set for one label. The rest follows its defaults. */
 export interface LabelTerms {

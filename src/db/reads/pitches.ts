@@ -2,7 +2,7 @@
 import { sql, type SqlBool } from 'kysely';
 
 import { historyOf } from '@/domain/history';
-import { isOpen, type Pitch } from '@/domain/pitchState';
+import { hasOldLink, isOpen, type Pitch } from '@/domain/pitchState';
 import type { Status } from '@/domain/rows';
 import { searchWords } from '@/domain/text';
 
@@ -90,12 +90,15 @@ export async function readPitchDetail(db: Db, id: string) {
     .where('submissionId', '=', id)
     .where(sql<SqlBool>`not deleted`)
     .execute();
-  // Only an accepted pitch shows what other labels hold.
-  const labelId = pitch.status === 'accepted' ? undefined : pitch.labelId;
+  // Other labels' pitches are shown only beside an acceptance or an old link.
+  const accepted = pitch.status === 'accepted';
+  const labelId = accepted || hasOldLink(pitch) ? undefined : pitch.labelId;
   const others = await newestFirst(matching(db, { trackId: pitch.trackId, labelId }))
     .where('id', '!=', id)
     .execute();
-  const holders = others.filter((other) => other.labelId !== pitch.labelId && isOpen(other));
+  const holders = others.filter(
+    (other) => accepted && other.labelId !== pitch.labelId && isOpen(other),
+  );
   const labels = await loadRows(
     db,
     'labels',
@@ -106,6 +109,7 @@ export async function readPitchDetail(db: Db, id: string) {
     pitch: { ...pitch, postponeCount: events.filter(({ type }) => type === 'postponed').length },
     history: historyOf(pitch, events),
     alsoSent: others.filter((other) => other.labelId === pitch.labelId),
+    sameVersion: [pitch, ...others.filter((other) => other.versionId === pitch.versionId)],
     holders,
     labels: Object.fromEntries(labels.map((label) => [label.id, label])),
   };

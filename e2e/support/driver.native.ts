@@ -1,0 +1,162 @@
+/** Runs journeys on the app's real routes under jest-expo's iOS and Android presets. */
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { act, cleanup, fireEvent, screen, within } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { Linking, Platform } from 'react-native';
+
+import { noonOf } from '@/domain/days';
+import { closeAccount } from '@/hooks/account';
+import { localQueries } from '@/hooks/reads';
+import { useAccountStore } from '@/store/account';
+import { useConfirmStore } from '@/store/confirm';
+import { refreshToday } from '@/store/today';
+
+import { NOW, seededAccount } from './account';
+import { withSteps } from './steps';
+import { completeSignInPage } from '../../server/testing/accounts';
+import { spawnServer } from '../../server/testing/process';
+
+export const { expect, phone } = globalThis;
+
+const TIMERS = ['Timeout', 'Interval', 'Immediate'].flatMap((name) => [`set${name}`, `clear${name}`]);
+const FRAMES = ['AnimationFrame', 'IdleCallback'].flatMap((name) => [`request${name}`, `cancel${name}`]);
+const doNotFake = [...TIMERS, ...FRAMES, 'hrtime', 'nextTick', 'performance', 'queueMicrotask'];
+const setTime = (now) => jest.useFakeTimers({ now, doNotFake, advanceTimers: true });
+
+let server;
+beforeAll(async () => {
+  server = await spawnServer();
+  phone.serverUrl = server.url;
+});
+afterAll(() => server.stop());
+
+beforeEach(() => {
+  phone.reset();
+  phone.folder = mkdtempSync(join(tmpdir(), 'phone-'));
+});
+afterEach(async () => {
+  phone.failingSql = null;
+  await act(() => closeAccount({ keepUnsent: false }));
+  await cleanup();
+  await act(() => useConfirmStore.getState().open?.answer(false));
+  localQueries.clear();
+  jest.useRealTimers();
+  rmSync(phone.folder, { recursive: true });
+});
+
+/** The top sheet while there is one, else the screen. */
+function front({ within: group } = {}) {
+  const sheet = screen.queryAllByTestId('modal').at(-1);
+  const top = sheet ? within(sheet) : screen;
+  return group ? within(top.getAllByLabelText(group).find(({ props }) => props.role === 'group')) : top;
+}
+
+const textOf = (node) =>
+  typeof node === 'string' ? node : node.props['aria-hidden'] ? '' : node.children.map(textOf).join('');
+const nameOf = (node) => node.props['aria-label'] ?? node.props.accessibilityLabel ?? textOf(node);
+const matches = (text, wanted) => (typeof wanted === 'string' ? text === wanted : wanted.test(text));
+
+/** A virtualised list keeps its rows in any order, and says where each one stands. */
+function inReadingOrder(nodes) {
+  const rowOf = (node) => (node ? (node.props.index ?? rowOf(node.parent)) : -1);
+  return [...nodes].sort((a, b) => rowOf(a) - rowOf(b));
+}
+
+const controls = (role, name, { within: group, ...state }) =>
+  inReadingOrder(front({ within: group }).queryAllByRole(role, state)).filter((node) => matches(nameOf(node), name));
+
+function phoneApp() {
+  const opened = [];
+  jest.spyOn(Linking, 'openURL').mockImplementation(async (url) => opened.push(url));
+  const pause = () => act(() => new Promise((resolve) => setTimeout(resolve, 10)));
+
+  async function find(what, lookUp) {
+    await app.until(() => [what, !!lookUp()], [what, true]);
+    return lookUp();
+  }
+  const enabled = (role, name, { nth = 0, ...where } = {}) =>
+    find(name, () => controls(role, name, { ...where, disabled: false })[nth]);
+  const box = (label) => find(label, () => front().queryAllByLabelText(label).find(({ type }) => type === 'TextInput'));
+
+  const app = withSteps(
+    {
+      opened,
+      pause,
+      /** Starts the app as after a cold launch. */
+      async open(now = NOW, initialUrl = '/') {
+        useAccountStore.setState(useAccountStore.getInitialState());
+        await renderRouter('src/app', { initialUrl });
+        await act(async () => jest.runOnlyPendingTimers());
+        setTime(now);
+        await act(refreshToday);
+      },
+      async start(seed, now) {
+        const account = await seededAccount(server.url, seed);
+        await app.open(now);
+        await app.signIn(account);
+        return account;
+      },
+      async signIn(account, button = 'Continue') {
+        phone.browser = async (url) => ({ type: 'success', url: await completeSignInPage(url, account) });
+        await app.press('button', button, {});
+        await find('the tabs', () => screen.queryByLabelText('Settings') && !useAccountStore.getState().signingIn);
+        await app.notSee('Getting your pitches…');
+      },
+      async tab(name) {
+        await fireEvent.press(await find(name, () => screen.queryAllByLabelText(name).at(-1)));
+        await pause();
+      },
+      async press(role, name, where) {
+        await fireEvent.press(await enabled(role, name, where));
+        await pause();
+      },
+      async doubleTap(name) {
+        const button = await enabled('button', name);
+        await act(() => [1, 2].forEach(() => button.props.onClick({ nativeEvent: {} })));
+      },
+      async fill(label, text) {
+        await fireEvent.changeText(await box(label), text);
+        await pause();
+      },
+      valueOf: async (label) => (await box(label)).props.value,
+      texts: (text) => inReadingOrder(front().queryAllByText(text)).map(textOf),
+      names: (role, name, state) => controls(role, name, state).map(nameOf),
+      async pickDate(title, day) {
+        const date = day.includes(':') ? new Date(`2000-01-01T${day}`) : noonOf(day);
+        if (Platform.OS === 'android') {
+          await app.press('button', new RegExp(`^${title}, `), {});
+          await act(() => phone.dialog.onValueChange({}, date));
+        } else {
+          await fireEvent(front().getByLabelText(title), 'valueChange', {}, date);
+          await fireEvent.press(front().getByRole('button', { name: 'Done' }));
+        }
+        await pause();
+      },
+      clipboard: () => phone.clipboard,
+      setClipboard: (text) => (phone.clipboard = text),
+      async setOffline(offline) {
+        if (offline) await server.kill();
+        else server = await spawnServer({ PORT: String(server.port), DATA_DIR: server.dataDir });
+        await act(() => phone.onConnection({ isConnected: !offline }));
+      },
+      setTime,
+      async exported() {
+        await app.tap('Export JSON backup');
+        const text = await find('the shared file', () => phone.files.get('shared'));
+        phone.files.clear();
+        return text;
+      },
+      async restore(text) {
+        phone.files.set('picked', text);
+        await app.tap('Restore from a backup');
+      },
+    },
+    expect,
+  );
+  return app;
+}
+
+export const test = (name, journey) => globalThis.test(name, () => journey({ app: phoneApp(), server }));

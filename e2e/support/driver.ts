@@ -1,0 +1,121 @@
+/** Runs journeys in Chromium. Jest takes `driver.native.ts` instead, for the phone presets. */
+import { readFileSync } from 'node:fs';
+
+import { test as base, expect } from '@playwright/test';
+
+import { NOW, seededAccount } from './account';
+import { withSteps } from './steps';
+import { spawnServer } from '../../server/testing/process';
+
+export { expect };
+
+export async function fillSignInPage(page, { name, password, create }, button = 'Continue') {
+  const opened = page.waitForEvent('popup');
+  await page.getByRole('button', { name: button, exact: true }).click();
+  const popup = await opened;
+  await popup.getByLabel('Email or username').fill(name);
+  await popup.getByLabel('Password', { exact: true }).fill(password);
+  await popup.getByRole('button', { name: create ? 'Create account' : 'Sign in', exact: true }).click();
+  if (create) await popup.getByRole('button', { name: 'Continue' }).click();
+}
+
+export function browserApp(page, serverUrl) {
+  const opened = [];
+  const shown = page.locator(':not([inert] *, [aria-hidden="true"], [aria-hidden="true"] *)');
+
+  /** Looked up afresh on each try: the top sheet while there is one, else the screen. */
+  const front = ({ within } = {}) => {
+    const top = page.locator('body:not(:has([aria-modal]))').or(page.locator('[aria-modal]')).last();
+    return within ? top.getByRole('group', { name: within, exact: true }) : top;
+  };
+  const box = (label) => front().getByRole('textbox', { name: label, exact: true }).and(shown);
+  const readingOrder = (locator, attribute) =>
+    locator.evaluateAll(
+      (nodes, name) =>
+        nodes
+          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+          .map((node) => (name && node.getAttribute(name)) || node.textContent),
+      attribute,
+    );
+
+  const app = withSteps(
+    {
+      opened,
+      async open(now = NOW) {
+        await page.clock.setSystemTime(now);
+        // A link opens a new window, which must never reach the real site.
+        await page.exposeFunction('recordOpened', (url) => opened.push(url));
+        await page.addInitScript(() => {
+          const open = window.open;
+          window.open = (url, ...rest) =>
+            url.startsWith(location.origin) ? open(url, ...rest) : window.recordOpened(url);
+        });
+        await page.goto(serverUrl);
+      },
+      async start(seed, now) {
+        const account = await seededAccount(serverUrl, seed);
+        await app.open(now);
+        await app.signIn(account);
+        return account;
+      },
+      async signIn(account, button) {
+        await fillSignInPage(page, account, button);
+        await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+        await app.notSee('Getting your pitches…');
+      },
+      pause: () => page.waitForTimeout(50),
+      tab: (name) => page.getByRole('tab', { name }).click(),
+      press: (role, name, { nth = 0, ...where }) =>
+        front(where).getByRole(role, { name, exact: true }).and(shown).nth(nth).click(),
+      doubleTap: (name) =>
+        front()
+          .getByRole('button', { name, exact: true })
+          .evaluate((button) => [button.click(), button.click()]),
+      fill: (label, text) => box(label).fill(text),
+      valueOf: (label) => box(label).inputValue(),
+      texts: (text) => readingOrder(front().getByText(text, { exact: true }).and(shown).filter({ visible: true })),
+      names: (role, name, state) =>
+        readingOrder(front().getByRole(role, { name, exact: true, ...state }).and(shown), 'aria-label'),
+      async pickDate(title, day) {
+        const input = front().locator(`input[aria-label="${title}"]`);
+        await input.fill(day);
+        await input.press('Enter');
+      },
+      clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
+      setClipboard: (text) => page.evaluate((value) => navigator.clipboard.writeText(value), text),
+      setOffline: (offline) => page.context().setOffline(offline),
+      setTime: (time) => page.clock.setSystemTime(time),
+      async exported() {
+        const download = page.waitForEvent('download');
+        await app.tap('Export JSON backup');
+        return readFileSync(await (await download).path(), 'utf8');
+      },
+      async restore(text) {
+        const chooser = page.waitForEvent('filechooser');
+        await app.tap('Restore from a backup');
+        const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
+        await (await chooser).setFiles(file);
+      },
+    },
+    expect,
+  );
+  return app;
+}
+
+export const test = base.extend({
+  server: [
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const server = await spawnServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+  app: async ({ page, server }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    await provide(browserApp(page, server.url));
+    expect(errors).toEqual([]);
+  },
+});

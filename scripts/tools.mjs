@@ -1,0 +1,28 @@
+// Runs the project's own command-line tools on the Node that runs this script.
+import { spawnSync } from 'node:child_process';
+import { join } from 'node:path';
+
+export const root = join(import.meta.dirname, '..');
+
+// Expo's command line would otherwise ask the network for versions and send telemetry.
+const env = {
+  ...process.env,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
+/** Shows the tool's output only when it fails, unless `verbose`. */
+export function run(script, args, { verbose = false } = {}) {
+  const result = spawnSync(process.execPath, [join(root, 'node_modules', script), ...args], {
+    cwd: root,
+    env,
+    stdio: verbose ? 'inherit' : 'pipe',
+    encoding: 'utf8',
+  });
+  if (result.status === 0) return;
+  if (!verbose) console.error(result.stdout, result.stderr);
+  process.exit(result.status ?? 1);
+}
+
+export const expo = (...args) => run('expo/bin/cli', args);

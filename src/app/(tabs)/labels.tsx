@@ -1,0 +1,63 @@
+/** Labels: the saved ones, favourites first. */
+import { useState } from 'react';
+
+import { FavouriteStar } from '@/components/labels/FavouriteStar';
+import { LabelFormSheet } from '@/components/labels/LabelFormSheet';
+import { LabelCircle } from '@/components/ui/Artwork';
+import { PillButton } from '@/components/ui/buttons';
+import { TabTitle } from '@/components/ui/headers';
+import { SearchBox } from '@/components/ui/inputs';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { TabList } from '@/components/ui/TabList';
+import { searchByName } from '@/domain/nameSearch';
+import { useLabels } from '@/hooks/labels';
+import { showLabel } from '@/hooks/navigation';
+import { dotted, t } from '@/i18n';
+import { METHOD_NAMES, pitchCount } from '@/i18n/terms';
+
+export default function LabelsRoute() {
+  const labels = useLabels();
+  const [query, setQuery] = useState('');
+  const [adding, setAdding] = useState(false);
+  const any = !!labels?.length;
+  const add = { label: t('Add label'), onPress: () => setAdding(true) };
+
+  const header = (
+    <>
+      <TabTitle title={t('Labels')} />
+      {(any || !!query) && <SearchBox name={t('Search labels')} onChange={setQuery} />}
+    </>
+  );
+  return (
+    <Screen inTabs header={header} floating={any && <PillButton icon="add" {...add} />}>
+      <TabList
+        data={labels && searchByName(labels, query)}
+        filterKey={query}
+        empty={
+          any
+            ? { icon: 'search', title: t('Nothing matches') }
+            : {
+                icon: 'albums-outline',
+                title: t('No labels yet'),
+                body: t('Save the labels that you pitch to, with how each likes its demos.'),
+                action: add,
+              }
+        }
+        renderItem={({ item }) => (
+          <Row
+            leading={<LabelCircle name={item.name} size={48} />}
+            title={item.name}
+            badge={item.favorite && <FavouriteStar />}
+            subtitle={dotted(
+              item.preferredMethod && METHOD_NAMES[item.preferredMethod],
+              pitchCount(item.pitchCount),
+            )}
+            onPress={() => showLabel(item.id)}
+          />
+        )}
+      />
+      {adding && <LabelFormSheet onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+/** Pitches: every pitch in one place, newest first. */
+import { useRef, useState } from 'react';
+
+import { logPitchAction, LogPitchButton } from '@/components/pitches/LogPitchButton';
+import { PitchFilters } from '@/components/pitches/PitchFilters';
+import { PitchRow } from '@/components/pitches/PitchRow';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
+import { TabTitle } from '@/components/ui/headers';
+import type { SearchBoxHandle } from '@/components/ui/inputs';
+import { Screen } from '@/components/ui/Screen';
+import { TabList } from '@/components/ui/TabList';
+import type { PitchFilter } from '@/db/reads/pitches';
+import { usePitchPages, useStatusCounts } from '@/hooks/pitches';
+import { t } from '@/i18n';
+
+const NO_PITCHES: EmptyStateProps = {
+  icon: 'paper-plane-outline',
+  title: t('No pitches yet'),
+  body: t('Log each demo that you send, and its whole story stays here.'),
+  action: logPitchAction,
+};
+const NO_MATCH: EmptyStateProps = {
+  icon: 'search',
+  title: t('Nothing matches'),
+  body: t('Try fewer words, or clear the filters.'),
+};
+
+export default function PitchesRoute() {
+  const search = useRef<SearchBoxHandle>(null);
+  const [filter, setFilter] = useState<PitchFilter>({});
+  const { rows, loadMore } = usePitchPages(filter);
+  const counts = useStatusCounts({});
+  const none = counts !== undefined && Object.keys(counts).length === 0;
+  const filtered = Object.values(filter).some(Boolean);
+
+  function clear() {
+    search.current?.clear();
+    setFilter({});
+  }
+
+  const header = (
+    <>
+      <TabTitle title={t('Pitches')} />
+      {(!none || filtered) && (
+        <PitchFilters
+          filter={filter}
+          searchRef={search}
+          onChange={(part) => setFilter((now) => ({ ...now, ...part }))}
+          onClear={filtered ? clear : null}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen inTabs header={header} floating={!none && <LogPitchButton />}>
+      <TabList
+        data={counts && rows}
+        filterKey={JSON.stringify(filter)}
+        onEndReached={loadMore}
+        empty={none ? NO_PITCHES : NO_MATCH}
+        renderItem={({ item }) => <PitchRow pitch={item} />}
+      />
+    </Screen>
+  );
+}

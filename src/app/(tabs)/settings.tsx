@@ -1,0 +1,56 @@
+/** Settings: follow-ups, sync, the backup and the account. */
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { FollowUpDaysRow } from '@/components/settings/FollowUpDaysRow';
+import { ReminderRows } from '@/components/settings/ReminderRows';
+import { SyncRows } from '@/components/settings/SyncRows';
+import { TaskRow } from '@/components/settings/TaskRow';
+import { Card, SectionTitle } from '@/components/ui/blocks';
+import { TabTitle } from '@/components/ui/headers';
+import { Screen } from '@/components/ui/Screen';
+import { restoreFromFile, shareBackup } from '@/hooks/backup';
+import { useProfile } from '@/hooks/profile';
+import { deleteAccount, signOut } from '@/hooks/session';
+import { t } from '@/i18n';
+import { space } from '@/theme/tokens';
+
+export default function SettingsRoute() {
+  const profile = useProfile();
+  return (
+    <Screen inTabs header={<TabTitle title={t('Settings')} />}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+        <SectionTitle small title={t('Follow-ups')} />
+        {profile && (
+          <Card>
+            <FollowUpDaysRow days={profile.defaultFollowUpDays} />
+            <ReminderRows profile={profile} />
+          </Card>
+        )}
+        <SectionTitle small title={t('Your data')} />
+        <Card>
+          <SyncRows />
+          <TaskRow icon="share-outline" label={t('Export JSON backup')} run={shareBackup} />
+          <TaskRow
+            icon="download-outline"
+            label={t('Restore from a backup')}
+            run={restoreFromFile}
+          />
+        </Card>
+        <SectionTitle small title={t('Account')} />
+        <Card>
+          <TaskRow icon="log-out-outline" label={t('Sign out')} run={signOut} />
+          <TaskRow
+            icon="trash-outline"
+            tone="error"
+            label={t('Delete account and data')}
+            run={deleteAccount}
+          />
+        </Card>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: space.lg, paddingBottom: space.xl },
+});

@@ -1,0 +1,82 @@
+/** Tracks: the catalogue. */
+import { useState } from 'react';
+
+import { TrackFormSheet } from '@/components/tracks/TrackFormSheet';
+import { TrackArtwork } from '@/components/ui/Artwork';
+import { PillButton } from '@/components/ui/buttons';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
+import { TabTitle } from '@/components/ui/headers';
+import { SearchBox } from '@/components/ui/inputs';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { TabList } from '@/components/ui/TabList';
+import { searchByName } from '@/domain/nameSearch';
+import { showTrack } from '@/hooks/navigation';
+import { useTracks } from '@/hooks/tracks';
+import { dotted, t } from '@/i18n';
+import { pitchCount } from '@/i18n/terms';
+
+export default function TracksRoute() {
+  const tracks = useTracks();
+  const [query, setQuery] = useState('');
+  const [wantsArchived, setWantsArchived] = useState(false);
+  const [adding, setAdding] = useState(false);
+  const any = !!tracks?.length;
+  const anyArchived = !!tracks?.some(({ archived }) => archived);
+  const showArchived = wantsArchived && anyArchived;
+  const add = { label: t('Add track'), onPress: () => setAdding(true) };
+
+  const header = (
+    <>
+      <TabTitle title={t('Tracks')} />
+      {(any || !!query) && <SearchBox name={t('Search tracks')} onChange={setQuery} />}
+      {anyArchived && (
+        <ChipWrap>
+          <Chip
+            role="checkbox"
+            icon="archive-outline"
+            label={t('Archived')}
+            checked={showArchived}
+            onPress={() => setWantsArchived(!showArchived)}
+          />
+        </ChipWrap>
+      )}
+    </>
+  );
+  return (
+    <Screen inTabs header={header} floating={any && <PillButton icon="add" {...add} />}>
+      <TabList
+        data={
+          tracks &&
+          searchByName(
+            tracks.filter(({ archived }) => archived === showArchived),
+            query,
+          )
+        }
+        filterKey={`${showArchived} ${query}`}
+        empty={
+          any
+            ? { icon: 'search', title: query ? t('Nothing matches') : t('Every track is archived') }
+            : {
+                icon: 'musical-notes-outline',
+                title: t('No tracks yet'),
+                body: t('Add a track, then a version with its demo link.'),
+                action: add,
+              }
+        }
+        renderItem={({ item }) => (
+          <Row
+            leading={<TrackArtwork id={item.id} title={item.title} />}
+            title={dotted(item.title, item.versionLabel)}
+            subtitle={dotted(
+              item.genre,
+              item.versionLabel ? pitchCount(item.pitchCount) : t('No version'),
+            )}
+            onPress={() => showTrack(item.id)}
+          />
+        )}
+      />
+      {adding && <TrackFormSheet onAdded={showTrack} onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+/** The root: starts the app, guards the routes, and hosts the sheets and messages. */
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { useFonts } from 'expo-font';
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { AppFrame } from '@/components/account/AppFrame';
+import { Failure, Interruption } from '@/components/account/Interruption';
+import { SyncBanner } from '@/components/account/SyncBanner';
+import { PitchSheetHost } from '@/components/pitches/PitchSheetHost';
+import { ConfirmHost } from '@/components/ui/ConfirmHost';
+import { NoticeHost } from '@/components/ui/NoticeHost';
+import { startApp } from '@/hooks/account';
+import { useDeviceEvents } from '@/hooks/lifecycle';
+import { localQueries } from '@/hooks/reads';
+import { t } from '@/i18n';
+import { useAccountStore } from '@/store/account';
+
+void SplashScreen.preventAutoHideAsync();
+
+const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, ...Ionicons.font };
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  useEffect(() => SplashScreen.hide(), []);
+  return (
+    <AppFrame>
+      <Failure error={error} onRetry={() => localQueries.resetQueries().then(retry)} />
+    </AppFrame>
+  );
+}
+
+function Routes() {
+  const signedIn = useAccountStore(({ account }) => account !== null);
+  useDeviceEvents();
+  return (
+    <>
+      <SyncBanner>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={signedIn}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="log" options={{ animation: 'slide_from_bottom' }} />
+            <Stack.Screen name="pitch/[id]" />
+            <Stack.Screen name="track/[id]" />
+            <Stack.Screen name="label/[id]" />
+          </Stack.Protected>
+          <Stack.Protected guard={!signedIn}>
+            <Stack.Screen name="sign-in" />
+          </Stack.Protected>
+          <Stack.Screen name="signed-in" options={{ animation: 'none' }} />
+        </Stack>
+      </SyncBanner>
+      <NoticeHost />
+      <PitchSheetHost />
+      <ConfirmHost />
+    </>
+  );
+}
+
+function Start() {
+  const phase = useAccountStore((state) => state.phase);
+  const startError = useAccountStore((state) => state.startError);
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const ready = (fontsLoaded || !!fontError) && (phase !== 'starting' || !!startError);
+
+  useEffect(() => {
+    if (useAccountStore.getState().phase === 'starting') void startApp();
+  }, []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  if (startError) return <Failure error={startError} onRetry={startApp} />;
+  if (phase === 'started') return <Routes />;
+  return (
+    <Interruption
+      icon="browsers-outline"
+      title={t('The app is open in another tab')}
+      body={t('Close that tab, and this one takes over.')}
+    />
+  );
+}
+
+export default function AppRoot() {
+  return (
+    <AppFrame>
+      <Start />
+    </AppFrame>
+  );
+}

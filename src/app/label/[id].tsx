@@ -1,0 +1,77 @@
+/** A label: how to reach it, and the pitches sent to it. */
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { LabelFormSheet } from '@/components/labels/LabelFormSheet';
+import { LinkCard } from '@/components/links/LinkCard';
+import { PitchRow } from '@/components/pitches/PitchRow';
+import { LabelCircle } from '@/components/ui/Artwork';
+import { Fact, SectionTitle } from '@/components/ui/blocks';
+import { Hero } from '@/components/ui/Hero';
+import { AbsentPage, HeroPage } from '@/components/ui/HeroPage';
+import { Words } from '@/components/ui/Words';
+import { deleteLabel } from '@/db/actions/labels';
+import { useLabel } from '@/hooks/labels';
+import { goBack, showQuickLog } from '@/hooks/navigation';
+import { usePitchPages } from '@/hooks/pitches';
+import { commit } from '@/hooks/writes';
+import { dotted, t } from '@/i18n';
+import { METHOD_NAMES, pitchCount } from '@/i18n/terms';
+import { askToConfirm } from '@/store/confirm';
+import { gradientOf } from '@/theme/artwork';
+
+export default function LabelRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const label = useLabel(id);
+  const { rows, loadMore } = usePitchPages({ labelId: id });
+  const [editing, setEditing] = useState(false);
+  if (!label) return <AbsentPage row={label} title={t('This label is not here')} />;
+
+  const { name, pitchCount: count, preferredMethod, followUpDays } = label;
+  const facts = dotted(
+    label.favorite && t('Favourite'),
+    preferredMethod && METHOD_NAMES[preferredMethod],
+    followUpDays !== null && t('follow up after {{count}} days', { count: followUpDays }),
+    pitchCount(count),
+  );
+
+  async function remove() {
+    if (count === 0)
+      return (await commit(deleteLabel(id), t('{{name}} deleted', { name }))) && goBack();
+    const rename = await askToConfirm({
+      title: t('{{name}} cannot be deleted', { name }),
+      body: `${t('It is part of {{count}} pitches, whose history needs it.', { count })} ${t('You can rename it instead.')}`,
+      yes: t('Rename'),
+    });
+    setEditing(rename);
+  }
+
+  return (
+    <HeroPage
+      title={name}
+      tint={gradientOf(id)[1]}
+      collapseAt={150}
+      menu={[
+        { icon: 'create-outline', label: t('Edit label'), onPress: () => setEditing(true) },
+        { icon: 'trash-outline', tone: 'error', label: t('Delete label'), onPress: remove },
+      ]}
+      data={rows}
+      onEndReached={loadMore}
+      ListEmptyComponent={rows && <Words tone="textSoft">{t('Nothing sent here yet.')}</Words>}
+      renderItem={({ item }) => (
+        <PitchRow pitch={item} title={item.trackTitle} subtitle={item.versionLabel} />
+      )}
+    >
+      <Hero
+        picture={<LabelCircle name={name} size={104} />}
+        name={name}
+        facts={facts}
+        onLogPitch={() => showQuickLog({ labelId: id })}
+      />
+      <Fact name={t('Contact note')} value={label.contactNote} />
+      {label.submissionUrl && <LinkCard url={label.submissionUrl} of={name} />}
+      <SectionTitle title={t('Pitches')} />
+      {editing && <LabelFormSheet label={label} onClose={() => setEditing(false)} />}
+    </HeroPage>
+  );
+}

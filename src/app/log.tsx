@@ -1,0 +1,50 @@
+/** Quick log: any tracks to any labels, in one save. */
+import { useLocalSearchParams } from 'expo-router';
+
+import { LogFooter } from '@/components/log/LogFooter';
+import { LogList } from '@/components/log/LogList';
+import { CloseBar } from '@/components/ui/headers';
+import { Screen } from '@/components/ui/Screen';
+import { logPitches } from '@/db/actions/logPitches';
+import { useLeaveGuard } from '@/hooks/forms';
+import { goBack, type LogStart } from '@/hooks/navigation';
+import { useQuickLog } from '@/hooks/quickLog';
+import { useSave } from '@/hooks/writes';
+import { t } from '@/i18n';
+import { tickLightly } from '@/lib/haptics';
+
+export default function QuickLogRoute() {
+  const log = useQuickLog(useLocalSearchParams<LogStart>());
+  const { tracks, labels, order, count } = log;
+  const { save, again, problem } = useSave();
+  const liftGuard = useLeaveGuard(log.unsaved);
+
+  async function saveThen(next: () => void) {
+    if (!order || !(await save(logPitches(order), t('{{count}} pitches logged', { count }))))
+      return;
+    tickLightly();
+    log.startAnother();
+    next();
+  }
+
+  function leave() {
+    liftGuard();
+    goBack();
+  }
+
+  return (
+    <Screen
+      header={<CloseBar title={t('Log pitch')} onClose={goBack} />}
+      footer={
+        <LogFooter
+          log={log}
+          failure={problem}
+          onSave={() => saveThen(leave)}
+          onSaveAndAdd={() => saveThen(again)}
+        />
+      }
+    >
+      {tracks && labels && <LogList log={log} tracks={tracks} labels={labels} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+/** A pitch: how it stands, the link as it was sent, and its history. */
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { LinkCard } from '@/components/links/LinkCard';
+import { Holders } from '@/components/pitches/Holders';
+import { OldLinkNotice } from '@/components/pitches/OldLinkNotice';
+import { PitchFormSheet } from '@/components/pitches/PitchFormSheet';
+import { PitchOverview } from '@/components/pitches/PitchOverview';
+import { PitchRow } from '@/components/pitches/PitchRow';
+import { Timeline } from '@/components/pitches/Timeline';
+import { Fact, Hint, SectionTitle } from '@/components/ui/blocks';
+import { AbsentPage, HeroPage } from '@/components/ui/HeroPage';
+import { deletePitch } from '@/db/actions/pitches';
+import { linkAsSent } from '@/domain/pitchState';
+import { goBack } from '@/hooks/navigation';
+import { usePitchDetail } from '@/hooks/pitches';
+import { commit } from '@/hooks/writes';
+import { dotted, t } from '@/i18n';
+import { askToConfirm } from '@/store/confirm';
+import { gradientOf } from '@/theme/artwork';
+
+export default function PitchRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const detail = usePitchDetail(id);
+  const [editing, setEditing] = useState(false);
+  if (!detail) return <AbsentPage row={detail} title={t('This pitch is not here')} />;
+
+  const { pitch, history, alsoSent, sameVersion, labels } = detail;
+  const { labelName, versionLabel } = pitch;
+  const url = linkAsSent(pitch);
+
+  async function remove() {
+    const confirmed = await askToConfirm({
+      title: t('Delete this pitch?'),
+      body: dotted(labelName, pitch.trackTitle, versionLabel),
+      yes: t('Delete'),
+      destructive: true,
+    });
+    if (confirmed && (await commit(deletePitch(id), t('Pitch deleted')))) goBack();
+  }
+
+  return (
+    <HeroPage
+      title={labelName}
+      tint={gradientOf(pitch.trackId)[0]}
+      collapseAt={60}
+      menu={[
+        { icon: 'create-outline', label: t('Edit pitch'), onPress: () => setEditing(true) },
+        { icon: 'trash-outline', tone: 'error', label: t('Delete pitch'), onPress: remove },
+      ]}
+      data={alsoSent}
+      renderItem={({ item }) => <PitchRow pitch={item} title={item.versionLabel} subtitle={null} />}
+    >
+      <PitchOverview pitch={pitch} />
+      {url ? (
+        <LinkCard url={url} of={versionLabel} />
+      ) : (
+        <Hint tone="textSoft" text={t('{{name}} has no demo link.', { name: versionLabel })} />
+      )}
+      <OldLinkNotice pitches={sameVersion} only={pitch} />
+      <Fact name={t('Note')} value={pitch.note} />
+      <Fact name={t('Contact note')} value={labels[pitch.labelId]?.contactNote} />
+      <Holders {...detail} />
+      <SectionTitle title={t('History')} />
+      <Timeline history={history} />
+      {alsoSent.length > 0 && (
+        <SectionTitle title={t('Also sent to {{name}}', { name: labelName })} />
+      )}
+      {editing && <PitchFormSheet pitch={pitch} onClose={() => setEditing(false)} />}
+    </HeroPage>
+  );
+}

@@ -1,0 +1,44 @@
+/** What surrounds every screen: one centred column that makes room for the keyboard. */
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ThemedPaper } from '@/components/ui/ThemedPaper';
+import { localQueries } from '@/hooks/reads';
+import { COLUMN_WIDTH, palette } from '@/theme/tokens';
+
+const navigationTheme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    background: palette.page,
+    card: palette.page,
+    primary: palette.accent,
+  },
+};
+
+export const AppFrame = ({ children }: { children: ReactNode }) => (
+  <GestureHandlerRootView style={styles.window}>
+    <StatusBar style="light" />
+    <QueryClientProvider client={localQueries}>
+      <ThemeProvider value={navigationTheme}>
+        {/* Android draws edge to edge and does not resize, so both phones need the padding. */}
+        <KeyboardAvoidingView behavior="padding" style={styles.window}>
+          <View style={styles.window}>
+            <ThemedPaper>
+              <View style={styles.column}>{children}</View>
+            </ThemedPaper>
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeProvider>
+    </QueryClientProvider>
+  </GestureHandlerRootView>
+);
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: palette.page },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+});

@@ -1,0 +1,80 @@
+/** Adds or edits a label. */
+import { useController, useWatch } from 'react-hook-form';
+
+import { LinkField } from '@/components/links/LinkField';
+import { METHOD_CHOICES } from '@/components/pitches/MethodChip';
+import { ChipWrap } from '@/components/ui/Chip';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { FieldFrame, FormField, FormSwitch } from '@/components/ui/FormField';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { addLabel, editLabel } from '@/db/actions/labels';
+import { labelForm } from '@/domain/forms';
+import { nameTaken } from '@/domain/labels';
+import type { Label } from '@/domain/rows';
+import { nameKey } from '@/domain/text';
+import { useSchemaForm } from '@/hooks/forms';
+import { useLabelChoices } from '@/hooks/labels';
+import { useDefaultDays } from '@/hooks/profile';
+import { say, t } from '@/i18n';
+
+const PREFERENCES = [{ value: null, label: t('No preference') }, ...METHOD_CHOICES];
+
+export function LabelFormSheet({ label, onClose }: { label?: Label; onClose: () => void }) {
+  const defaultDays = useDefaultDays();
+  const { form, onlyChanged } = useSchemaForm(labelForm, {
+    name: label?.name ?? '',
+    preferredMethod: label?.preferredMethod ?? null,
+    contactNote: label?.contactNote ?? '',
+    submissionUrl: label?.submissionUrl ?? '',
+    followUpDays: String(label?.followUpDays ?? ''),
+    favorite: label?.favorite ?? false,
+  });
+  const { control } = form;
+  const { field: method } = useController({ control, name: 'preferredMethod' });
+  const typedKey = nameKey(useWatch({ control, name: 'name' }));
+  const twin = useLabelChoices()?.find(
+    (other) => other.nameKey === typedKey && other.id !== label?.id,
+  );
+
+  return (
+    <FormSheet
+      title={label ? t('Edit label') : t('Add label')}
+      form={form}
+      action={(values) => (label ? editLabel(label.id, onlyChanged(values)) : addLabel(values))}
+      undoableAs={label ? t('Label edited') : t('Label added')}
+      blocked={!!twin}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        field="name"
+        label={t('Label name')}
+        placeholder={t('Required')}
+        problem={twin && say(nameTaken(twin.name))}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={!label}
+      />
+      <FieldFrame label={t('Preferred method')}>
+        <ChipWrap>
+          <ChoiceChip
+            name={t('Preferred method')}
+            choices={PREFERENCES}
+            value={method.value}
+            onChange={method.onChange}
+          />
+        </ChipWrap>
+      </FieldFrame>
+      <FormField control={control} field="contactNote" label={t('Contact note')} multiline />
+      <LinkField control={control} field="submissionUrl" label={t('Submission link')} />
+      <FormField
+        control={control}
+        field="followUpDays"
+        label={t('Follow-up days')}
+        placeholder={t('{{days}}, as in Settings', { days: defaultDays })}
+        inputMode="numeric"
+      />
+      <FormSwitch control={control} field="favorite" label={t('Favourite')} />
+    </FormSheet>
+  );
+}

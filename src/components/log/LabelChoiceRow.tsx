@@ -1,0 +1,80 @@
+/** A label in Quick log. Once ticked it shows its own method and follow-up date. */
+import { StyleSheet, View } from 'react-native';
+
+import { FavouriteStar } from '@/components/labels/FavouriteStar';
+import { FollowUpField } from '@/components/pitches/dateFields';
+import { MethodChip } from '@/components/pitches/MethodChip';
+import { LABEL_CIRCLE_SIZE, LabelCircle } from '@/components/ui/Artwork';
+import { Hint } from '@/components/ui/blocks';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Words } from '@/components/ui/Words';
+import { followUpProblem } from '@/domain/pitchDates';
+import type { LabelChoice } from '@/domain/pitchDraft';
+import { openLink } from '@/hooks/links';
+import type { QuickLog } from '@/hooks/quickLog';
+import { dotted, say, t } from '@/i18n';
+import { useToday } from '@/store/today';
+import { space } from '@/theme/tokens';
+
+import { pastOf } from './labelPast';
+
+export function LabelChoiceRow({ label, log }: { label: LabelChoice; log: QuickLog }) {
+  const { id, name, submissionUrl } = label;
+  const past = pastOf(id, log.picks, useToday());
+  const terms = log.recipients.find(({ labelId }) => labelId === id);
+  return (
+    <View role="group" aria-label={name}>
+      <Row
+        role="checkbox"
+        aria-checked={!!terms}
+        aria-label={dotted(name, ...past.map(({ text }) => text))}
+        leading={<LabelCircle name={name} />}
+        title={name}
+        badge={label.favorite && <FavouriteStar />}
+        mark={
+          <Icon
+            name={terms ? 'checkmark-circle' : 'ellipse-outline'}
+            size={26}
+            tone={terms ? 'accent' : 'textFaint'}
+          />
+        }
+        onPress={() => log.toggleLabel(id)}
+      >
+        {past.map(({ text, warning }, line) => (
+          <Words key={line} kind="caption" tone={warning ? 'warning' : undefined}>
+            {text}
+          </Words>
+        ))}
+      </Row>
+      {terms && (
+        <View style={styles.terms}>
+          <ChipWrap>
+            <MethodChip value={terms.method} onChange={(method) => log.setTerms(id, { method })} />
+            {!log.outcome && (
+              <FollowUpField
+                sentDate={log.sentDate}
+                value={terms.followUpDate}
+                check={(day) => followUpProblem(day, log.sentDate)}
+                onChange={(followUpDate) => log.setTerms(id, { followUpDate })}
+              />
+            )}
+            {submissionUrl && (
+              <Chip
+                icon="open-outline"
+                label={t('Submission page')}
+                onPress={() => openLink(submissionUrl)}
+              />
+            )}
+          </ChipWrap>
+          <Hint text={terms.problem && say(terms.problem)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  terms: { marginLeft: LABEL_CIRCLE_SIZE + space.md, marginTop: -space.xs },
+});

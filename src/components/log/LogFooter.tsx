@@ -1,0 +1,80 @@
+/** What holds for every pitch of the form, and Save. */
+import { useState } from 'react';
+
+import { ReplyDateField, SentDateField } from '@/components/pitches/dateFields';
+import { Hint } from '@/components/ui/blocks';
+import { PillButton, TextButton } from '@/components/ui/buttons';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { TextBox } from '@/components/ui/inputs';
+import { RESPONSES } from '@/domain/rows';
+import { useKeyboardUp } from '@/hooks/keyboard';
+import type { QuickLog } from '@/hooks/quickLog';
+import { t } from '@/i18n';
+import { STATUS_NAMES } from '@/i18n/terms';
+import { useToday } from '@/store/today';
+
+const OUTCOMES = [
+  { value: null, label: t('No outcome yet') },
+  ...RESPONSES.map((value) => ({ value, label: STATUS_NAMES[value] })),
+];
+
+interface Props {
+  log: QuickLog;
+  /** Why the last save failed. */
+  failure: string | null;
+  onSave: () => void;
+  onSaveAndAdd: () => void;
+}
+
+export function LogFooter({ log, failure, onSave, onSaveAndAdd }: Props) {
+  const { draft, sentDate, outcome, count, order, change } = log;
+  const today = useToday();
+  const keyboardUp = useKeyboardUp();
+  const [noting, setNoting] = useState(false);
+  return (
+    <>
+      <ChipWrap>
+        <SentDateField value={sentDate} onChange={(day) => change({ sentDate: day })} />
+        {sentDate < today && (
+          <ChoiceChip
+            name={t('Outcome')}
+            choices={OUTCOMES}
+            value={draft.outcome}
+            onChange={(value) => change({ outcome: value })}
+          />
+        )}
+        {outcome && (
+          <ReplyDateField
+            sentDate={sentDate}
+            value={outcome.respondedAt}
+            onChange={(respondedAt) => change({ respondedAt })}
+          />
+        )}
+        {!noting && (
+          <Chip icon="create-outline" label={t('Add note')} onPress={() => setNoting(true)} />
+        )}
+      </ChipWrap>
+      {noting && (
+        <TextBox
+          name={t('Note')}
+          placeholder={t('Note')}
+          value={draft.note}
+          onChangeText={(note) => change({ note })}
+          multiline
+          autoFocus
+        />
+      )}
+      <Hint text={log.problem ?? failure} />
+      {/* Above Save, so that Save stays under the thumb when this appears. */}
+      {order && !keyboardUp && (
+        <TextButton label={t('Save and add another')} onPress={onSaveAndAdd} />
+      )}
+      <PillButton
+        label={count > 1 ? t('Save {{count}} pitches', { count }) : t('Save')}
+        disabled={!order}
+        onPress={onSave}
+      />
+    </>
+  );
+}

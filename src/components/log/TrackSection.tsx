@@ -1,0 +1,122 @@
+/** The tracks of Quick log: recent ones as tiles, the rest by search, and new ones added in place. */
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TrackFormSheet } from '@/components/tracks/TrackFormSheet';
+import { TrackPicker } from '@/components/tracks/TrackPicker';
+import { VersionFormSheet } from '@/components/tracks/VersionFormSheet';
+import { SectionTitle } from '@/components/ui/blocks';
+import { TextButton } from '@/components/ui/buttons';
+import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
+import { Words } from '@/components/ui/Words';
+import type { TrackChoice } from '@/db/reads/tracks';
+import { searchByName } from '@/domain/nameSearch';
+import type { QuickLog } from '@/hooks/quickLog';
+import { t } from '@/i18n';
+import { space } from '@/theme/tokens';
+
+import { TrackTile } from './TrackTile';
+import { VersionChoice } from './VersionChoice';
+
+const RECENT_TILES = 4;
+const FOUND_TILES = 8;
+
+type OpenSheet = { kind: 'all' | 'track' } | { kind: 'version'; trackId: string } | null;
+
+export function TrackSection({ log, tracks }: { log: QuickLog; tracks: TrackChoice[] }) {
+  const search = useRef<SearchBoxHandle>(null);
+  const [query, setQuery] = useState('');
+  const [sheet, setSheet] = useState<OpenSheet>(null);
+  const close = () => setSheet(null);
+  const ticked = Object.keys(log.draft.tracks);
+  const active = tracks.filter(({ archived }) => !archived);
+
+  // A tile that was shown once keeps its place, whatever is ticked, added or synced later.
+  const [placed, setPlaced] = useState<string[]>([]);
+  const recent = active.slice(0, RECENT_TILES).map(({ id }) => id);
+  const wanted = [...new Set([...placed, ...recent, ...ticked])];
+  if (wanted.length > placed.length) setPlaced(wanted);
+
+  const searching = query.trim() !== '';
+  const tiles = searching
+    ? searchByName(active, query).slice(0, FOUND_TILES)
+    : wanted.flatMap((id) =>
+        tracks.filter((track) => track.id === id && (!track.archived || ticked.includes(id))),
+      );
+  const pickOf = (id: string) => log.picks.find(({ track }) => track.id === id);
+  const hasMore = active.length > RECENT_TILES;
+
+  return (
+    <View>
+      <SectionTitle
+        small
+        title={t('Tracks')}
+        action={
+          <>
+            <TextButton label={t('Add track')} onPress={() => setSheet({ kind: 'track' })} />
+            {hasMore && (
+              <TextButton label={t('All tracks')} onPress={() => setSheet({ kind: 'all' })} />
+            )}
+          </>
+        }
+      />
+      {hasMore && <SearchBox ref={search} name={t('Find a track')} onChange={setQuery} />}
+      {tiles.length === 0 && (
+        <Words tone="textSoft">
+          {searching ? t('Nothing matches') : t('Add the track that you sent.')}
+        </Words>
+      )}
+      <View style={styles.grid}>
+        {tiles.map((track) => (
+          <TrackTile
+            key={track.id}
+            track={track}
+            versionLabel={pickOf(track.id)?.version?.label}
+            checked={ticked.includes(track.id)}
+            onPress={() => log.toggleTrack(track.id)}
+          />
+        ))}
+      </View>
+      {log.picks.map((pick) => (
+        <VersionChoice
+          key={pick.track.id}
+          pick={pick}
+          onPick={(versionId) => log.pickVersion(pick.track.id, versionId)}
+          onAdd={() => setSheet({ kind: 'version', trackId: pick.track.id })}
+        />
+      ))}
+
+      {sheet?.kind === 'all' && (
+        <TrackPicker
+          title={t('All tracks')}
+          chosenIds={ticked}
+          onPick={({ id }) => log.toggleTrack(id)}
+          onClose={close}
+        />
+      )}
+      {sheet?.kind === 'track' && (
+        <TrackFormSheet
+          title={tiles.length === 0 ? query : ''}
+          onClose={close}
+          onAdded={(trackId) => {
+            search.current?.clear();
+            log.pickVersion(trackId, null);
+            setSheet({ kind: 'version', trackId });
+          }}
+        />
+      )}
+      {sheet?.kind === 'version' && (
+        <VersionFormSheet
+          trackId={sheet.trackId}
+          siblings={pickOf(sheet.trackId)?.versions ?? []}
+          onAdded={(versionId) => log.pickVersion(sheet.trackId, versionId)}
+          onClose={close}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
+});

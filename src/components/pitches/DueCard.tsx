@@ -1,0 +1,42 @@
+/** A pitch on Today, with what can be done about it. */
+import { Card } from '@/components/ui/blocks';
+import { IconButton } from '@/components/ui/buttons';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Row';
+import { daysBetween } from '@/domain/days';
+import type { Pitch } from '@/domain/pitchState';
+import { showPitch } from '@/hooks/navigation';
+import { dotted, t } from '@/i18n';
+import { STATUS_NAMES } from '@/i18n/terms';
+import { openPitchSheet } from '@/store/pitchSheet';
+import { useToday } from '@/store/today';
+
+import { PitchArtwork } from './PitchRow';
+import { Badge } from './StatusPill';
+
+export function DueCard({ pitch, overdue }: { pitch: Pitch; overdue: boolean }) {
+  const count = daysBetween(pitch.sentDate, useToday());
+  const sent = count > 0 ? t('sent {{count}} days ago', { count }) : t('sent today');
+  const interested = pitch.status === 'interested' && STATUS_NAMES.interested;
+  return (
+    <Card>
+      <Row
+        leading={<PitchArtwork pitch={pitch} size={48} />}
+        title={pitch.labelName}
+        subtitle={dotted(pitch.trackTitle, pitch.versionLabel)}
+        detail={dotted(interested, sent)}
+        mark={overdue && <Badge label={t('Overdue')} tone="warning" />}
+        onPress={() => showPitch(pitch.id)}
+      />
+      <ChipWrap>
+        <Chip label={t('Mark response')} onPress={() => openPitchSheet('response', pitch)} />
+        <Chip label={t('Postpone')} onPress={() => openPitchSheet('postpone', pitch)} />
+        <IconButton
+          icon="arrow-redo-outline"
+          label={t('I followed up')}
+          onPress={() => openPitchSheet('followedUp', pitch)}
+        />
+      </ChipWrap>
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+/** "I followed up" and "Reopen": each records a note and sets the next follow-up. */
+import { useState } from 'react';
+
+import { ChipWrap } from '@/components/ui/Chip';
+import { FormField } from '@/components/ui/FormField';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { Words } from '@/components/ui/Words';
+import { markFollowedUp, reopenPitch } from '@/db/actions/pitches';
+import { laterDay, plusDays, type Day } from '@/domain/days';
+import { noteForm } from '@/domain/forms';
+import { nextFollowUpProblem } from '@/domain/pitchDates';
+import type { Pitch } from '@/domain/pitchState';
+import { useSchemaForm } from '@/hooks/forms';
+import { useLabel } from '@/hooks/labels';
+import { useDefaultDays } from '@/hooks/profile';
+import { dotted, t } from '@/i18n';
+import { closePitchSheet } from '@/store/pitchSheet';
+import { useToday } from '@/store/today';
+
+import { FollowUpField } from './dateFields';
+
+const KINDS = {
+  followedUp: { title: t('I followed up'), done: t('Follow-up recorded'), action: markFollowedUp },
+  reopen: { title: t('Reopen'), done: t('Pitch reopened'), action: reopenPitch },
+};
+
+interface Props {
+  kind: keyof typeof KINDS;
+  pitch: Pitch;
+  note: string;
+}
+
+export function NextFollowUpSheet({ kind, pitch, note }: Props) {
+  const { title, done, action } = KINDS[kind];
+  const today = useToday();
+  const defaultDays = useDefaultDays();
+  const label = useLabel(pitch.labelId);
+  const { form } = useSchemaForm(noteForm, { note });
+  const [chosen, setChosen] = useState<Day | null>(null);
+  const next =
+    chosen ?? plusDays(laterDay(today, pitch.sentDate), label?.followUpDays ?? defaultDays);
+
+  return (
+    <FormSheet
+      title={title}
+      form={form}
+      action={(values) => action(pitch.id, next, values.note)}
+      undoableAs={done}
+      blocked={label === undefined}
+      onClose={closePitchSheet}
+    >
+      <Words tone="textSoft">{dotted(pitch.labelName, pitch.trackTitle, pitch.versionLabel)}</Words>
+      <FormField
+        control={form.control}
+        field="note"
+        label={t('Note')}
+        placeholder={t('Optional')}
+        multiline
+      />
+      <ChipWrap>
+        <FollowUpField
+          sentDate={pitch.sentDate}
+          value={next}
+          check={(day) => nextFollowUpProblem(day, pitch.sentDate, today)}
+          onChange={setChosen}
+        />
+      </ChipWrap>
+    </FormSheet>
+  );
+}

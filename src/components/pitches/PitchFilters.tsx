@@ -1,0 +1,100 @@
+/** The search box and chips above Pitches. They all combine. */
+import { useState, type Ref } from 'react';
+
+import { LabelPicker } from '@/components/labels/LabelPicker';
+import { TrackPicker } from '@/components/tracks/TrackPicker';
+import { Chip, ChipStrip, ChipWrap } from '@/components/ui/Chip';
+import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
+import type { PitchFilter } from '@/db/reads/pitches';
+import { STATUSES } from '@/domain/rows';
+import { useStatusCounts } from '@/hooks/pitches';
+import { t } from '@/i18n';
+import { STATUS_NAMES } from '@/i18n/terms';
+
+interface Props {
+  filter: PitchFilter;
+  onChange: (part: PitchFilter) => void;
+  /** Null while nothing is filtered. */
+  onClear: (() => void) | null;
+  searchRef: Ref<SearchBoxHandle>;
+}
+
+export function PitchFilters({ filter, onChange, onClear, searchRef }: Props) {
+  const counts = useStatusCounts(filter);
+  const [picking, setPicking] = useState<'track' | 'label' | null>(null);
+  const [names, setNames] = useState({ track: '', label: '' });
+  const { status, trackId, labelId } = filter;
+  const total = Object.values(counts ?? {}).reduce((sum, count) => sum + count, 0);
+  const counted = (name: string, count = 0) => (counts ? `${name} ${count}` : name);
+
+  const pickerChip = (
+    kind: 'track' | 'label',
+    name: string,
+    id: string | undefined,
+    clear: PitchFilter,
+  ) =>
+    id ? (
+      <Chip
+        filled
+        icon="close"
+        label={names[kind]}
+        name={t('Remove filter: {{name}}', { name: names[kind] })}
+        onPress={() => onChange(clear)}
+      />
+    ) : (
+      <Chip opens label={name} onPress={() => setPicking(kind)} />
+    );
+
+  return (
+    <>
+      <SearchBox
+        ref={searchRef}
+        name={t('Search pitches')}
+        placeholder={t('Track, label, version or note')}
+        onChange={(search) => onChange({ search })}
+      />
+      <ChipStrip>
+        <Chip
+          label={counted(t('All'), total)}
+          checked={!status}
+          onPress={() => onChange({ status: undefined })}
+        />
+        {STATUSES.map((each) => (
+          <Chip
+            key={each}
+            label={counted(STATUS_NAMES[each], counts?.[each])}
+            checked={status === each}
+            onPress={() => onChange({ status: each })}
+          />
+        ))}
+      </ChipStrip>
+      <ChipWrap>
+        {pickerChip('track', t('Track'), trackId, { trackId: undefined })}
+        {pickerChip('label', t('Label'), labelId, { labelId: undefined })}
+        {onClear && <Chip label={t('Clear filters')} tone="accent" onPress={onClear} />}
+      </ChipWrap>
+      {picking === 'track' && (
+        <TrackPicker
+          title={t('Track')}
+          chosenIds={[]}
+          onPick={({ id, title }) => {
+            setNames({ ...names, track: title });
+            onChange({ trackId: id });
+          }}
+          onClose={() => setPicking(null)}
+        />
+      )}
+      {picking === 'label' && (
+        <LabelPicker
+          title={t('Label')}
+          chosenIds={[]}
+          onPick={({ id, name }) => {
+            setNames({ ...names, label: name });
+            onChange({ labelId: id });
+          }}
+          onClose={() => setPicking(null)}
+        />
+      )}
+    </>
+  );
+}

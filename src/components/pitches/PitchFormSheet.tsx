@@ -1,0 +1,112 @@
+/** Corrects a pitch's version, label, method, dates or note. */
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { LabelPicker } from '@/components/labels/LabelPicker';
+import { Hint } from '@/components/ui/blocks';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { FieldFrame, FormField } from '@/components/ui/FormField';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { editPitch } from '@/db/actions/pitches';
+import { followUpProblem } from '@/domain/pitchDates';
+import { dateProblems, pitchForm, type PitchValues } from '@/domain/pitchEdit';
+import { isOpen, type Pitch } from '@/domain/pitchState';
+import { useSchemaForm } from '@/hooks/forms';
+import { useVersions } from '@/hooks/tracks';
+import { say, t } from '@/i18n';
+import { useToday } from '@/store/today';
+
+import { FollowUpField, ReplyDateField, SentDateField } from './dateFields';
+import { MethodChip } from './MethodChip';
+
+const CHOICES = ['versionId', 'method', 'sentDate', 'followUpDate', 'respondedAt'] as const;
+
+export function PitchFormSheet({ pitch, onClose }: { pitch: Pitch; onClose: () => void }) {
+  const today = useToday();
+  const versions = useVersions(pitch.trackId) ?? [];
+  const [opened] = useState(() => ({
+    ...pitchForm.parse({ ...pitch, note: '' }),
+    note: pitch.note ?? '',
+  }));
+  const { form, onlyChanged } = useSchemaForm(pitchForm, opened);
+  const [versionId, method, sentDate, followUpDate, respondedAt] = useWatch({
+    control: form.control,
+    name: CHOICES,
+  });
+  const [label, setLabel] = useState({ id: pitch.labelId, name: pitch.labelName });
+  const [pickingLabel, setPickingLabel] = useState(false);
+
+  const setter = (field: keyof PitchValues) => (value: string | null) =>
+    form.setValue(field, value, { shouldDirty: true, shouldValidate: true });
+  const problems = Object.values(
+    dateProblems(opened, { sentDate, followUpDate, respondedAt }, today),
+  ).filter((problem) => problem !== null);
+
+  return (
+    <>
+      <FormSheet
+        title={t('Edit pitch')}
+        form={form}
+        action={(values) => editPitch(pitch.id, onlyChanged(values))}
+        undoableAs={t('Pitch edited')}
+        blocked={problems.length > 0}
+        onClose={onClose}
+      >
+        <FieldFrame label={t('Version, label and method')}>
+          <ChipWrap>
+            <ChoiceChip
+              name={t('Version')}
+              value={versionId}
+              choices={versions.map((version) => ({ value: version.id, label: version.label }))}
+              onChange={setter('versionId')}
+            />
+            <Chip
+              opens
+              label={label.name}
+              name={`${t('Label')}: ${label.name}`}
+              onPress={() => setPickingLabel(true)}
+            />
+            <MethodChip value={method} onChange={setter('method')} />
+          </ChipWrap>
+        </FieldFrame>
+        <FieldFrame label={t('Dates')}>
+          <ChipWrap>
+            <SentDateField value={sentDate} onChange={setter('sentDate')} />
+            {(isOpen(pitch) || opened.followUpDate) && (
+              <FollowUpField
+                sentDate={sentDate}
+                value={followUpDate}
+                check={(day) => followUpProblem(day, sentDate)}
+                onChange={setter('followUpDate')}
+                onClear={() => setter('followUpDate')(null)}
+              />
+            )}
+            {respondedAt && (
+              <ReplyDateField
+                sentDate={sentDate}
+                value={respondedAt}
+                onChange={setter('respondedAt')}
+              />
+            )}
+          </ChipWrap>
+          {problems.map((problem) => (
+            <Hint key={problem.key} text={say(problem)} />
+          ))}
+        </FieldFrame>
+        <FormField control={form.control} field="note" label={t('Note')} multiline />
+      </FormSheet>
+      {pickingLabel && (
+        <LabelPicker
+          title={t('Label')}
+          chosenIds={[label.id]}
+          onPick={(picked) => {
+            setLabel(picked);
+            setter('labelId')(picked.id);
+          }}
+          onClose={() => setPickingLabel(false)}
+        />
+      )}
+    </>
+  );
+}

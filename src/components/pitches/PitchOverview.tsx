@@ -1,0 +1,76 @@
+/** The top of a pitch's screen: who has what, how it stands, and what can be done next. */
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, ChipWrap } from '@/components/ui/Chip';
+import { Tappable } from '@/components/ui/Tappable';
+import { Words } from '@/components/ui/Words';
+import { dueDateOf, isOpen, type Pitch } from '@/domain/pitchState';
+import { showLabel, showTrack } from '@/hooks/navigation';
+import { useDefaultDays } from '@/hooks/profile';
+import { dotted, t } from '@/i18n';
+import { dayInSentence } from '@/i18n/dates';
+import { BY_METHOD } from '@/i18n/terms';
+import { openPitchSheet } from '@/store/pitchSheet';
+import { useToday } from '@/store/today';
+import { space } from '@/theme/tokens';
+
+import { NewVersionChip } from './NewVersionChip';
+import { PitchArtwork } from './PitchRow';
+import { StatusPill } from './StatusPill';
+
+export function PitchOverview({ pitch }: { pitch: Pitch }) {
+  const today = useToday();
+  const due = dueDateOf(pitch, useDefaultDays());
+  const on = (day: string) => dayInSentence(day, today);
+  const standing = dotted(
+    t('Sent {{day}} {{how}}', { day: on(pitch.sentDate), how: BY_METHOD[pitch.method] }),
+    pitch.respondedAt && t('marked {{day}}', { day: on(pitch.respondedAt) }),
+    due && t('follow up {{day}}', { day: on(due) }),
+    due !== null && due < today && t('overdue'),
+    pitch.postponeCount > 0 && t('postponed {{count}} times', { count: pitch.postponeCount }),
+  );
+
+  return (
+    <View style={styles.overview}>
+      <View style={styles.line}>
+        <Tappable
+          aria-label={t('Open track {{name}}', { name: pitch.trackTitle })}
+          onPress={() => showTrack(pitch.trackId)}
+        >
+          <PitchArtwork pitch={pitch} size={76} />
+        </Tappable>
+        <Tappable style={styles.fill} onPress={() => showLabel(pitch.labelId)}>
+          <Words kind={pitch.labelName.length > 40 ? 'name' : 'title'}>{pitch.labelName}</Words>
+          <Words>{dotted(pitch.trackTitle, pitch.versionLabel)}</Words>
+        </Tappable>
+      </View>
+      <View style={styles.line}>
+        <StatusPill pitch={pitch} />
+        <Words kind="caption" style={styles.fill}>
+          {standing}
+        </Words>
+      </View>
+      <ChipWrap>
+        <Chip filled label={t('Mark response')} onPress={() => openPitchSheet('response', pitch)} />
+        {isOpen(pitch) ? (
+          <>
+            <Chip
+              label={due ? t('Postpone') : t('Set follow-up')}
+              onPress={() => openPitchSheet('postpone', pitch)}
+            />
+            <Chip label={t('I followed up')} onPress={() => openPitchSheet('followedUp', pitch)} />
+          </>
+        ) : (
+          <Chip label={t('Reopen')} onPress={() => openPitchSheet('reopen', pitch)} />
+        )}
+        {pitch.status === 'interested' && <NewVersionChip pitch={pitch} />}
+      </ChipWrap>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+/** A pitch in a list. It opens the pitch, and its pill marks a response. */
+import type { ReactNode } from 'react';
+
+import { TrackArtwork } from '@/components/ui/Artwork';
+import { Row } from '@/components/ui/Row';
+import { Words } from '@/components/ui/Words';
+import { hasOldLink, isOverdue, type Pitch } from '@/domain/pitchState';
+import { showPitch } from '@/hooks/navigation';
+import { useDefaultDays } from '@/hooks/profile';
+import { dotted, t } from '@/i18n';
+import { dayAlone } from '@/i18n/dates';
+import { METHOD_NAMES } from '@/i18n/terms';
+import { useToday } from '@/store/today';
+
+import { StatusPill } from './StatusPill';
+
+interface Props {
+  pitch: Pitch;
+  /** A list inside a track or a label leaves out what its screen already says. */
+  title?: string;
+  subtitle?: string | null;
+  leading?: ReactNode;
+}
+
+export const PitchArtwork = ({ pitch, size }: { pitch: Pitch; size?: number }) => (
+  <TrackArtwork id={pitch.trackId} title={pitch.trackTitle} size={size} />
+);
+
+export function PitchRow({
+  pitch,
+  title = pitch.labelName,
+  subtitle = dotted(pitch.trackTitle, pitch.versionLabel),
+  leading,
+}: Props) {
+  const today = useToday();
+  const overdue = isOverdue(pitch, useDefaultDays(), today);
+  const warnings = dotted(overdue && t('overdue'), hasOldLink(pitch) && t('old link'));
+  const sent = dotted(dayAlone(pitch.sentDate, today), METHOD_NAMES[pitch.method]);
+  return (
+    <Row
+      aria-label={dotted(pitch.labelName, pitch.trackTitle, pitch.versionLabel, sent, warnings)}
+      leading={leading ?? <PitchArtwork pitch={pitch} />}
+      title={title}
+      subtitle={subtitle}
+      onPress={() => showPitch(pitch.id)}
+      controls={<StatusPill pitch={pitch} />}
+    >
+      <Words kind="caption" tone="textFaint">
+        {sent}
+        {!!warnings && <Words kind="caption" tone="warning">{` · ${warnings}`}</Words>}
+      </Words>
+    </Row>
+  );
+}

@@ -1,0 +1,35 @@
+/** Says which pitch a sheet acts on. */
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/buttons';
+import { Row } from '@/components/ui/Row';
+import type { Pitch } from '@/domain/pitchState';
+import { dotted, t } from '@/i18n';
+import { dayInSentence } from '@/i18n/dates';
+import { useToday } from '@/store/today';
+import { palette, space } from '@/theme/tokens';
+
+import { PitchArtwork } from './PitchRow';
+
+export function PitchSheetHeader({ pitch, onClose }: { pitch: Pitch; onClose: () => void }) {
+  const sent = t('sent {{day}}', { day: dayInSentence(pitch.sentDate, useToday()) });
+  return (
+    <View style={styles.header}>
+      <Row
+        leading={<PitchArtwork pitch={pitch} size={48} />}
+        title={pitch.labelName}
+        subtitle={dotted(pitch.trackTitle, pitch.versionLabel, sent)}
+        controls={<IconButton icon="close" label={t('Close')} onPress={onClose} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingVertical: space.xs,
+    marginBottom: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.control,
+  },
+});

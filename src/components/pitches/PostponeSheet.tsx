@@ -1,0 +1,68 @@
+/** Moves a follow-up on by a preset, or to a chosen date. */
+import { useState } from 'react';
+
+import { Hint } from '@/components/ui/blocks';
+import { DateSheet } from '@/components/ui/DateField';
+import { MenuRow } from '@/components/ui/MenuSheet';
+import { Sheet } from '@/components/ui/Sheet';
+import { postponePitch } from '@/db/actions/pitches';
+import type { Day } from '@/domain/days';
+import { nextFollowUpProblem } from '@/domain/pitchDates';
+import type { Pitch } from '@/domain/pitchState';
+import { POSTPONE_PRESETS, postponedBy } from '@/domain/responses';
+import { useDefaultDays } from '@/hooks/profile';
+import { useSave } from '@/hooks/writes';
+import { t } from '@/i18n';
+import { dayInSentence, longDay } from '@/i18n/dates';
+import { closePitchSheet } from '@/store/pitchSheet';
+import { useToday } from '@/store/today';
+
+import { PitchSheetHeader } from './PitchSheetHeader';
+
+export function PostponeSheet({ pitch }: { pitch: Pitch }) {
+  const today = useToday();
+  const defaultDays = useDefaultDays();
+  const [choosing, setChoosing] = useState(false);
+  const { save, problem } = useSave();
+  const dayAfter = (days: number) => postponedBy(pitch, days, defaultDays, today);
+
+  async function postpone(to: Day) {
+    const done = t('Follow up {{day}}', { day: dayInSentence(to, today) });
+    if (await save(postponePitch(pitch.id, to), done)) closePitchSheet();
+  }
+
+  return (
+    <>
+      <Sheet
+        title={t('Postpone')}
+        header={<PitchSheetHeader pitch={pitch} onClose={closePitchSheet} />}
+        onClose={closePitchSheet}
+      >
+        <Hint text={problem} />
+        {POSTPONE_PRESETS.map((count) => (
+          <MenuRow
+            key={count}
+            icon="time-outline"
+            label={t('+{{count}} days', { count })}
+            detail={longDay(dayAfter(count))}
+            onPress={() => postpone(dayAfter(count))}
+          />
+        ))}
+        <MenuRow
+          icon="calendar-outline"
+          label={t('Choose a date')}
+          onPress={() => setChoosing(true)}
+        />
+      </Sheet>
+      {choosing && (
+        <DateSheet
+          title={t('Follow-up date')}
+          value={dayAfter(1)}
+          check={(day) => nextFollowUpProblem(day, pitch.sentDate, today)}
+          onChange={postpone}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

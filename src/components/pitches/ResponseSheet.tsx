@@ -1,0 +1,78 @@
+/** Marks a response with one tap, under an optional note and the reply date. */
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+
+import { Hint } from '@/components/ui/blocks';
+import { ChipWrap } from '@/components/ui/Chip';
+import { FormField } from '@/components/ui/FormField';
+import { MenuRow } from '@/components/ui/MenuSheet';
+import { Sheet } from '@/components/ui/Sheet';
+import { markResponse } from '@/db/actions/pitches';
+import type { Day } from '@/domain/days';
+import { noteForm } from '@/domain/forms';
+import type { Pitch } from '@/domain/pitchState';
+import { RESPONSES, type ResponseStatus } from '@/domain/rows';
+import { useGuardedClose, useSchemaForm } from '@/hooks/forms';
+import { useSave } from '@/hooks/writes';
+import { t } from '@/i18n';
+import { STATUS_NAMES } from '@/i18n/terms';
+import { closePitchSheet, openPitchSheet } from '@/store/pitchSheet';
+import { useToday } from '@/store/today';
+
+import { ReplyDateField } from './dateFields';
+import { PitchSheetHeader } from './PitchSheetHeader';
+import { STATUS_LOOKS } from './StatusPill';
+
+export function ResponseSheet({ pitch }: { pitch: Pitch }) {
+  const today = useToday();
+  const { form } = useSchemaForm(noteForm, { note: '' });
+  const { isDirty } = useFormState({ control: form.control });
+  const [onDate, setOnDate] = useState<Day | null>(null);
+  const { save, problem } = useSave();
+  const leave = useGuardedClose(isDirty, closePitchSheet);
+
+  const mark = (status: ResponseStatus) =>
+    form.handleSubmit(async ({ note }) => {
+      const done =
+        status === pitch.status
+          ? t('Note added')
+          : t('{{label}}: {{status}}', { label: pitch.labelName, status: STATUS_NAMES[status] });
+      if (await save(markResponse(pitch.id, { status, note, onDate }), done)) closePitchSheet();
+    })();
+
+  return (
+    <Sheet
+      title={t('Mark response')}
+      header={<PitchSheetHeader pitch={pitch} onClose={leave} />}
+      onClose={leave}
+    >
+      <FormField
+        control={form.control}
+        field="note"
+        label={t('Note')}
+        placeholder={t('What did they say? (optional)')}
+        multiline
+      />
+      <ChipWrap>
+        <ReplyDateField sentDate={pitch.sentDate} value={onDate ?? today} onChange={setOnDate} />
+      </ChipWrap>
+      <Hint text={problem} />
+      {RESPONSES.map((status) => (
+        <MenuRow
+          key={status}
+          {...STATUS_LOOKS[status]}
+          label={STATUS_NAMES[status]}
+          current={status === pitch.status}
+          onPress={() => mark(status)}
+        />
+      ))}
+      {pitch.status !== 'pending' && (
+        <MenuRow
+          icon="refresh"
+          label={t('Reopen')}
+          onPress={() => openPitchSheet('reopen', pitch, form.getValues('note'))}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,53 @@
+/** A pitch's status, always as word and icon. Tapping it marks a response. */
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Words, type Tone } from '@/components/ui/Words';
+import type { Pitch } from '@/domain/pitchState';
+import type { Status } from '@/domain/rows';
+import { t } from '@/i18n';
+import { STATUS_NAMES } from '@/i18n/terms';
+import { openPitchSheet } from '@/store/pitchSheet';
+import { corner, palette, space } from '@/theme/tokens';
+
+export const STATUS_LOOKS: Record<Status, { icon: IconName; tone: Tone }> = {
+  pending: { icon: 'time-outline', tone: 'textSoft' },
+  interested: { icon: 'sparkles', tone: 'info' },
+  accepted: { icon: 'checkmark-circle', tone: 'accent' },
+  rejected: { icon: 'close-circle', tone: 'error' },
+  no_response: { icon: 'remove-circle-outline', tone: 'textFaint' },
+};
+
+export const Badge = ({ label, icon, tone }: { label: string; icon?: IconName; tone: Tone }) => (
+  <View style={styles.badge}>
+    {icon && <Icon name={icon} tone={tone} size={14} />}
+    <Words kind="tag" tone={tone} maxFontSizeMultiplier={1.3}>
+      {label}
+    </Words>
+  </View>
+);
+
+export function StatusPill({ pitch }: { pitch: Pitch }) {
+  const status = STATUS_NAMES[pitch.status];
+  return (
+    <Tappable
+      aria-label={t('{{status}}, mark response', { status })}
+      onPress={() => openPitchSheet('response', pitch)}
+    >
+      <Badge label={status} {...STATUS_LOOKS[pitch.status]} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: 6,
+    paddingHorizontal: 10,
+    borderRadius: corner.pill,
+    backgroundColor: palette.control,
+  },
+});

@@ -1,0 +1,44 @@
+/** The last sync, what is waiting, and what the server refused. */
+import { Hint } from '@/components/ui/blocks';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
+import { MenuRow } from '@/components/ui/MenuSheet';
+import { retryFailedChanges, syncNow } from '@/hooks/lifecycle';
+import { dotted, t } from '@/i18n';
+import { dateAndTime } from '@/i18n/dates';
+import { useSyncStatus } from '@/store/syncStatus';
+
+const FAILURES_SHOWN = 20;
+
+export function SyncRows() {
+  const { state, lastSyncAt, waiting, failed } = useSyncStatus();
+  const status = dotted(
+    lastSyncAt ? t('Last synced {{time}}', { time: dateAndTime(lastSyncAt) }) : t('Not synced yet'),
+    waiting > 0 ? t('{{count}} changes waiting', { count: waiting }) : t('Nothing waiting'),
+  );
+  return (
+    <>
+      <MenuRow
+        icon="sync-outline"
+        tone={state === 'syncing' ? 'accent' : undefined}
+        label={t('Sync now')}
+        detail={status}
+        onPress={syncNow}
+      />
+      {failed.slice(0, FAILURES_SHOWN).map(({ id, name, reason }) => (
+        <Hint
+          key={id}
+          text={t('{{name}} was not synced: {{reason}}', { name: name ?? t('A change'), reason })}
+        />
+      ))}
+      {failed.length > 0 && (
+        <ChipWrap>
+          <Chip
+            icon="refresh"
+            label={t('Retry {{count}} changes', { count: failed.length })}
+            onPress={retryFailedChanges}
+          />
+        </ChipWrap>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+/** Adds or edits a track. */
+import { StyleSheet, View } from 'react-native';
+
+import { FormField } from '@/components/ui/FormField';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { addTrack, editTrack } from '@/db/actions/tracks';
+import { trackForm } from '@/domain/forms';
+import type { Track } from '@/domain/rows';
+import { useSchemaForm } from '@/hooks/forms';
+import { createdId } from '@/hooks/writes';
+import { t } from '@/i18n';
+import { space } from '@/theme/tokens';
+
+interface Props {
+  track?: Track;
+  /** The title that a new track starts with. */
+  title?: string;
+  onAdded?: (id: string) => void;
+  onClose: () => void;
+}
+
+export function TrackFormSheet({ track, title = '', onAdded, onClose }: Props) {
+  const { form, onlyChanged } = useSchemaForm(trackForm, {
+    title: track?.title ?? title,
+    genre: track?.genre ?? '',
+    bpm: String(track?.bpm ?? ''),
+    musicalKey: track?.musicalKey ?? '',
+    notes: track?.notes ?? '',
+  });
+  const { control } = form;
+  return (
+    <FormSheet
+      title={track ? t('Edit track') : t('Add track')}
+      form={form}
+      action={(values) => (track ? editTrack(track.id, onlyChanged(values)) : addTrack(values))}
+      undoableAs={track && t('Track edited')}
+      onSaved={(receipt) => onAdded?.(createdId(receipt, 'tracks'))}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        field="title"
+        label={t('Title')}
+        placeholder={t('Required')}
+        autoCapitalize="words"
+        autoFocus={!track}
+      />
+      <FormField control={control} field="genre" label={t('Genre')} />
+      <View style={styles.pair}>
+        <View style={styles.half}>
+          <FormField control={control} field="bpm" label={t('BPM')} inputMode="numeric" />
+        </View>
+        <View style={styles.half}>
+          <FormField control={control} field="musicalKey" label={t('Key')} autoCorrect={false} />
+        </View>
+      </View>
+      <FormField control={control} field="notes" label={t('Notes')} multiline />
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.md },
+  half: { flex: 1 },
+});

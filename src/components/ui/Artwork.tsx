@@ -1,0 +1,57 @@
+/** Pictures drawn from a name: a gradient square for a track, a circle for a label. */
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import { initialsOf } from '@/domain/text';
+import { gradientOf } from '@/theme/artwork';
+import { corner, palette } from '@/theme/tokens';
+
+import { Words } from './Words';
+
+export const LABEL_CIRCLE_SIZE = 40;
+
+const Initials = ({ name, size }: { name: string; size: number }) => (
+  <Words kind="title" allowFontScaling={false} style={{ fontSize: size / 3, lineHeight: size / 2 }}>
+    {initialsOf(name)}
+  </Words>
+);
+
+export const TrackArtwork = ({
+  id,
+  title,
+  size = 52,
+}: {
+  id: string;
+  title: string;
+  size?: number;
+}) => (
+  <LinearGradient
+    aria-hidden
+    colors={gradientOf(id)}
+    start={{ x: 0, y: 0 }}
+    end={{ x: 1, y: 1 }}
+    style={[
+      styles.picture,
+      { width: size, height: size, borderRadius: size > 60 ? corner.md : corner.sm },
+    ]}
+  >
+    <Initials name={title} size={size} />
+  </LinearGradient>
+);
+
+export const LabelCircle = ({
+  name,
+  size = LABEL_CIRCLE_SIZE,
+}: {
+  name: string;
+  size?: number;
+}) => (
+  <View aria-hidden style={[styles.picture, styles.circle, { width: size, height: size }]}>
+    <Initials name={name} size={size} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  picture: { alignItems: 'center', justifyContent: 'center' },
+  circle: { borderRadius: corner.pill, backgroundColor: palette.control },
+});

@@ -1,0 +1,82 @@
+/** Pill chips. Paper's own is too low for a thumb, and cannot tell a browser that it is checked. */
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { corner, palette, space } from '@/theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Words, type Tone } from './Words';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  /** What a screen reader says, where the label alone would not do. */
+  name?: string;
+  icon?: IconName;
+  /** Marks a chip that opens a list of choices. */
+  opens?: boolean;
+  filled?: boolean;
+  /** Makes it one of a set of choices. */
+  checked?: boolean;
+  role?: 'radio' | 'checkbox';
+  tone?: Tone;
+}
+
+export function Chip({ label, onPress, name, icon, opens, filled, checked, role, tone }: Props) {
+  const accented = filled || checked;
+  const ink = accented ? 'onAccent' : (tone ?? 'text');
+  return (
+    <Tappable
+      role={checked === undefined ? 'button' : (role ?? 'radio')}
+      aria-checked={checked}
+      aria-label={name ?? label}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, accented && styles.accented]}>
+        {icon && <Icon name={icon} size={16} tone={ink} />}
+        <Words kind="label" tone={ink} numberOfLines={1} style={styles.label}>
+          {label}
+        </Words>
+        {opens && <Icon name="chevron-down" size={14} tone={ink} />}
+      </View>
+    </Tappable>
+  );
+}
+
+export const ChipWrap = ({ children }: { children: ReactNode }) => (
+  <View style={styles.wrap}>{children}</View>
+);
+
+/** One line that scrolls sideways, out to the screen's edges. */
+export const ChipStrip = ({ children }: { children: ReactNode }) => (
+  <ScrollView
+    horizontal
+    showsHorizontalScrollIndicator={false}
+    keyboardShouldPersistTaps="handled"
+    style={styles.strip}
+    contentContainerStyle={styles.stripContent}
+  >
+    {children}
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({
+  target: { maxWidth: 260, flexShrink: 1 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingVertical: space.sm,
+    paddingHorizontal: 14,
+    borderRadius: corner.pill,
+    backgroundColor: palette.control,
+  },
+  accented: { backgroundColor: palette.accent },
+  label: { flexShrink: 1 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  stripContent: { gap: space.sm, paddingHorizontal: space.lg, alignItems: 'center' },
+});

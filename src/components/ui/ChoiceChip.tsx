@@ -1,0 +1,33 @@
+/** A chip that shows one value of a few, and opens the others in a sheet. */
+import { useState } from 'react';
+
+import { Chip } from './Chip';
+import { MenuSheet } from './MenuSheet';
+
+interface Props<Value> {
+  name: string;
+  value: Value;
+  choices: { value: Value; label: string }[];
+  onChange: (value: Value) => void;
+}
+
+export function ChoiceChip<Value>({ name, value, choices, onChange }: Props<Value>) {
+  const [open, setOpen] = useState(false);
+  const label = choices.find((choice) => choice.value === value)?.label ?? name;
+  return (
+    <>
+      <Chip opens label={label} name={`${name}: ${label}`} onPress={() => setOpen(true)} />
+      {open && (
+        <MenuSheet
+          title={name}
+          onClose={() => setOpen(false)}
+          items={choices.map((choice) => ({
+            label: choice.label,
+            checked: choice.value === value,
+            onPress: () => onChange(choice.value),
+          }))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+/** Shows the question that waits for a yes or a no. */
+import { StyleSheet, View } from 'react-native';
+
+import { t } from '@/i18n';
+import { useConfirmStore } from '@/store/confirm';
+import { space } from '@/theme/tokens';
+
+import { PillButton } from './buttons';
+import { Sheet } from './Sheet';
+import { Words } from './Words';
+
+export function ConfirmHost() {
+  const question = useConfirmStore(({ open }) => open);
+  if (!question) return null;
+  const { title, body, yes, no = t('Cancel'), destructive, answer } = question;
+  return (
+    <Sheet
+      title={title}
+      onClose={() => answer(false)}
+      header={<View />}
+      footer={
+        <>
+          <PillButton
+            look={destructive ? 'danger' : 'accent'}
+            label={yes}
+            onPress={() => answer(true)}
+          />
+          <PillButton look="quiet" label={no} onPress={() => answer(false)} />
+        </>
+      }
+    >
+      <View style={styles.question}>
+        <Words role="heading" kind="heading">
+          {title}
+        </Words>
+        {!!body && <Words tone="textSoft">{body}</Words>}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { gap: space.sm, paddingTop: space.lg, paddingBottom: space.sm },
+});

@@ -1,0 +1,49 @@
+/** What a screen says when it has nothing to show, and what to do next. */
+import { StyleSheet, View } from 'react-native';
+
+import { corner, palette, space } from '@/theme/tokens';
+
+import { PillButton } from './buttons';
+import { Icon, type IconName } from './Icon';
+import { Words } from './Words';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  body?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export const EmptyState = ({ icon, title, body, action }: EmptyStateProps) => (
+  <View style={styles.root}>
+    <View style={styles.badge}>
+      <Icon name={icon} size={32} />
+    </View>
+    <Words role="heading" aria-level={2} kind="heading" style={styles.centred}>
+      {title}
+    </Words>
+    {!!body && (
+      <Words tone="textSoft" style={styles.centred}>
+        {body}
+      </Words>
+    )}
+    {action && <PillButton {...action} style={styles.action} />}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  root: {
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.xxl * 2,
+    paddingHorizontal: space.lg,
+  },
+  badge: {
+    padding: space.xl,
+    marginBottom: space.sm,
+    borderRadius: corner.pill,
+    backgroundColor: palette.control,
+  },
+  centred: { textAlign: 'center' },
+  action: { marginTop: space.lg },
+});

@@ -1,0 +1,81 @@
+/** A list row: artwork, a name with lines under it, and controls that stay apart from its own tap. */
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme/tokens';
+
+import { Tappable, type TappableProps } from './Tappable';
+import { Words, type Tone } from './Words';
+
+interface Props extends Pick<
+  TappableProps,
+  'onPress' | 'role' | 'aria-checked' | 'aria-label' | 'aria-expanded'
+> {
+  title?: string;
+  tone?: Tone;
+  /** After the title, such as a favourite's star. */
+  badge?: ReactNode;
+  subtitle?: string | null;
+  /** A fainter line under the subtitle. */
+  detail?: string | null;
+  /** Further lines. */
+  children?: ReactNode;
+  leading?: ReactNode;
+  /** At the end, inside the row's tap. */
+  mark?: ReactNode;
+  /** At the end, with taps of their own. */
+  controls?: ReactNode;
+}
+
+export function Row({
+  title,
+  tone,
+  badge,
+  subtitle,
+  detail,
+  children,
+  leading,
+  mark,
+  controls,
+  ...tap
+}: Props) {
+  const Body = tap.onPress ? Tappable : View;
+  return (
+    <View style={styles.row}>
+      <Body style={styles.body} {...tap}>
+        {leading}
+        <View style={styles.lines}>
+          {!!title && (
+            <View style={styles.titleLine}>
+              <Words kind="name" tone={tone} numberOfLines={2} style={styles.title}>
+                {title}
+              </Words>
+              {badge}
+            </View>
+          )}
+          {!!subtitle && (
+            <Words kind="caption" numberOfLines={2}>
+              {subtitle}
+            </Words>
+          )}
+          {!!detail && (
+            <Words kind="caption" tone="textFaint">
+              {detail}
+            </Words>
+          )}
+          {children}
+        </View>
+        {mark}
+      </Body>
+      {controls}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 6 },
+  lines: { flex: 1, gap: 1, paddingRight: space.xs },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,112 @@
+/** A sheet that rises from the bottom while it is mounted. Its handle drags it away. */
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { Modal, Portal } from 'react-native-paper';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '@/i18n';
+import { FocusScope } from '@/lib/FocusScope';
+import { COLUMN_WIDTH, corner, palette, space } from '@/theme/tokens';
+
+import { CloseBar } from './headers';
+
+const RISE = 64;
+const DRAG_TO_CLOSE = 80;
+const SETTLE = { duration: 160, easing: Easing.out(Easing.cubic) };
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Replaces the bar with the title. */
+  header?: ReactNode;
+  children?: ReactNode;
+  footer?: ReactNode;
+  /** Takes the full height and leaves scrolling to its child, a list. */
+  holdsList?: boolean;
+}
+
+export function Sheet({ title, onClose, header, children, footer, holdsList }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const drop = useSharedValue(RISE);
+  useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
+  const position = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const drag = usePanGesture({
+    runOnJS: true,
+    activeOffsetY: space.md,
+    onUpdate: ({ translationY }) => drop.set(Math.max(0, translationY)),
+    onDeactivate: ({ translationY }) => {
+      drop.set(withTiming(0, SETTLE));
+      if (translationY > DRAG_TO_CLOSE) onClose();
+    },
+  });
+
+  return (
+    <Portal>
+      <FocusScope name={title} onEscape={onClose}>
+        <Modal
+          visible
+          onDismiss={onClose}
+          overlayAccessibilityLabel={t('Dismiss')}
+          style={[styles.modal, { marginTop: insets.top + space.xl }]}
+          contentContainerStyle={[styles.frame, holdsList && styles.fill]}
+        >
+          <Animated.View
+            style={[
+              styles.sheet,
+              holdsList && styles.fill,
+              { paddingBottom: insets.bottom + space.md },
+              position,
+            ]}
+          >
+            <GestureDetector gesture={drag}>
+              <View style={styles.margins} collapsable={false}>
+                <View style={styles.handle} />
+                {header ?? <CloseBar title={title} onClose={onClose} />}
+              </View>
+            </GestureDetector>
+            {holdsList ? (
+              children
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.margins}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer && <View style={[styles.margins, styles.footer]}>{footer}</View>}
+          </Animated.View>
+        </Modal>
+      </FocusScope>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0 },
+  frame: { width: '100%', maxWidth: COLUMN_WIDTH, maxHeight: '100%', shadowOpacity: 0 },
+  fill: { flex: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: corner.lg,
+    borderTopRightRadius: corner.lg,
+    backgroundColor: palette.card,
+  },
+  margins: { paddingHorizontal: space.lg },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: space.xs,
+    marginTop: space.sm,
+    borderRadius: corner.pill,
+    backgroundColor: palette.textFaint,
+  },
+  footer: { gap: space.sm, paddingTop: space.md },
+});

@@ -1,0 +1,118 @@
+/** Text boxes and switches, with no form behind them. */
+import { useImperativeHandle, useState, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+
+import { t } from '@/i18n';
+import { corner, palette, space, TOUCH_SIZE } from '@/theme/tokens';
+
+import { IconButton } from './buttons';
+import { Icon } from './Icon';
+import { Row } from './Row';
+
+export interface TextBoxProps extends Omit<TextInputProps, 'theme'> {
+  name: string;
+}
+
+export const TextBox = ({ name, multiline, contentStyle, ...rest }: TextBoxProps) => (
+  <TextInput
+    mode="outlined"
+    dense
+    aria-label={name}
+    multiline={multiline}
+    keyboardAppearance="dark"
+    placeholderTextColor={palette.textFaint}
+    outlineColor={palette.control}
+    outlineStyle={styles.outline}
+    style={styles.box}
+    contentStyle={[styles.text, multiline && styles.lines, contentStyle]}
+    {...rest}
+  />
+);
+
+export interface SearchBoxHandle {
+  clear: () => void;
+}
+
+interface SearchProps {
+  name: string;
+  placeholder?: string;
+  onChange: (query: string) => void;
+  onFocus?: () => void;
+  ref?: Ref<SearchBoxHandle>;
+}
+
+/** Holds its own text, so typing never waits for the list that it filters. */
+export function SearchBox({ name, placeholder = name, onChange, onFocus, ref }: SearchProps) {
+  const [text, setText] = useState('');
+  const change = (next: string) => {
+    setText(next);
+    onChange(next);
+  };
+  useImperativeHandle(ref, () => ({ clear: () => change('') }));
+  return (
+    <View style={styles.search}>
+      <TextBox
+        name={name}
+        placeholder={placeholder}
+        value={text}
+        onChangeText={change}
+        onFocus={onFocus}
+        maxLength={200}
+        autoCorrect={false}
+        enterKeyHint="search"
+        contentStyle={[styles.searchText, !!text && styles.clearable]}
+      />
+      <View style={styles.searchIcon}>
+        <Icon name="search" size={20} />
+      </View>
+      {!!text && (
+        <View style={styles.clear}>
+          <IconButton icon="close-circle" label={t('Clear search')} onPress={() => change('')} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface SwitchProps {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row is the switch, so it is drawn here rather than nesting a second control. */
+export const SwitchRow = ({ label, value, onChange }: SwitchProps) => (
+  <Row
+    role="switch"
+    aria-checked={value}
+    title={label}
+    onPress={() => onChange(!value)}
+    mark={
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={styles.thumb} />
+      </View>
+    }
+  />
+);
+
+const styles = StyleSheet.create({
+  box: { backgroundColor: palette.control },
+  outline: { borderRadius: corner.md },
+  text: { minHeight: TOUCH_SIZE },
+  lines: {
+    minHeight: TOUCH_SIZE * 1.5,
+    maxHeight: 160,
+    paddingTop: space.md,
+    paddingBottom: space.md,
+    textAlignVertical: 'top',
+  },
+  search: { justifyContent: 'center', marginBottom: space.xs },
+  searchText: { paddingLeft: TOUCH_SIZE - space.xs },
+  clearable: { paddingRight: TOUCH_SIZE },
+  searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+  track: { width: 48, padding: 3, borderRadius: corner.pill, backgroundColor: palette.textFaint },
+  trackOn: { alignItems: 'flex-end', backgroundColor: palette.accent },
+  thumb: { width: 22, height: 22, borderRadius: corner.pill, backgroundColor: palette.text },
+});

@@ -1,0 +1,92 @@
+/** Opens and closes an account on this device: its token, its local copy and its sync loop. */
+import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
+
+import { createApi } from '@/api/client';
+import { mergeIncoming, openLocalCopy, type LocalCopy } from '@/db/localCopy';
+import { countUnsent } from '@/db/outbox';
+import { sessionSchema, type Session } from '@/domain/session';
+import { t } from '@/i18n';
+import { claimDatabase, isSignInPopup } from '@/lib/appWindow';
+import { deleteDatabaseFile, openDatabaseFile } from '@/lib/databaseFile';
+import { forgetSecret, keepSecret, readSecret } from '@/lib/secrets';
+import { serverUrl } from '@/lib/serverUrl';
+import { useAccountStore } from '@/store/account';
+import { clearNotice, showNotice } from '@/store/notices';
+import { closePitchSheet } from '@/store/pitchSheet';
+import { useSyncStatus } from '@/store/syncStatus';
+import { startSync } from '@/sync/loop';
+import type { SyncStatus } from '@/sync/status';
+
+import { preloadProfile } from './profile';
+import { localQueries } from './reads';
+import { rescheduleReminders } from './reminders';
+import { afterChange } from './writes';
+
+const SESSION = 'session';
+
+/** A token is only ever sent to the server that issued it. */
+const storedSession = sessionSchema.extend({ server: z.string() });
+
+function reportStatus(status: SyncStatus) {
+  const before = useSyncStatus.getState();
+  useSyncStatus.setState(status);
+  if (useAccountStore.getState().account && status.failed.length > before.failed.length)
+    showNotice(t('The server refused a change. Settings says why.'));
+}
+
+async function openCopy({ userId, profile }: Session): Promise<LocalCopy> {
+  const file = await openDatabaseFile(userId);
+  const copy = await openLocalCopy({ file, userId, clock: () => new Date(), newId: randomUUID });
+  await copy.db
+    .transaction()
+    .execute((trx) => mergeIncoming(trx, [{ table: 'profile', row: profile }]));
+  await preloadProfile(copy.db);
+  return copy;
+}
+
+/** Signing in again as the same user keeps the open copy, and with it any open form. */
+export async function openAccount(session: Session) {
+  const previous = useAccountStore.getState().account;
+  const kept = previous?.copy.userId === session.userId ? previous : null;
+  if (kept) await kept.sync.stop();
+  else if (previous) await closeAccount({ keepUnsent: true });
+
+  const { token } = session;
+  await keepSecret(SESSION, JSON.stringify({ ...session, server: serverUrl() }));
+  const copy = kept?.copy ?? (await openCopy(session));
+  const api = createApi(serverUrl(), token);
+  const sync = await startSync({ copy, api, onStatus: reportStatus, onChange: afterChange });
+  useAccountStore.setState({ account: { token, copy, sync } });
+  rescheduleReminders();
+}
+
+/** With `keepUnsent`, a copy that holds unsent changes stays for that account's next sign-in. */
+export async function closeAccount({ keepUnsent }: { keepUnsent: boolean }) {
+  const { account } = useAccountStore.getState();
+  if (!account) return;
+  await forgetSecret(SESSION);
+  useAccountStore.setState({ account: null });
+  clearNotice();
+  closePitchSheet();
+  await account.sync.stop();
+  await localQueries.cancelQueries();
+  localQueries.clear();
+  rescheduleReminders();
+  const keep = keepUnsent && (await countUnsent(account.copy.db)) > 0;
+  await account.copy.close();
+  if (!keep) await deleteDatabaseFile(account.copy.userId);
+}
+
+export async function startApp() {
+  if (isSignInPopup()) return;
+  useAccountStore.setState({ phase: 'starting', startError: null });
+  try {
+    await claimDatabase(() => useAccountStore.setState({ phase: 'elsewhere' }));
+    const session = storedSession.safeParse(JSON.parse((await readSecret(SESSION)) ?? 'null')).data;
+    if (session?.server === serverUrl()) await openAccount(session);
+    useAccountStore.setState({ phase: 'started' });
+  } catch (startError) {
+    useAccountStore.setState({ startError });
+  }
+}

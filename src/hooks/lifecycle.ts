@@ -1,0 +1,41 @@
+/** Keeps the date, the sync loop and the reminders in step with the device. */
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { watchConnection } from '@/lib/network';
+import { watchReminderTaps } from '@/lib/notifications';
+import { useAccountStore } from '@/store/account';
+import { refreshToday } from '@/store/today';
+
+import { rescheduleReminders } from './reminders';
+
+/** One long timer to midnight would miss a sleep or a change of zone. */
+const DATE_CHECK_MS = 5000;
+
+const syncLoop = () => useAccountStore.getState().account?.sync;
+
+export const syncNow = async () => syncLoop()?.syncNow();
+export const retryFailedChanges = async () => syncLoop()?.retryFailed();
+
+export function useDeviceEvents() {
+  useEffect(() => {
+    refreshToday();
+    const timer = setInterval(refreshToday, DATE_CHECK_MS);
+    const appState = AppState.addEventListener('change', (state) => {
+      syncLoop()?.setActive(state === 'active');
+      if (state !== 'active') return;
+      refreshToday();
+      rescheduleReminders();
+    });
+    // Losing the connection syncs too: the failure is what shows the banner.
+    const stopConnection = watchConnection(() => void syncNow());
+    const stopTaps = watchReminderTaps(() => router.dismissTo('/'));
+    return () => {
+      clearInterval(timer);
+      appState.remove();
+      stopConnection();
+      stopTaps();
+    };
+  }, []);
+}

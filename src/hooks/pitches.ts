@@ -1,0 +1,37 @@
+/** Queries for pitches. */
+import { countByDueDate, readDuePage } from '@/db/reads/due';
+import {
+  countByStatus,
+  readPitchDetail,
+  readPitchPage,
+  type PitchFilter,
+} from '@/db/reads/pitches';
+import type { Day } from '@/domain/days';
+import type { Pitch } from '@/domain/pitchState';
+
+import { usePagedRead, useRead } from './reads';
+
+export const usePitchPages = (filter: PitchFilter) =>
+  usePagedRead<Pitch>(['pitches', filter], (db, limit, { last }) =>
+    readPitchPage(db, filter, limit, last),
+  );
+
+export const useStatusCounts = ({ trackId, labelId, search }: PitchFilter) =>
+  useRead(
+    ['status counts', trackId, labelId, search],
+    (db) => countByStatus(db, { trackId, labelId, search }),
+    true,
+  );
+
+export const usePitchDetail = (id: string) =>
+  useRead(['pitch', id], (db) => readPitchDetail(db, id));
+
+export const useDuePages = (today: Day) =>
+  usePagedRead<Pitch>(['due', today], (db, limit, { offset }) =>
+    readDuePage(db, today, limit, offset),
+  );
+
+export const useDueCount = (today: Day) =>
+  useRead(['due count', today], async (db) =>
+    (await countByDueDate(db, today)).reduce((sum, { count }) => sum + count, 0),
+  );

@@ -1,0 +1,143 @@
+/** The state of Quick log, and what follows from it: the versions, recipients and problems. */
+import { useState } from 'react';
+
+import type { PitchOrder } from '@/db/actions/logPitches';
+import { noteInput } from '@/domain/forms';
+import { pitchCountProblem } from '@/domain/newPitches';
+import { followUpProblem, replyDateProblem, sentDateProblem } from '@/domain/pitchDates';
+import {
+  EMPTY_DRAFT,
+  nextDraft,
+  outcomeOf,
+  termsFor,
+  toggled,
+  typedLabel,
+  type LabelChoice,
+  type LabelTerms,
+  type PitchDraft,
+} from '@/domain/pitchDraft';
+import { currentVersionOf } from '@/domain/tracks';
+import { say } from '@/i18n';
+import { describeIssue } from '@/i18n/issues';
+import { useToday } from '@/store/today';
+
+import { useLabelChoices } from './labels';
+import type { LogStart } from './navigation';
+import { useDefaultDays } from './profile';
+import { useTrackChoices, useTrackWork } from './tracks';
+
+export type QuickLog = ReturnType<typeof useQuickLog>;
+export type TrackPick = QuickLog['picks'][number];
+
+const startingDraft = ({ trackId, versionId, labelId }: LogStart): PitchDraft => ({
+  ...EMPTY_DRAFT,
+  tracks: trackId ? { [trackId]: versionId ?? null } : {},
+  labels: labelId ? { [labelId]: {} } : {},
+});
+
+export function useQuickLog(start: LogStart) {
+  const today = useToday();
+  const defaultDays = useDefaultDays();
+  const [untouched, setUntouched] = useState(() => startingDraft(start));
+  const [draft, setDraft] = useState(untouched);
+  const [typed, setTyped] = useState<LabelChoice[]>([]);
+  const tracks = useTrackChoices();
+  const savedLabels = useLabelChoices();
+  const trackIds = Object.keys(draft.tracks);
+  const work = useTrackWork(trackIds);
+
+  const sentDate = draft.sentDate ?? today;
+  const outcome = outcomeOf(draft, today);
+  const note = noteInput.safeParse(draft.note, { error: describeIssue });
+
+  const picks = trackIds.flatMap((id) => {
+    const track = tracks?.find((choice) => choice.id === id);
+    if (!track || !work?.trackIds.includes(id)) return [];
+    const versions = work.versions.filter(({ trackId }) => trackId === id);
+    const current = currentVersionOf(track, versions);
+    const version = versions.find((each) => each.id === draft.tracks[id]) ?? current;
+    return [
+      {
+        track,
+        versions,
+        current,
+        version,
+        pitches: work.pitches.filter(({ trackId }) => trackId === id),
+      },
+    ];
+  });
+
+  // The label that the form was opened for stands first, where it can be seen.
+  const labels: LabelChoice[] | undefined = savedLabels && [
+    ...typed,
+    ...savedLabels.filter(({ id }) => id === start.labelId),
+    ...savedLabels.filter(({ id }) => id !== start.labelId),
+  ];
+
+  const recipients = (labels ?? []).flatMap((label) => {
+    const set = draft.labels[label.id];
+    if (!set) return [];
+    const terms = termsFor(label, set, sentDate, defaultDays);
+    const problem = outcome ? null : followUpProblem(terms.followUpDate, sentDate);
+    return [{ labelId: label.id, name: label.name, ...terms, problem }];
+  });
+
+  const versionIds = picks.flatMap(({ version }) => (version ? [version.id] : []));
+  const count = picks.length * recipients.length;
+  const broken =
+    pitchCountProblem(count) ??
+    sentDateProblem(sentDate, today) ??
+    replyDateProblem(outcome?.respondedAt ?? null, sentDate, today);
+  const misdated = recipients.find(({ problem }) => problem);
+  const problem =
+    (broken && say(broken)) ??
+    (misdated?.problem && `${misdated.name}: ${say(misdated.problem)}`) ??
+    note.error?.issues[0]?.message;
+
+  const allRead = trackIds.every((id) => work?.trackIds.includes(id));
+  const order: PitchOrder | null =
+    count > 0 && allRead && versionIds.length === picks.length && !problem
+      ? { versionIds, labels: recipients, sentDate, outcome, note: note.data ?? null }
+      : null;
+
+  const change = (part: Partial<PitchDraft>) => setDraft((now) => ({ ...now, ...part }));
+  const setTerms = (id: string, terms: LabelTerms) =>
+    setDraft((now) => ({
+      ...now,
+      labels: { ...now.labels, [id]: { ...now.labels[id], ...terms } },
+    }));
+
+  return {
+    draft,
+    tracks,
+    labels,
+    picks,
+    recipients,
+    sentDate,
+    outcome,
+    count,
+    problem,
+    /** Null until the form can be saved. */
+    order,
+    unsaved: JSON.stringify(draft) !== JSON.stringify(untouched),
+    change,
+    setTerms,
+    toggleTrack: (id: string) =>
+      setDraft((now) => ({ ...now, tracks: toggled(now.tracks, id, null) })),
+    toggleLabel: (id: string) =>
+      setDraft((now) => ({ ...now, labels: toggled(now.labels, id, {}) })),
+    pickVersion: (trackId: string, versionId: string | null) =>
+      setDraft((now) => ({ ...now, tracks: { ...now.tracks, [trackId]: versionId } })),
+    addTypedLabel(name: string) {
+      const label = typedLabel(name);
+      setTyped((now) => [label, ...now.filter(({ id }) => id !== label.id)]);
+      setTerms(label.id, {});
+    },
+    startAnother() {
+      const next = nextDraft(draft);
+      setDraft(next);
+      setUntouched(next);
+      setTyped([]);
+    },
+  };
+}

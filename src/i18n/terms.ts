@@ -1,0 +1,33 @@
+/** The names of the data model's enums. */
+import type { Method, Status } from '@/domain/rows';
+
+import { t } from '.';
+
+export const STATUS_NAMES: Record<Status, string> = {
+  pending: t('Pending'),
+  interested: t('Interested'),
+  accepted: t('Accepted'),
+  rejected: t('Rejected'),
+  no_response: t('No Response'),
+};
+
+export const METHOD_NAMES: Record<Method, string> = {
+  email: t('Email'),
+  web_form: t('Web form'),
+  demo_platform: t('Demo drop platform'),
+  social_dm: t('Social DM'),
+  in_person: t('In person'),
+  other: t('Other'),
+};
+
+/** For the end of a sentence: "Sent v1 by email". */
+export const BY_METHOD: Record<Method, string> = {
+  email: t('by email'),
+  web_form: t('by web form'),
+  demo_platform: t('by demo drop platform'),
+  social_dm: t('by social DM'),
+  in_person: t('in person'),
+  other: t('another way'),
+};
+
+export const pitchCount = (count: number) => t('{{count}} pitches', { count });

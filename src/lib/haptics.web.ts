@@ -1,0 +1,3 @@
+/** Haptics are for phones only. */
+
+export const tickLightly = () => {};

@@ -1,0 +1,3 @@
+/** A browser has no native snackbar. */
+
+export const nativeSnackbar = null;

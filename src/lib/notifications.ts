@@ -1,0 +1,43 @@
+/** Local notifications. Nothing is pushed from a server. */
+import * as Notifications from 'expo-notifications';
+
+import { t } from '@/i18n';
+
+const CHANNEL = 'follow-ups';
+
+export const remindersAvailable: boolean = true;
+
+/** Android shows its permission prompt only once a channel exists. iOS ignores the call. */
+const createChannel = () =>
+  Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: t('Follow-up reminders'),
+    // eslint-disable-next-line import/namespace -- the rule misses this re-exported enum
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+
+export const mayNotify = async () => (await Notifications.getPermissionsAsync()).granted;
+
+export async function askToNotify() {
+  await createChannel();
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
+
+export async function replaceNotifications(notifications: { at: Date; body: string }[]) {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  if (notifications.length > 0) await createChannel();
+  for (const { at, body } of notifications) {
+    await Notifications.scheduleNotificationAsync({
+      content: { body },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: at,
+        channelId: CHANNEL,
+      },
+    });
+  }
+}
+
+export function watchReminderTaps(onTap: () => void) {
+  const subscription = Notifications.addNotificationResponseReceivedListener(onTap);
+  return () => subscription.remove();
+}
