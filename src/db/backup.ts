@@ -1,5 +1,5 @@
 /** Exports the local copy as a backup, and restores one into it. */
-import { BACKUP_LISTS, type Backup } from '@/domain/backup';
+import { BACKUP_LISTS, writeBackup, type Backup } from '@/domain/backup';
 import { buildBackup, restoredProfile, restoredRow } from '@/domain/backupRows';
 import { phrase, Refusal, type Phrase } from '@/domain/phrase';
 import type { AnyRow, TableName, TableRow } from '@/domain/rows';
@@ -38,7 +38,7 @@ export async function exportBackup({ db }: LocalCopy, now: Date): Promise<string
       events: await loadRows(trx, 'events'),
     };
   });
-  return JSON.stringify(buildBackup(visible, now));
+  return writeBackup(buildBackup(visible, now));
 }
 
 async function restoreRows(

@@ -1,4 +1,4 @@
-/** The backup file: its schema, and how a file is read and checked. */
+/** The backup file: its schema, and how it is written, read and checked. */
 import { z } from 'zod';
 
 import { phrase, Refusal, refuseIf, type Phrase } from './phrase';
@@ -41,7 +41,13 @@ export const backupSizeProblem = (bytes: number): Phrase | null =>
     ? phrase('This file is over {{max}} MB, the most that can be restored.', { max: MAX_MEGABYTES })
     : null;
 
+/** A bare U+FFFD is what is left of a letter in another encoding, so an export escapes its own. */
+export const writeBackup = (backup: Backup) => JSON.stringify(backup).replace(/\uFFFD/g, '\\ufffd');
+
 function parseJson(text: string): unknown {
+  if (text.includes('\uFFFD')) {
+    throw new Refusal(phrase('This file is not UTF-8 text. Save it as UTF-8 and try again.'));
+  }
   try {
     return JSON.parse(text.replace(/^\uFEFF/, ''));
   } catch {

@@ -1,0 +1,129 @@
+import { deleteLabel, editLabel } from '@/db/actions/labels';
+import { editPitch } from '@/db/actions/pitches';
+import { readLabel, readLabels } from '@/db/reads/labels';
+import { mergeTwinLabels } from '@/db/twinLabels';
+
+import { withAccount } from './testing/account';
+
+const account = withAccount();
+let first, second, version;
+
+/** A phone whose ids all start with `digit`, which decides whose label remains. */
+function phoneWithIds(digit) {
+  let count = 0;
+  const newId = () => `${digit}0000000-0000-4000-8000-${String((count += 1)).padStart(12, '0')}`;
+  return account.syncedPhone({ newId });
+}
+
+async function meet() {
+  for (const phone of [first, second, first, second]) await phone.sync();
+  expect(await second.contents()).toEqual(await first.contents());
+  expect(await first.db.transaction().execute(mergeTwinLabels)).toBe(0);
+}
+
+/** `first` merges the two labels, and `second` has not heard of it. */
+async function mergeUnseen(keptValues, otherValues) {
+  const other = await second.addLabel('Deep Field', otherValues);
+  await second.sync();
+  const kept = await first.addLabel('Deep Field', keptValues);
+  await first.sync();
+  second.clock.now = new Date(2027, 0, 7);
+  return { kept, other };
+}
+
+beforeEach(async () => {
+  first = await phoneWithIds(1);
+  version = await first.addVersion(await first.addTrack('Low Tide'), 'v1');
+  await first.sync();
+  second = await phoneWithIds(2);
+});
+
+test('the same label added twice becomes one, with both sets of pitches, settings and notes', async () => {
+  const kept = await first.addLabel('Großstadt', { followUpDays: '10', contactNote: 'Ask Mia' });
+  const other = await second.addLabel('GROSSSTADT', {
+    followUpDays: '21',
+    preferredMethod: 'web_form',
+    contactNote: 'No attachments',
+    favorite: true,
+  });
+  await first.logPitch(version, kept);
+  await second.logPitch(version, other);
+  await meet();
+  expect(await readLabels(first.db)).toHaveLength(1);
+  expect(await readLabel(first.db, kept)).toMatchObject({
+    name: 'Großstadt',
+    followUpDays: 10,
+    preferredMethod: 'web_form',
+    contactNote: 'Ask Mia\n\nNo attachments',
+    favorite: true,
+    pitchCount: 2,
+  });
+  expect(await first.stored('labels', other)).toMatchObject({ deleted: true, mergedInto: kept });
+});
+
+test('a pitch that arrives late follows its label', async () => {
+  const { kept, other } = await mergeUnseen();
+  await second.logPitch(version, other);
+  await meet();
+  expect(await readLabels(first.db)).toMatchObject([{ id: kept, pitchCount: 1 }]);
+});
+
+test('a contact note that arrives late follows its label', async () => {
+  const { kept, other } = await mergeUnseen({ contactNote: 'Ask Mia' });
+  await second.write(editLabel(other, { contactNote: 'Closed in August' }));
+  await meet();
+  expect((await readLabel(first.db, kept)).contactNote).toBe('Ask Mia\n\nClosed in August');
+});
+
+test('a note that the user removes after the merge does not come back', async () => {
+  const { kept } = await mergeUnseen({}, { contactNote: 'No attachments' });
+  await first.write(editLabel(kept, { contactNote: null }));
+  await meet();
+  expect((await readLabel(first.db, kept)).contactNote).toBeNull();
+});
+
+test('a real edit beats the merge, even one made before it', async () => {
+  const other = await second.addLabel('Deep Field');
+  const pitch = await second.logPitch(version, other);
+  await second.sync();
+  const chosen = await second.addLabel('Night Shift');
+  await second.write(editPitch(pitch, { labelId: chosen }));
+  await first.addLabel('Deep Field');
+  first.clock.now = new Date(2027, 5, 1);
+  await meet();
+  expect(await first.stored('submissions', pitch)).toMatchObject({ labelId: chosen });
+});
+
+test('a label whose note would not fit is renamed, to a name that is free', async () => {
+  await first.addLabel('Deep Field (2)');
+  const { other } = await mergeUnseen(
+    { contactNote: 'a'.repeat(1500) },
+    { contactNote: 'b'.repeat(1500) },
+  );
+  await meet();
+  expect(await readLabel(first.db, other)).toMatchObject({
+    name: 'Deep Field (3)',
+    contactNote: 'b'.repeat(1500),
+  });
+});
+
+test('a renamed label keeps to the longest name allowed', async () => {
+  await first.addLabel('x'.repeat(120), { contactNote: 'a'.repeat(1500) });
+  const other = await second.addLabel('x'.repeat(120), { contactNote: 'b'.repeat(1500) });
+  await meet();
+  expect((await readLabel(first.db, other)).name).toBe(`${'x'.repeat(116)} (2)`);
+});
+
+test.each([
+  ['is left alone', false],
+  ['that a pitch keeps visible comes back to life', true],
+])('a deleted label of the same name %s', async (_, pitched) => {
+  const old = await first.addLabel('Deep Field');
+  await meet();
+  if (pitched) await second.logPitch(version, old);
+  await first.write(deleteLabel(old));
+  const again = await first.addLabel('Deep Field');
+  await meet();
+  expect(await readLabels(first.db)).toMatchObject([{ id: pitched ? old : again }]);
+  expect(await first.stored('labels', old)).toMatchObject({ deleted: !pitched });
+});
