@@ -143,7 +143,9 @@ test('acceptance 10: export', async ({ app }) => {
   await app.setOffline(true);
   const backup = readBackup(await app.exported());
   await app.setOffline(false);
-  expect([backup.schemaVersion, backup.tracks.length, backup.submissions.length]).toEqual([1, 2, 3]);
+  expect([backup.schemaVersion, backup.tracks.length, backup.submissions.length]).toEqual([
+    1, 2, 3,
+  ]);
 });
 
 test('acceptance 12: delete account', async ({ app }) => {

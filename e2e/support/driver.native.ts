@@ -3,8 +3,10 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { act, cleanup, fireEvent, screen, within } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { act, cleanup, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { createElement } from 'react';
 import { Linking, Platform } from 'react-native';
 
 import { noonOf } from '@/domain/days';
@@ -12,17 +14,22 @@ import { closeAccount } from '@/hooks/account';
 import { localQueries } from '@/hooks/reads';
 import { useAccountStore } from '@/store/account';
 import { useConfirmStore } from '@/store/confirm';
-import { refreshToday } from '@/store/today';
 
 import { NOW, seededAccount } from './account';
-import { withSteps } from './steps';
+import { SYNCED_TODAY, withSteps } from './steps';
 import { completeSignInPage } from '../../server/testing/accounts';
 import { spawnServer } from '../../server/testing/process';
 
 export const { expect, phone } = globalThis;
 
-const TIMERS = ['Timeout', 'Interval', 'Immediate'].flatMap((name) => [`set${name}`, `clear${name}`]);
-const FRAMES = ['AnimationFrame', 'IdleCallback'].flatMap((name) => [`request${name}`, `cancel${name}`]);
+const TIMERS = ['Timeout', 'Interval', 'Immediate'].flatMap((name) => [
+  `set${name}`,
+  `clear${name}`,
+]);
+const FRAMES = ['AnimationFrame', 'IdleCallback'].flatMap((name) => [
+  `request${name}`,
+  `cancel${name}`,
+]);
 const doNotFake = [...TIMERS, ...FRAMES, 'hrtime', 'nextTick', 'performance', 'queueMicrotask'];
 const setTime = (now) => jest.useFakeTimers({ now, doNotFake, advanceTimers: true });
 
@@ -34,6 +41,8 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 beforeEach(() => {
+  // The app answers a real database and server in its own time, as it does on a phone.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   phone.reset();
   phone.folder = mkdtempSync(join(tmpdir(), 'phone-'));
 });
@@ -51,13 +60,20 @@ afterEach(async () => {
 function front({ within: group } = {}) {
   const sheet = screen.queryAllByTestId('modal').at(-1);
   const top = sheet ? within(sheet) : screen;
-  return group ? within(top.getAllByLabelText(group).find(({ props }) => props.role === 'group')) : top;
+  return group
+    ? within(top.getAllByLabelText(group).find(({ props }) => props.role === 'group'))
+    : top;
 }
 
 const textOf = (node) =>
-  typeof node === 'string' ? node : node.props['aria-hidden'] ? '' : node.children.map(textOf).join('');
+  typeof node === 'string'
+    ? node
+    : node.props['aria-hidden']
+      ? ''
+      : node.children.map(textOf).join('');
 const nameOf = (node) => node.props['aria-label'] ?? node.props.accessibilityLabel ?? textOf(node);
-const matches = (text, wanted) => (typeof wanted === 'string' ? text === wanted : wanted.test(text));
+const matches = (text, wanted) =>
+  typeof wanted === 'string' ? text === wanted : wanted.test(text);
 
 /** A virtualised list keeps its rows in any order, and says where each one stands. */
 function inReadingOrder(nodes) {
@@ -66,12 +82,14 @@ function inReadingOrder(nodes) {
 }
 
 const controls = (role, name, { within: group, ...state }) =>
-  inReadingOrder(front({ within: group }).queryAllByRole(role, state)).filter((node) => matches(nameOf(node), name));
+  inReadingOrder(front({ within: group }).queryAllByRole(role, state)).filter((node) =>
+    matches(nameOf(node), name),
+  );
 
 function phoneApp() {
   const opened = [];
   jest.spyOn(Linking, 'openURL').mockImplementation(async (url) => opened.push(url));
-  const pause = () => act(() => new Promise((resolve) => setTimeout(resolve, 10)));
+  const pause = () => new Promise((resolve) => setTimeout(resolve, 20));
 
   async function find(what, lookUp) {
     await app.until(() => [what, !!lookUp()], [what, true]);
@@ -79,19 +97,23 @@ function phoneApp() {
   }
   const enabled = (role, name, { nth = 0, ...where } = {}) =>
     find(name, () => controls(role, name, { ...where, disabled: false })[nth]);
-  const box = (label) => find(label, () => front().queryAllByLabelText(label).find(({ type }) => type === 'TextInput'));
+  const box = (label) =>
+    find(label, () =>
+      front()
+        .queryAllByLabelText(label)
+        .find(({ type }) => type === 'TextInput'),
+    );
 
   const app = withSteps(
     {
       opened,
       pause,
       /** Starts the app as after a cold launch. */
-      async open(now = NOW, initialUrl = '/') {
+      async open(now = NOW, location = '/') {
         useAccountStore.setState(useAccountStore.getInitialState());
-        await renderRouter('src/app', { initialUrl });
-        await act(async () => jest.runOnlyPendingTimers());
         setTime(now);
-        await act(refreshToday);
+        // `renderRouter` would freeze the timers that the app starts with.
+        await render(createElement(ExpoRoot, { context: getMockContext('src/app'), location }));
       },
       async start(seed, now) {
         const account = await seededAccount(server.url, seed);
@@ -100,10 +122,16 @@ function phoneApp() {
         return account;
       },
       async signIn(account, button = 'Continue') {
-        phone.browser = async (url) => ({ type: 'success', url: await completeSignInPage(url, account) });
+        phone.browser = async (url) => ({
+          type: 'success',
+          url: await completeSignInPage(url, account),
+        });
         await app.press('button', button, {});
-        await find('the tabs', () => screen.queryByLabelText('Settings') && !useAccountStore.getState().signingIn);
-        await app.notSee('Getting your pitches…');
+        await find(
+          'the tabs',
+          () => screen.queryByLabelText('Settings') && !useAccountStore.getState().signingIn,
+        );
+        await app.see(SYNCED_TODAY);
       },
       async tab(name) {
         await fireEvent.press(await find(name, () => screen.queryAllByLabelText(name).at(-1)));
@@ -135,8 +163,11 @@ function phoneApp() {
         }
         await pause();
       },
+      isBehind: (text) => screen.queryAllByText(text, { includeHiddenElements: true }).length > 0,
+      token: () => JSON.parse(phone.secrets.get('session')).token,
       clipboard: () => phone.clipboard,
       setClipboard: (text) => (phone.clipboard = text),
+      stopServer: () => server.kill(),
       async setOffline(offline) {
         if (offline) await server.kill();
         else server = await spawnServer({ PORT: String(server.port), DATA_DIR: server.dataDir });
@@ -159,4 +190,5 @@ function phoneApp() {
   return app;
 }
 
-export const test = (name, journey) => globalThis.test(name, () => journey({ app: phoneApp(), server }));
+export const test = (name, journey) =>
+  globalThis.test(name, () => journey({ app: phoneApp(), server }));

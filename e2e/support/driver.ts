@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
 
 import { NOW, seededAccount } from './account';
-import { withSteps } from './steps';
+import { SYNCED_TODAY, withSteps } from './steps';
 import { spawnServer } from '../../server/testing/process';
 
 export { expect };
@@ -15,7 +15,9 @@ export async function fillSignInPage(page, { name, password, create }, button = 
   const popup = await opened;
   await popup.getByLabel('Email or username').fill(name);
   await popup.getByLabel('Password', { exact: true }).fill(password);
-  await popup.getByRole('button', { name: create ? 'Create account' : 'Sign in', exact: true }).click();
+  await popup
+    .getByRole('button', { name: create ? 'Create account' : 'Sign in', exact: true })
+    .click();
   if (create) await popup.getByRole('button', { name: 'Continue' }).click();
 }
 
@@ -25,7 +27,10 @@ export function browserApp(page, serverUrl) {
 
   /** Looked up afresh on each try: the top sheet while there is one, else the screen. */
   const front = ({ within } = {}) => {
-    const top = page.locator('body:not(:has([aria-modal]))').or(page.locator('[aria-modal]')).last();
+    const top = page
+      .locator('body:not(:has([aria-modal]))')
+      .or(page.locator('[aria-modal]'))
+      .last();
     return within ? top.getByRole('group', { name: within, exact: true }) : top;
   };
   const box = (label) => front().getByRole('textbox', { name: label, exact: true }).and(shown);
@@ -60,8 +65,7 @@ export function browserApp(page, serverUrl) {
       },
       async signIn(account, button) {
         await fillSignInPage(page, account, button);
-        await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
-        await app.notSee('Getting your pitches…');
+        await app.see(SYNCED_TODAY);
       },
       pause: () => page.waitForTimeout(50),
       tab: (name) => page.getByRole('tab', { name }).click(),
@@ -73,14 +77,22 @@ export function browserApp(page, serverUrl) {
           .evaluate((button) => [button.click(), button.click()]),
       fill: (label, text) => box(label).fill(text),
       valueOf: (label) => box(label).inputValue(),
-      texts: (text) => readingOrder(front().getByText(text, { exact: true }).and(shown).filter({ visible: true })),
+      texts: (text) =>
+        readingOrder(front().getByText(text, { exact: true }).and(shown).filter({ visible: true })),
       names: (role, name, state) =>
-        readingOrder(front().getByRole(role, { name, exact: true, ...state }).and(shown), 'aria-label'),
+        readingOrder(
+          front()
+            .getByRole(role, { name, exact: true, ...state })
+            .and(shown),
+          'aria-label',
+        ),
       async pickDate(title, day) {
         const input = front().locator(`input[aria-label="${title}"]`);
         await input.fill(day);
         await input.press('Enter');
       },
+      isBehind: async (text) => (await page.getByText(text, { exact: true }).count()) > 0,
+      token: () => page.evaluate(() => JSON.parse(localStorage.session).token),
       clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
       setClipboard: (text) => page.evaluate((value) => navigator.clipboard.writeText(value), text),
       setOffline: (offline) => page.context().setOffline(offline),
@@ -93,7 +105,11 @@ export function browserApp(page, serverUrl) {
       async restore(text) {
         const chooser = page.waitForEvent('filechooser');
         await app.tap('Restore from a backup');
-        const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
+        const file = {
+          name: 'backup.json',
+          mimeType: 'application/json',
+          buffer: Buffer.from(text),
+        };
         await (await chooser).setFiles(file);
       },
     },

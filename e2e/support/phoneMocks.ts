@@ -76,7 +76,9 @@ jest.mock('expo-constants', () => ({
 }));
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: (url) => mockPhone.browser(url) }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en' }] }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en' }],
+}));
 
 jest.mock('expo-clipboard', () => ({
   getStringAsync: async () => mockPhone.clipboard,
@@ -131,5 +133,9 @@ jest.mock('expo-file-system', () => ({
     };
   },
 }));
-jest.mock('expo-sharing', () => ({ shareAsync: async (uri) => mockPhone.files.set('shared', mockPhone.files.get(uri)) }));
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: async () => ({ assets: [{ uri: 'picked' }] }) }));
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri) => mockPhone.files.set('shared', mockPhone.files.get(uri)),
+}));
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: async () => ({ assets: [{ uri: 'picked' }] }),
+}));

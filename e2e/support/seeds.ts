@@ -42,6 +42,9 @@ export async function fourPitches(device) {
     ...ids,
     rejected,
     second: await device.logPitch(ids.v2, ids.deep, { sentDate: '2027-01-04' }),
-    tidePitch: await device.logPitch(ids.tideV1, ids.salt, { sentDate: '2026-12-30', note: '100% mixed' }),
+    tidePitch: await device.logPitch(ids.tideV1, ids.salt, {
+      sentDate: '2026-12-30',
+      note: '100% mixed',
+    }),
   };
 }

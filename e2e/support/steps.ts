@@ -1,5 +1,8 @@
 /** The steps of a journey, on top of what the browser's or a phone's driver can do. */
 
+/** What Today says once the first sync has brought something, or has ended. */
+export const SYNCED_TODAY = /^Nothing to follow up today$|\d to follow up$/;
+
 export function withSteps(driver, expect) {
   /** Retries a read until it gives the value, since screens answer a moment after a tap. */
   async function until(read, value) {

@@ -24,8 +24,6 @@ void SplashScreen.preventAutoHideAsync();
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, ...Ionicons.font };
 
-export const unstable_settings = { anchor: '(tabs)' };
-
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => SplashScreen.hide(), []);
   return (

@@ -13,6 +13,8 @@ export const palette = {
   error: '#FF7B7B',
   warning: '#FFA42B',
   scrim: 'rgba(0, 0, 0, 0.65)',
+  /** A card on any surface. On the page it gives `card`. */
+  raised: 'rgba(255, 255, 255, 0.03)',
   pressed: 'rgba(255, 255, 255, 0.12)',
 } as const;
 

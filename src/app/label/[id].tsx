@@ -18,7 +18,6 @@ import { commit } from '@/hooks/writes';
 import { dotted, t } from '@/i18n';
 import { METHOD_NAMES, pitchCount } from '@/i18n/terms';
 import { askToConfirm } from '@/store/confirm';
-import { gradientOf } from '@/theme/artwork';
 
 export default function LabelRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -49,7 +48,7 @@ export default function LabelRoute() {
   return (
     <HeroPage
       title={name}
-      tint={gradientOf(id)[1]}
+      colourId={id}
       collapseAt={150}
       menu={[
         { icon: 'create-outline', label: t('Edit label'), onPress: () => setEditing(true) },

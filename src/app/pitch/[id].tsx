@@ -18,7 +18,6 @@ import { usePitchDetail } from '@/hooks/pitches';
 import { commit } from '@/hooks/writes';
 import { dotted, t } from '@/i18n';
 import { askToConfirm } from '@/store/confirm';
-import { gradientOf } from '@/theme/artwork';
 
 export default function PitchRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -43,7 +42,7 @@ export default function PitchRoute() {
   return (
     <HeroPage
       title={labelName}
-      tint={gradientOf(pitch.trackId)[0]}
+      colourId={pitch.trackId}
       collapseAt={60}
       menu={[
         { icon: 'create-outline', label: t('Edit pitch'), onPress: () => setEditing(true) },

@@ -18,7 +18,6 @@ import { showQuickLog } from '@/hooks/navigation';
 import { useTrackDetail } from '@/hooks/tracks';
 import { dotted, t } from '@/i18n';
 import { pitchCount } from '@/i18n/terms';
-import { gradientOf } from '@/theme/artwork';
 
 export default function TrackRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -42,7 +41,7 @@ export default function TrackRoute() {
   return (
     <HeroPage
       title={track.title}
-      tint={gradientOf(id)[0]}
+      colourId={id}
       collapseAt={190}
       menu={[
         { icon: 'create-outline', label: t('Edit track'), onPress: () => setEditing(true) },

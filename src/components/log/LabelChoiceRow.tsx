@@ -6,7 +6,8 @@ import { FollowUpField } from '@/components/pitches/dateFields';
 import { MethodChip } from '@/components/pitches/MethodChip';
 import { LABEL_CIRCLE_SIZE, LabelCircle } from '@/components/ui/Artwork';
 import { Hint } from '@/components/ui/blocks';
-import { Chip, ChipWrap } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/buttons';
+import { ChipWrap } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Words } from '@/components/ui/Words';
@@ -61,7 +62,7 @@ export function LabelChoiceRow({ label, log }: { label: LabelChoice; log: QuickL
               />
             )}
             {submissionUrl && (
-              <Chip
+              <IconButton
                 icon="open-outline"
                 label={t('Submission page')}
                 onPress={() => openLink(submissionUrl)}

@@ -1,5 +1,6 @@
 /** What holds for every pitch of the form, and Save. */
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ReplyDateField, SentDateField } from '@/components/pitches/dateFields';
 import { Hint } from '@/components/ui/blocks';
@@ -8,11 +9,11 @@ import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { TextBox } from '@/components/ui/inputs';
 import { RESPONSES } from '@/domain/rows';
-import { useKeyboardUp } from '@/hooks/keyboard';
 import type { QuickLog } from '@/hooks/quickLog';
 import { t } from '@/i18n';
 import { STATUS_NAMES } from '@/i18n/terms';
 import { useToday } from '@/store/today';
+import { space } from '@/theme/tokens';
 
 const OUTCOMES = [
   { value: null, label: t('No outcome yet') },
@@ -30,7 +31,6 @@ interface Props {
 export function LogFooter({ log, failure, onSave, onSaveAndAdd }: Props) {
   const { draft, sentDate, outcome, count, order, change } = log;
   const today = useToday();
-  const keyboardUp = useKeyboardUp();
   const [noting, setNoting] = useState(false);
   return (
     <>
@@ -66,15 +66,25 @@ export function LogFooter({ log, failure, onSave, onSaveAndAdd }: Props) {
         />
       )}
       <Hint text={log.problem ?? failure} />
-      {/* Above Save, so that Save stays under the thumb when this appears. */}
-      {order && !keyboardUp && (
-        <TextButton label={t('Save and add another')} onPress={onSaveAndAdd} />
-      )}
-      <PillButton
-        label={count > 1 ? t('Save {{count}} pitches', { count }) : t('Save')}
-        disabled={!order}
-        onPress={onSave}
-      />
+      <View style={styles.buttons}>
+        {order && (
+          <View style={styles.another}>
+            <TextButton label={t('Save and add another')} onPress={onSaveAndAdd} />
+          </View>
+        )}
+        <PillButton
+          label={count > 1 ? t('Save {{count}} pitches', { count }) : t('Save')}
+          disabled={!order}
+          onPress={onSave}
+          style={styles.save}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  another: { maxWidth: '32%' },
+  save: { flexGrow: 1 },
+});

@@ -1,13 +1,14 @@
 /** Under the tiles, for each ticked track: which version goes out, and its link. */
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LinkButtons, linkTitle } from '@/components/links/LinkButtons';
 import { ExpiryHint } from '@/components/links/LinkCard';
 import { Hint } from '@/components/ui/blocks';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Row';
+import { Words } from '@/components/ui/Words';
 import type { TrackPick } from '@/hooks/quickLog';
 import { dotted, t } from '@/i18n';
+import { space } from '@/theme/tokens';
 
 interface Props {
   pick: TrackPick;
@@ -29,29 +30,40 @@ export function VersionChoice({
   const ordered = current ? [current, ...versions.filter((other) => other !== current)] : [];
   return (
     <View role="group" aria-label={t('Version of {{name}}', { name })}>
-      {version ? (
-        <Row
-          subtitle={dotted(name, version.label, url ? linkTitle(url) : t('No link'))}
-          controls={url && <LinkButtons url={url} of={dotted(name, version.label)} />}
-        />
-      ) : (
+      {!version && (
         <Hint
           tone="warning"
           text={t('{{name}} has no version yet. Add one to pitch it.', { name })}
         />
       )}
-      <ChipStrip>
-        {ordered.map((each) => (
-          <Chip
-            key={each.id}
-            label={each.label}
-            icon={each === current ? 'star' : undefined}
-            checked={each === version}
-            onPress={() => onPick(each.id)}
-          />
-        ))}
-        <Chip icon="add" label={t('Add version')} filled={!version} onPress={onAdd} />
-      </ChipStrip>
+      {version && (
+        <Words kind="caption" numberOfLines={1} style={styles.caption}>
+          {dotted(name, url ? linkTitle(url) : t('No link'))}
+        </Words>
+      )}
+      <View style={styles.line}>
+        <View style={styles.versions}>
+          <ChipStrip>
+            {ordered.map((each) => (
+              <Chip
+                key={each.id}
+                label={each.label}
+                icon={each === current ? 'star' : undefined}
+                checked={each === version}
+                onPress={() => onPick(each.id)}
+              />
+            ))}
+            <Chip
+              icon="add"
+              label={version ? t('New') : t('Add version')}
+              name={t('Add version')}
+              filled={!version}
+              onPress={onAdd}
+            />
+          </ChipStrip>
+        </View>
+        {url && <LinkButtons url={url} of={dotted(name, version.label)} />}
+      </View>
       {url && <ExpiryHint url={url} />}
       {takers.size > 0 && (
         <Hint
@@ -65,3 +77,9 @@ export function VersionChoice({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: { marginTop: space.xs },
+  line: { flexDirection: 'row', marginRight: -space.md },
+  versions: { flex: 1, marginRight: space.lg },
+});

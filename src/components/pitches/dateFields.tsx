@@ -56,6 +56,7 @@ export function FollowUpField({ sentDate, ...props }: FollowUpProps) {
   return (
     <DateField
       {...props}
+      plain
       title={t('Follow-up date')}
       label={
         value ? t('Follow up {{day}}', { day: dayInSentence(value, today) }) : t('Set follow-up')

@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { initialsOf } from '@/domain/text';
-import { gradientOf } from '@/theme/artwork';
+import { coloursOf } from '@/theme/artwork';
 import { corner, palette } from '@/theme/tokens';
 
 import { Words } from './Words';
@@ -11,7 +11,12 @@ import { Words } from './Words';
 export const LABEL_CIRCLE_SIZE = 40;
 
 const Initials = ({ name, size }: { name: string; size: number }) => (
-  <Words kind="title" allowFontScaling={false} style={{ fontSize: size / 3, lineHeight: size / 2 }}>
+  <Words
+    kind="title"
+    aria-hidden
+    allowFontScaling={false}
+    style={{ fontSize: size / 3, lineHeight: size / 2 }}
+  >
     {initialsOf(name)}
   </Words>
 );
@@ -26,8 +31,7 @@ export const TrackArtwork = ({
   size?: number;
 }) => (
   <LinearGradient
-    aria-hidden
-    colors={gradientOf(id)}
+    colors={[coloursOf(id)[0], coloursOf(id)[1]]}
     start={{ x: 0, y: 0 }}
     end={{ x: 1, y: 1 }}
     style={[
@@ -46,7 +50,7 @@ export const LabelCircle = ({
   name: string;
   size?: number;
 }) => (
-  <View aria-hidden style={[styles.picture, styles.circle, { width: size, height: size }]}>
+  <View style={[styles.picture, styles.circle, { width: size, height: size }]}>
     <Initials name={name} size={size} />
   </View>
 );

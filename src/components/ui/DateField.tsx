@@ -75,16 +75,20 @@ function DateChooser(props: DateChoice & { onClose: () => void }) {
   );
 }
 
-/** A chip that says the day, and opens the sheet to change it. */
+/** A chip that says the day, and opens the sheet to change it. A `plain` one has no icon. */
 export function DateField({
   label,
-  name,
+  plain,
   ...choice
-}: DateChoice & { label: string; name?: string }) {
+}: DateChoice & { label: string; plain?: boolean }) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Chip icon="calendar-outline" label={label} name={name} onPress={() => setOpen(true)} />
+      <Chip
+        icon={plain ? undefined : 'calendar-outline'}
+        label={label}
+        onPress={() => setOpen(true)}
+      />
       {open && <DateSheet {...choice} onClose={() => setOpen(false)} />}
     </>
   );

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/hooks/navigation';
 import { t } from '@/i18n';
+import { coloursOf } from '@/theme/artwork';
 import { palette, space, TOUCH_SIZE } from '@/theme/tokens';
 
 import { IconButton } from './buttons';
@@ -20,7 +21,8 @@ const BAR_HEIGHT = TOUCH_SIZE + space.sm;
 
 type Props<Item> = Omit<ScrollListProps<Item>, 'children'> & {
   title: string;
-  tint: string;
+  /** The id whose colours tint the page. */
+  colourId: string;
   /** How far the page scrolls before its own title has gone under the bar. */
   collapseAt: number;
   menu: MenuItem[];
@@ -33,7 +35,8 @@ const BackButton = () => (
 );
 
 export function HeroPage<Item extends { id: string }>(props: Props<Item>) {
-  const { title, tint, collapseAt, menu, children, ...list } = props;
+  const { title, colourId, collapseAt, menu, children, ...list } = props;
+  const [, , tint] = coloursOf(colourId);
   const { top } = useSafeAreaInsets();
   const [menuOpen, setMenuOpen] = useState(false);
   const scrolled = useSharedValue(0);

@@ -18,7 +18,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
 export const Tappable = ({ style, role = 'button', onPress, ...rest }: TappableProps) => (
   <Pressable
     role={role}
-    onPress={() => onPress?.()}
+    onPress={() => void onPress?.()}
     style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     {...(role !== 'button' && spaceKeyPresses(onPress))}
     {...rest}

@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
     borderRadius: corner.lg,
-    backgroundColor: palette.card,
+    backgroundColor: palette.raised,
   },
   column: { gap: space.md },
   hint: { flexDirection: 'row', gap: 6, paddingVertical: space.xs },

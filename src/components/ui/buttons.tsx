@@ -37,7 +37,7 @@ export const PillButton = ({
     textColor={look === 'quiet' ? palette.text : palette.onAccent}
     accessibilityLabel={label}
     loading={busy}
-    onPress={() => onPress()}
+    onPress={() => void onPress()}
     maxFontSizeMultiplier={1.5}
     style={[styles.pill, style]}
     contentStyle={styles.pillContent}
@@ -50,7 +50,7 @@ export const PillButton = ({
 
 export const TextButton = ({ label, onPress }: ButtonProps) => (
   <Tappable onPress={onPress} style={styles.centred}>
-    <Words kind="label" tone="accent">
+    <Words kind="label" tone="accent" style={styles.text}>
       {label}
     </Words>
   </Tappable>
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   pill: { borderRadius: corner.pill },
   pillContent: { minHeight: TOUCH_SIZE },
   pillLabel: { fontFamily: typeface.strong, fontSize: typeSize.md },
+  text: { textAlign: 'center' },
   centred: { alignItems: 'center' },
   round: {
     width: TOUCH_SIZE + space.sm,

@@ -61,7 +61,7 @@ export function SearchBox({ name, placeholder = name, onChange, onFocus, ref }: 
         maxLength={200}
         autoCorrect={false}
         enterKeyHint="search"
-        contentStyle={[styles.searchText, !!text && styles.clearable]}
+        contentStyle={styles.searchText}
       />
       <View style={styles.searchIcon}>
         <Icon name="search" size={20} />
@@ -108,8 +108,7 @@ const styles = StyleSheet.create({
     textAlignVertical: 'top',
   },
   search: { justifyContent: 'center', marginBottom: space.xs },
-  searchText: { paddingLeft: TOUCH_SIZE - space.xs },
-  clearable: { paddingRight: TOUCH_SIZE },
+  searchText: { paddingHorizontal: TOUCH_SIZE - space.xs },
   searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
   track: { width: 48, padding: 3, borderRadius: corner.pill, backgroundColor: palette.textFaint },
