@@ -119,7 +119,7 @@ test.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(
       seed,
       numRuns: 1,
       unbiased: true,
-      interruptAfterTimeLimit: 60_000,
-      markInterruptAsFailure: true,
+      // Shrinking a long scenario would outlast the test's time limit and hide the failure.
+      plugins: [fc.interruptAfterTimeLimit(60_000, { failOnInterrupt: true })],
     }),
 );
