@@ -48,7 +48,7 @@ test('without field times the later row is kept whole', () => {
 });
 
 test('an edit on a slow clock is stamped after the row that it corrects', () => {
-  expect(editTime(pitch({ updatedAt: time(9) }), time(1))).toBe('2027-01-01T00:00:09.001Z');
+  expect(editTime(pitch({ updatedAt: time(9) }), time(1))).toBe('2027-01-01T00:00:09.100Z');
 });
 
 test('the order, grouping and repetition of merges never change the result', () => {

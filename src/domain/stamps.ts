@@ -35,11 +35,16 @@ export const STAMP_GROUPS = Object.fromEntries(
 export const fieldTime = (row: AnyRow, stampName: string) =>
   row.fieldUpdatedAt ? (row.fieldUpdatedAt[stampName] ?? row.createdAt) : row.updatedAt;
 
-export const justAfter = (timestamp: string) => new Date(Date.parse(timestamp) + 1).toISOString();
+const after = (timestamp: string, ms: number) => new Date(Date.parse(timestamp) + ms).toISOString();
+
+export const justAfter = (timestamp: string) => after(timestamp, 1);
+
+/** Well past the single milliseconds that a label merge adds, so a real edit never ties with one. */
+const EDIT_STEP_MS = 100;
 
 /** A correction beats what it corrects, on a slow clock too. */
 export const editTime = (row: AnyRow, now: string) =>
-  now > row.updatedAt ? now : justAfter(row.updatedAt);
+  now > row.updatedAt ? now : after(row.updatedAt, EDIT_STEP_MS);
 
 /** Writes field times in their one shortest form, so that equal rows have equal text. */
 export function packFieldTimes(
