@@ -47,6 +47,16 @@ export const searchWords = (query: string) => searchable(query).split(' ').filte
 export const squeezed = (searchText: string) =>
   searchText.replace(/&/g, 'and').replace(/[^\p{L}\p{N}\p{M}]/gu, '') || searchText;
 
+export function shortened(text: string, max: number): string {
+  const characters = [...text];
+  return characters.length > max
+    ? `${characters
+        .slice(0, max - 1)
+        .join('')
+        .trim()}…`
+    : text;
+}
+
 export function initialsOf(name: string): string {
   const starts = name.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu) ?? [name];
   return starts

@@ -33,14 +33,19 @@ const confirmDiscard = () =>
   });
 
 /** Asks before the screen is left with unsaved input. Answers a function that lifts the guard. */
-export const useLeaveGuard = (unsaved: boolean) =>
-  usePreventRemove(unsaved, async ({ repeat }) => {
-    if (await confirmDiscard()) repeat();
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void) {
+  const [discarded, setDiscarded] = useState(false);
+  return usePreventRemove(unsaved && !discarded, async ({ repeat }) => {
+    if (!(await confirmDiscard())) return;
+    setDiscarded(true);
+    onDiscard?.();
+    repeat();
   });
+}
 
 /** `onClose` for a sheet, behind the same question. */
 export function useGuardedClose(unsaved: boolean, onClose: () => void) {
-  useLeaveGuard(unsaved);
+  useLeaveGuard(unsaved, onClose);
   return async () => {
     if (!unsaved || (await confirmDiscard())) onClose();
   };

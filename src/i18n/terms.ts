@@ -1,7 +1,8 @@
 /** The names of the data model's enums. */
 import type { Method, Status } from '@/domain/rows';
+import { shortened } from '@/domain/text';
 
-import { t } from '.';
+import { dotted, t } from '.';
 
 export const STATUS_NAMES: Record<Status, string> = {
   pending: t('Pending'),
@@ -31,3 +32,7 @@ export const BY_METHOD: Record<Method, string> = {
 };
 
 export const pitchCount = (count: number) => t('{{count}} pitches', { count });
+
+/** The title gives way, because the version is what tells two pitches apart. */
+export const trackAndVersion = (title: string, version: string | null) =>
+  dotted(shortened(title, 40), version);

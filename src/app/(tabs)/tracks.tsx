@@ -14,7 +14,7 @@ import { searchByName } from '@/domain/nameSearch';
 import { showTrack } from '@/hooks/navigation';
 import { useTracks } from '@/hooks/tracks';
 import { dotted, t } from '@/i18n';
-import { pitchCount } from '@/i18n/terms';
+import { pitchCount, trackAndVersion } from '@/i18n/terms';
 
 export default function TracksRoute() {
   const tracks = useTracks();
@@ -67,7 +67,8 @@ export default function TracksRoute() {
         renderItem={({ item }) => (
           <Row
             leading={<TrackArtwork id={item.id} title={item.title} />}
-            title={dotted(item.title, item.versionLabel)}
+            title={trackAndVersion(item.title, item.versionLabel)}
+            titleLines={4}
             subtitle={dotted(
               item.genre,
               item.versionLabel ? pitchCount(item.pitchCount) : t('No version'),

@@ -29,7 +29,9 @@ export const AppFrame = ({ children }: { children: ReactNode }) => (
         <KeyboardAvoidingView behavior="padding" style={styles.window}>
           <View style={styles.window}>
             <ThemedPaper>
-              <View style={styles.column}>{children}</View>
+              <View role="main" style={styles.column}>
+                {children}
+              </View>
             </ThemedPaper>
           </View>
         </KeyboardAvoidingView>

@@ -3,6 +3,7 @@ import { Card, Hint } from '@/components/ui/blocks';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { describeLink } from '@/domain/links/services';
+import { shortened } from '@/domain/text';
 import { openLink } from '@/hooks/links';
 import { say } from '@/i18n';
 
@@ -19,7 +20,7 @@ export const LinkCard = ({ url, of }: { url: string; of: string }) => (
       role="link"
       leading={<Icon name="link" />}
       title={linkTitle(url)}
-      subtitle={url.replace(/^https:\/\/(www\.)?/, '')}
+      subtitle={shortened(url.replace(/^https:\/\/(www\.)?/, ''), 80)}
       onPress={() => openLink(url)}
       controls={<LinkButtons url={url} of={of} />}
     />

@@ -51,6 +51,15 @@ export function LabelChoiceRow({ label, log }: { label: LabelChoice; log: QuickL
       </Row>
       {terms && (
         <View style={styles.terms}>
+          <View style={styles.gutter}>
+            {submissionUrl && (
+              <IconButton
+                icon="open-outline"
+                label={t('Submission page')}
+                onPress={() => openLink(submissionUrl)}
+              />
+            )}
+          </View>
           <ChipWrap>
             <MethodChip value={terms.method} onChange={(method) => log.setTerms(id, { method })} />
             {!log.outcome && (
@@ -59,13 +68,6 @@ export function LabelChoiceRow({ label, log }: { label: LabelChoice; log: QuickL
                 value={terms.followUpDate}
                 check={(day) => followUpProblem(day, log.sentDate)}
                 onChange={(followUpDate) => log.setTerms(id, { followUpDate })}
-              />
-            )}
-            {submissionUrl && (
-              <IconButton
-                icon="open-outline"
-                label={t('Submission page')}
-                onPress={() => openLink(submissionUrl)}
               />
             )}
           </ChipWrap>
@@ -77,5 +79,6 @@ export function LabelChoiceRow({ label, log }: { label: LabelChoice; log: QuickL
 }
 
 const styles = StyleSheet.create({
-  terms: { marginLeft: LABEL_CIRCLE_SIZE + space.md, marginTop: -space.xs },
+  terms: { paddingLeft: LABEL_CIRCLE_SIZE + space.md, marginTop: -space.xs },
+  gutter: { position: 'absolute', left: -space.xs },
 });

@@ -6,6 +6,7 @@ import { ExpiryHint } from '@/components/links/LinkCard';
 import { Hint } from '@/components/ui/blocks';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Words } from '@/components/ui/Words';
+import { shortened } from '@/domain/text';
 import type { TrackPick } from '@/hooks/quickLog';
 import { dotted, t } from '@/i18n';
 import { space } from '@/theme/tokens';
@@ -38,7 +39,7 @@ export function VersionChoice({
       )}
       {version && (
         <Words kind="caption" numberOfLines={1} style={styles.caption}>
-          {dotted(name, url ? linkTitle(url) : t('No link'))}
+          {dotted(shortened(name, 28), url ? linkTitle(url) : t('No link'))}
         </Words>
       )}
       <View style={styles.line}>
@@ -47,7 +48,8 @@ export function VersionChoice({
             {ordered.map((each) => (
               <Chip
                 key={each.id}
-                label={each.label}
+                label={shortened(each.label, 18)}
+                name={each.label}
                 icon={each === current ? 'star' : undefined}
                 checked={each === version}
                 onPress={() => onPick(each.id)}
@@ -55,7 +57,7 @@ export function VersionChoice({
             ))}
             <Chip
               icon="add"
-              label={version ? t('New') : t('Add version')}
+              label={version ? t('Add') : t('Add version')}
               name={t('Add version')}
               filled={!version}
               onPress={onAdd}

@@ -1,6 +1,7 @@
 /** What a label's row says about the ticked tracks: what it got before, and any duplicate. */
 import type { Day } from '@/domain/days';
 import type { Pitch } from '@/domain/pitchState';
+import { shortened } from '@/domain/text';
 import type { TrackPick } from '@/hooks/quickLog';
 import { dotted, t } from '@/i18n';
 import { dayAlone, shortDay } from '@/i18n/dates';
@@ -24,7 +25,7 @@ function duplicateWarning({ sentDate }: Pitch, version: string, today: Day) {
 
 export function pastOf(labelId: string, picks: TrackPick[], today: Day): PastLine[] {
   const lines = picks.flatMap(({ track, version, pitches }): PastLine[] => {
-    const prefix = picks.length > 1 ? `${track.title}: ` : '';
+    const prefix = picks.length > 1 ? `${shortened(track.title, 24)}: ` : '';
     const sent = pitches.filter((pitch) => pitch.labelId === labelId);
     const duplicate = sent.find(({ versionId }) => versionId === version?.id);
     const told: PastLine[] = sent.slice(0, LINES_PER_TRACK).map((pitch) => ({

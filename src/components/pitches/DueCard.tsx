@@ -1,13 +1,12 @@
 /** A pitch on Today, with what can be done about it. */
 import { Card } from '@/components/ui/blocks';
-import { IconButton } from '@/components/ui/buttons';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { daysBetween } from '@/domain/days';
 import type { Pitch } from '@/domain/pitchState';
 import { showPitch } from '@/hooks/navigation';
 import { dotted, t } from '@/i18n';
-import { STATUS_NAMES } from '@/i18n/terms';
+import { STATUS_NAMES, trackAndVersion } from '@/i18n/terms';
 import { openPitchSheet } from '@/store/pitchSheet';
 import { useToday } from '@/store/today';
 
@@ -23,7 +22,7 @@ export function DueCard({ pitch, overdue }: { pitch: Pitch; overdue: boolean }) 
       <Row
         leading={<PitchArtwork pitch={pitch} size={48} />}
         title={pitch.labelName}
-        subtitle={dotted(pitch.trackTitle, pitch.versionLabel)}
+        subtitle={trackAndVersion(pitch.trackTitle, pitch.versionLabel)}
         detail={dotted(interested, sent)}
         mark={overdue && <Badge label={t('Overdue')} tone="warning" />}
         onPress={() => showPitch(pitch.id)}
@@ -31,11 +30,6 @@ export function DueCard({ pitch, overdue }: { pitch: Pitch; overdue: boolean }) 
       <ChipWrap>
         <Chip label={t('Mark response')} onPress={() => openPitchSheet('response', pitch)} />
         <Chip label={t('Postpone')} onPress={() => openPitchSheet('postpone', pitch)} />
-        <IconButton
-          icon="arrow-redo-outline"
-          label={t('I followed up')}
-          onPress={() => openPitchSheet('followedUp', pitch)}
-        />
       </ChipWrap>
     </Card>
   );

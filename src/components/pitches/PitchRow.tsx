@@ -9,7 +9,7 @@ import { showPitch } from '@/hooks/navigation';
 import { useDefaultDays } from '@/hooks/profile';
 import { dotted, t } from '@/i18n';
 import { dayAlone } from '@/i18n/dates';
-import { METHOD_NAMES } from '@/i18n/terms';
+import { METHOD_NAMES, trackAndVersion } from '@/i18n/terms';
 import { useToday } from '@/store/today';
 
 import { StatusPill } from './StatusPill';
@@ -29,7 +29,7 @@ export const PitchArtwork = ({ pitch, size }: { pitch: Pitch; size?: number }) =
 export function PitchRow({
   pitch,
   title = pitch.labelName,
-  subtitle = dotted(pitch.trackTitle, pitch.versionLabel),
+  subtitle = trackAndVersion(pitch.trackTitle, pitch.versionLabel),
   leading,
 }: Props) {
   const today = useToday();

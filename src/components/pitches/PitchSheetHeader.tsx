@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import type { Pitch } from '@/domain/pitchState';
 import { dotted, t } from '@/i18n';
 import { dayInSentence } from '@/i18n/dates';
+import { trackAndVersion } from '@/i18n/terms';
 import { useToday } from '@/store/today';
 import { palette, space } from '@/theme/tokens';
 
@@ -18,7 +19,7 @@ export function PitchSheetHeader({ pitch, onClose }: { pitch: Pitch; onClose: ()
       <Row
         leading={<PitchArtwork pitch={pitch} size={48} />}
         title={pitch.labelName}
-        subtitle={dotted(pitch.trackTitle, pitch.versionLabel, sent)}
+        subtitle={dotted(trackAndVersion(pitch.trackTitle, pitch.versionLabel), sent)}
         controls={<IconButton icon="close" label={t('Close')} onPress={onClose} />}
       />
     </View>

@@ -14,7 +14,7 @@ import { useDefaultDays } from '@/hooks/profile';
 import { useSave } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { dayInSentence, longDay } from '@/i18n/dates';
-import { closePitchSheet } from '@/store/pitchSheet';
+import { closePitchSheet, openPitchSheet } from '@/store/pitchSheet';
 import { useToday } from '@/store/today';
 
 import { PitchSheetHeader } from './PitchSheetHeader';
@@ -52,6 +52,11 @@ export function PostponeSheet({ pitch }: { pitch: Pitch }) {
           icon="calendar-outline"
           label={t('Choose a date')}
           onPress={() => setChoosing(true)}
+        />
+        <MenuRow
+          icon="arrow-redo-outline"
+          label={t('I followed up')}
+          onPress={() => openPitchSheet('followedUp', pitch)}
         />
       </Sheet>
       {choosing && (

@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/tokens';
 
 import { Tappable, type TappableProps } from './Tappable';
-import { Words, type Tone } from './Words';
+import { Words } from './Words';
 
 interface Props extends Pick<
   TappableProps,
   'onPress' | 'role' | 'aria-checked' | 'aria-label' | 'aria-expanded'
 > {
   title?: string;
-  tone?: Tone;
+  titleLines?: number;
   /** After the title, such as a favourite's star. */
   badge?: ReactNode;
   subtitle?: string | null;
@@ -29,7 +29,7 @@ interface Props extends Pick<
 
 export function Row({
   title,
-  tone,
+  titleLines = 2,
   badge,
   subtitle,
   detail,
@@ -47,17 +47,13 @@ export function Row({
         <View style={styles.lines}>
           {!!title && (
             <View style={styles.titleLine}>
-              <Words kind="name" tone={tone} numberOfLines={2} style={styles.title}>
+              <Words kind="name" numberOfLines={titleLines} style={styles.title}>
                 {title}
               </Words>
               {badge}
             </View>
           )}
-          {!!subtitle && (
-            <Words kind="caption" numberOfLines={2}>
-              {subtitle}
-            </Words>
-          )}
+          {!!subtitle && <Words kind="caption">{subtitle}</Words>}
           {!!detail && (
             <Words kind="caption" tone="textFaint">
               {detail}

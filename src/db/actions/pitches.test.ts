@@ -23,7 +23,6 @@ import { countByStatus, readPitchDetail, readPitchPage } from '../reads/pitches'
 import { readTracks } from '../reads/tracks';
 import { openDevice } from '../testing/device';
 
-
 const TODAY = '2027-01-06';
 let device, versions, labels, id;
 

@@ -16,7 +16,6 @@ import { existingPitch, existingRow } from './existing';
 import { readPitchesById } from '../reads/pitches';
 import { readProfile } from '../reads/profile';
 
-
 export const markResponse =
   (id: string, reply: Reply): Action =>
   async ({ db, today }) =>

@@ -14,7 +14,6 @@ import { existingRow } from './existing';
 import { readPitchesOfTracks } from '../reads/pitches';
 import { readVersions } from '../reads/tracks';
 
-
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
 export const addTrack =

@@ -1,0 +1,57 @@
+import { countByDueDate, readDuePage } from './due';
+import { readLabelChoices, readLabels } from './labels';
+import { countByStatus, readPitchDetail, readPitchesOfTracks, readPitchPage } from './pitches';
+import { readTrackChoices, readTracks, readVersions, readVersionsWithLink } from './tracks';
+import { openDevice } from '../testing/device';
+import { openNodeFile } from '../testing/nodeFile';
+
+let device, pitch, plan;
+
+beforeAll(async () => {
+  const file = openNodeFile();
+  async function getAllAsync(source, parameters) {
+    if (plan) {
+      const steps = await file.getAllAsync(`explain query plan ${source}`, parameters);
+      plan.push(...steps.map(({ detail }) => detail));
+    }
+    return file.getAllAsync(source, parameters);
+  }
+  device = await openDevice({ file: { ...file, getAllAsync } });
+  const version = await device.addVersion(await device.addTrack('Low Tide'), 'v1');
+  await device.logPitch(version, await device.addLabel('Deep Field'));
+  [pitch] = await readPitchPage(device.db, {}, 1);
+});
+
+async function planOf(read) {
+  plan = [];
+  await read(device.db);
+  return plan.join('\n');
+}
+
+test.each([
+  ['Pitches', 'pitchesByDate', (db) => readPitchPage(db, {}, 40)],
+  ['a later page', 'pitchesByDate', (db) => readPitchPage(db, {}, 40, pitch)],
+  ['a status', 'pitchesByStatus', (db) => readPitchPage(db, { status: 'pending' }, 40)],
+  ['a label’s pitches', 'pitchesByLabel', (db) => readPitchPage(db, { labelId: 'x' }, 40)],
+  ['a track’s pitches', 'pitchesByTrack', (db) => readPitchesOfTracks(db, ['x'])],
+  ['the counts', 'pitchesByStatus', (db) => countByStatus(db, {})],
+  ['a search', 'eventsWithNotes', (db) => countByStatus(db, { search: 'x' })],
+  ['a pitch', 'eventsByPitch', (db) => readPitchDetail(db, pitch.id)],
+  ['Today', 'pitchesByStatus', (db) => readDuePage(db, '2027-01-06', 40, 0)],
+  ['the due counts', 'pitchesByStatus', (db) => countByDueDate(db, '2027-01-06')],
+  ['Tracks', 'pitchesByTrack', readTracks],
+  ['tracks to pick', 'pitchesByTrack', readTrackChoices],
+  ['Labels', 'pitchesByLabel', readLabels],
+  ['labels to pick', 'pitchesByLabel', readLabelChoices],
+  ['versions', 'versionsByTrack', (db) => readVersions(db, ['x'])],
+  ['a link', 'versionsByLink', (db) => readVersionsWithLink(db, 'https://example.org')],
+])('reading %s uses %s, and scans neither pitches nor events', async (_, index, read) => {
+  const steps = await planOf(read);
+  expect(steps).toContain(index);
+  expect(steps).not.toMatch(/^SCAN (submissions|pitch|events)$/m);
+});
+
+test('a page of Pitches comes in index order, with no sort', async () => {
+  for (const filter of [{}, { status: 'pending' }, { search: 'x' }])
+    expect(await planOf((db) => readPitchPage(db, filter, 40, pitch))).not.toContain('ORDER BY');
+});
