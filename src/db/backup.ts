@@ -6,7 +6,7 @@ import type { AnyRow, TableName, TableRow } from '@/domain/rows';
 
 import { storeOutgoing, type LocalCopy } from './localCopy';
 import { readProfile } from './reads/profile';
-import { readVisibleIds } from './reads/visibleIds';
+import { isVisible, pitchIsShown } from './reads/visibility';
 import { loadLookup, loadRows } from './storedRows';
 import { readSyncState } from './syncState';
 import type { Db } from './tables';
@@ -19,9 +19,6 @@ async function refuseBeforeFirstPull(db: Db, reason: Phrase) {
   if (!(await readSyncState(db, 'lastSyncAt'))) throw new Refusal(reason);
 }
 
-const loadVisible = async <T extends Parameters<typeof readVisibleIds>[1]>(db: Db, table: T) =>
-  loadRows(db, table, await readVisibleIds(db, table));
-
 /** The text of the backup file. */
 export async function exportBackup({ db }: LocalCopy, now: Date): Promise<string> {
   const visible = await db.transaction().execute(async (trx) => {
@@ -31,10 +28,10 @@ export async function exportBackup({ db }: LocalCopy, now: Date): Promise<string
     );
     return {
       profile: await readProfile(trx),
-      tracks: await loadVisible(trx, 'tracks'),
-      versions: await loadVisible(trx, 'versions'),
-      labels: await loadVisible(trx, 'labels'),
-      submissions: await loadVisible(trx, 'submissions'),
+      tracks: await loadRows(trx, 'tracks', isVisible('tracks')),
+      versions: await loadRows(trx, 'versions', isVisible('versions')),
+      labels: await loadRows(trx, 'labels', isVisible('labels')),
+      submissions: await loadRows(trx, 'submissions', pitchIsShown),
       events: await loadRows(trx, 'events'),
     };
   });
@@ -59,8 +56,15 @@ async function restoreRows(
   return rows.length;
 }
 
-/** Stores all that the account lacks, or nothing, and says how many rows that was. */
-export const restoreBackup = (copy: LocalCopy, backup: Backup): Promise<number> =>
+/**
+ * Stores all that the account lacks, or nothing, and says how many rows that was. `onProgress` gets
+ * the share of the file that is done, up to 1.
+ */
+export const restoreBackup = (
+  copy: LocalCopy,
+  backup: Backup,
+  onProgress?: (share: number) => void,
+): Promise<number> =>
   copy.db.transaction().execute(async (trx) => {
     // Before then, a row that looks missing may only be on its way.
     await refuseBeforeFirstPull(trx, phrase('Wait for the first sync to finish, then restore.'));
@@ -68,11 +72,15 @@ export const restoreBackup = (copy: LocalCopy, backup: Backup): Promise<number> 
     const profile = restoredProfile(backup.profile, await readProfile(trx), author.now);
     if (profile) await storeOutgoing(trx, [{ table: 'profile', row: profile }]);
 
+    const total = BACKUP_LISTS.reduce((sum, table) => sum + backup[table].length, 0);
+    let done = 0;
     let written = profile ? 1 : 0;
     for (const table of BACKUP_LISTS) {
       for (let start = 0; start < backup[table].length; start += ROWS_PER_STEP) {
         const saved = backup[table].slice(start, start + ROWS_PER_STEP);
         written += await restoreRows(trx, table, saved, author);
+        done += saved.length;
+        onProgress?.(done / total);
       }
     }
     if (written > 0) await mergeTwinLabels(trx);

@@ -30,8 +30,8 @@ export async function enqueueRows(db: Db, changes: TableRow[]): Promise<void> {
     row,
   ]);
   await sql`insert or replace into outbox ("table", rowId, op, payload)
-    select value ->> 0, value ->> 1, value ->> 2, value -> 3
-    from json_each(${JSON.stringify(items)})`.execute(db);
+    select value ->> '$[0]', value ->> '$[1]', value ->> '$[2]', value -> '$[3]'
+    from jsonb_each(${JSON.stringify(items)})`.execute(db);
 }
 
 /** Failed items too. */

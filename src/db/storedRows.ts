@@ -1,8 +1,9 @@
 /**
- * Loads and stores whole rows by id. A batch travels as one JSON parameter, so it costs one
- * statement whatever its size.
+ * Loads and stores whole rows by id. A batch travels as one JSON text, in and out, so it costs
+ * one statement whatever its size.
  */
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { z } from 'zod';
 
 import type { RowLookup } from '@/domain/applyPlan';
 import { linkKey } from '@/domain/links/services';
@@ -40,11 +41,26 @@ const quoted = (columns: string[]) => sql.raw(columns.map((name) => `"${name}"`)
 export const listOf = (values: readonly string[]) =>
   sql<string>`(select value from json_each(${JSON.stringify(values)}))`;
 
-/** Rows as they are stored, tombstones too. With no ids, the whole table. */
-export async function loadRows<T extends TableName>(db: Db, table: T, ids?: string[]) {
-  const filter = ids ? sql`where id in ${listOf(ids)}` : sql``;
-  const query = sql<RowOf<T>>`select ${quoted(fieldsOf(table))} from ${sql.table(table)} ${filter}`;
-  return (await query.execute(db)).rows;
+/** SQL for a row's JSON. SQLite has no booleans, and holds the map of times as text. */
+function jsonOf(table: TableName) {
+  const pairs = Object.entries<z.ZodType>(rowSchemas[table].shape).map(([field, schema]) => {
+    const { type } = schema instanceof z.ZodDefault ? (schema.unwrap() as z.ZodType) : schema;
+    if (type === 'boolean') return `'${field}', json(iif("${field}", 'true', 'false'))`;
+    return `'${field}', ${field === 'fieldUpdatedAt' ? `json("${field}")` : `"${field}"`}`;
+  });
+  return sql.raw(`json_object(${pairs.join(', ')})`);
+}
+
+/** Rows as they are stored, tombstones too: those with these ids, those that match, or all. */
+export async function loadRows<T extends TableName>(
+  db: Db,
+  table: T,
+  which: string[] | Expression<SqlBool> = sql`true`,
+) {
+  const filter = Array.isArray(which) ? sql`id in ${listOf(which)}` : which;
+  const { rows } = await sql<{ json: string }>`select json_group_array(${jsonOf(table)}) as json
+    from ${sql.table(table)} where ${filter}`.execute(db);
+  return JSON.parse(rows[0]?.json ?? '[]') as RowOf<T>[];
 }
 
 export async function loadLookup(
@@ -60,6 +76,14 @@ export async function loadLookup(
   return (table, id) => found.get(`${table} ${id}`);
 }
 
+const PARENT_TABLES: TableName[] = ['tracks', 'versions', 'labels'];
+
+/** A live pitch shows once its parents are all here. */
+const canShow = sql`not deleted
+  and exists (select 1 from tracks where id = submissions.trackId)
+  and exists (select 1 from versions where id = submissions.versionId)
+  and exists (select 1 from labels where id = submissions.labelId)`;
+
 async function storeTable<T extends TableName>(db: Db, table: T, rows: RowOf<T>[]) {
   const fields = fieldsOf(table);
   const derived = Object.entries(DERIVED[table]);
@@ -68,17 +92,16 @@ async function storeTable<T extends TableName>(db: Db, table: T, rows: RowOf<T>[
     ...derived.map(([, derive]) => derive(row)),
   ]);
   const columns = [...fields, ...derived.map(([column]) => column)];
-  const values = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
-  await sql`insert or replace into ${sql.table(table)} (${quoted(columns)})
-    select ${values} from json_each(${JSON.stringify(records)})`.execute(db);
+  const values = sql.raw(columns.map((name, at) => `value ->> '$[${at}]' as "${name}"`).join(', '));
+  const isPitch = table === 'submissions';
+  // Unlike json_each, jsonb_each does not print each record only to parse it again.
+  await sql`insert or replace into ${sql.table(table)}
+    (${quoted(isPitch ? [...columns, 'shown'] : columns)})
+    select * ${isPitch ? sql`, ${canShow}` : sql``}
+    from (select ${values} from jsonb_each(${JSON.stringify(records)})) as ${sql.table(table)}`.execute(
+    db,
+  );
 }
-
-/** A stored pitch starts hidden, and shows as soon as its parents are all here. */
-const showPitchesWithParents = (db: Db) =>
-  sql`update submissions set shown = 1 where not shown and not deleted
-    and exists (select 1 from tracks where id = submissions.trackId)
-    and exists (select 1 from versions where id = submissions.versionId)
-    and exists (select 1 from labels where id = submissions.labelId)`.execute(db);
 
 /** Stores rows as they are. Call it inside a transaction. */
 export async function storeRows(db: Db, changes: TableRow[]): Promise<void> {
@@ -86,5 +109,7 @@ export async function storeRows(db: Db, changes: TableRow[]): Promise<void> {
     const rows = changes.filter((change) => change.table === table).map(({ row }) => row);
     if (rows.length > 0) await storeTable(db, table, rows);
   }
-  if (changes.some(({ table }) => table !== 'events')) await showPitchesWithParents(db);
+  if (changes.some(({ table }) => PARENT_TABLES.includes(table))) {
+    await sql`update submissions set shown = 1 where not shown and ${canShow}`.execute(db);
+  }
 }
