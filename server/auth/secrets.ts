@@ -1,9 +1,14 @@
 /** Makes and hashes secrets. Random ones need only SHA-256; passwords get argon2id. */
-import { argon2, createHash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
+import { argon2, hash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 
-/** OWASP's recommendation. A hash names its own cost, so this can rise later. */
-const COST = { memory: 19_456, passes: 2, parallelism: 1 };
+import { createTurns } from '../turns';
+
+/**
+ * Above OWASP's 19 MiB, because glibc keeps smaller blocks than 32 MiB, one in every thread.
+ * A hash names its own cost, so this can rise later.
+ */
+const COST = { memory: 32_768, passes: 2, parallelism: 1 };
 const STORED_HASH = /^\$argon2id\$v=19\$m=(\d+),t=(\d+),p=(\d+)\$([^$]+)\$([^$]+)$/;
 
 /** Crockford's base 32, which leaves out the letters that look like digits. */
@@ -12,7 +17,7 @@ const RECOVERY_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const newSecret = () => randomBytes(32).toString('base64url');
 
 /** Also PKCE's S256. */
-export const sha256 = (secret: string) => createHash('sha256').update(secret).digest('base64url');
+export const sha256 = (secret: string) => hash('sha256', secret, 'base64url');
 
 export function newRecoveryCode(): string {
   const character = () => RECOVERY_ALPHABET[randomInt(RECOVERY_ALPHABET.length)];
@@ -31,14 +36,19 @@ export const hashRecoveryCode = (typed: string) =>
       .replace(/[IL]/g, '1'),
   );
 
-// Keyboards differ in how they compose the same letters.
-const derive = (password: string, nonce: Buffer, cost: typeof COST) =>
-  promisify(argon2)('argon2id', {
-    ...cost,
-    message: password.normalize('NFKC'),
-    nonce,
-    tagLength: 32,
-  });
+/** One hash at a time bounds their memory, and leaves threads free to serve files. */
+const waitForTurn = createTurns(1);
+
+async function derive(password: string, nonce: Buffer, cost: typeof COST) {
+  // Keyboards differ in how they compose the same letters.
+  const message = password.normalize('NFKC');
+  const endTurn = await waitForTurn();
+  try {
+    return await promisify(argon2)('argon2id', { ...cost, message, nonce, tagLength: 32 });
+  } finally {
+    endTurn();
+  }
+}
 
 export async function hashPassword(password: string): Promise<string> {
   const salt = randomBytes(16);

@@ -5,6 +5,7 @@ import type { Session } from '@/domain/session';
 import type { ServerContext } from '../context';
 import type { Identity } from './accounts';
 import { newSecret, sha256 } from './secrets';
+import { batchLookups } from '../db/batchLookups';
 
 const HOUR_MS = 60 * 60_000;
 const LIFETIME_MS = 90 * 24 * HOUR_MS;
@@ -42,20 +43,22 @@ export async function startSession(
   };
 }
 
-/** Makes the check that every request runs. Its query is built once. */
+/** Makes the check that every request runs. Nothing is cached, so an ended session fails at once. */
 export function sessionChecker({ db, now }: ServerContext) {
-  const byTokenHash = db
-    .selectFrom('sessions')
-    .innerJoin('accounts', 'accounts.id', 'sessions.user_id')
-    .select(['user_id', 'expires_at', 'last_stamp'])
-    .where('token_hash', '=', '')
-    .whereRef('sessions.password_version', '=', 'accounts.password_version')
-    .compile();
+  const findSession = batchLookups(async (tokenHashes) => {
+    const sessions = await db
+      .selectFrom('sessions')
+      .innerJoin('accounts', 'accounts.id', 'sessions.user_id')
+      .select(['token_hash', 'user_id', 'expires_at', 'last_stamp'])
+      .where('token_hash', 'in', tokenHashes)
+      .whereRef('sessions.password_version', '=', 'accounts.password_version')
+      .execute();
+    return new Map(sessions.map((session) => [session.token_hash, session]));
+  });
 
   return async (token: string): Promise<Caller | null> => {
     const tokenHash = sha256(token);
-    const query: typeof byTokenHash = { ...byTokenHash, parameters: [tokenHash] };
-    const [session] = (await db.executeQuery(query)).rows;
+    const session = await findSession(tokenHash);
     if (!session || session.expires_at <= now()) return null;
 
     // Renewed at most hourly, so that most requests write nothing.

@@ -1,10 +1,16 @@
 /** Runs the built server as a child process. Uses only Node's own modules. */
 import { spawn } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const root = join(__dirname, '../..');
+
+/** Node's arguments in `npm start`. */
+const startArguments = (): string[] =>
+  JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'))
+    .scripts.start.split(' ')
+    .slice(1);
 
 export const RAISED_RATE_LIMITS = {
   MAX_FAILED_SIGN_INS: '1000000',
@@ -16,6 +22,7 @@ export interface ServerProcess {
   /** `http://localhost:<port>` */
   url: string;
   port: number;
+  pid: number;
   dataDir: string;
   /** All that it has printed so far. */
   output(): string;
@@ -29,7 +36,7 @@ export interface ServerProcess {
 export async function spawnServer(env: Record<string, string> = {}): Promise<ServerProcess> {
   const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'pitch-server-'));
   // The pinned Node, and none of the caller's settings: a DATABASE_URL there could be a real one.
-  const child = spawn(join(root, 'node_modules/node/bin/node'), ['dist/server/main.mjs'], {
+  const child = spawn(join(root, 'node_modules/node/bin/node'), startArguments(), {
     cwd: root,
     env: { PORT: '0', DATA_DIR: dataDir, ...RAISED_RATE_LIMITS, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -65,5 +72,6 @@ export async function spawnServer(env: Record<string, string> = {}): Promise<Ser
     const error = new Error(`The server did not start: ${output}`);
     throw Object.assign(error, { exitCode: child.exitCode, output });
   }
-  return { url: `http://localhost:${port}`, port, dataDir, output: () => output, kill, stop };
+  const url = `http://localhost:${port}`;
+  return { url, port, pid: child.pid!, dataDir, output: () => output, kill, stop };
 }
