@@ -24,6 +24,9 @@
         display: flex;
         flex: 1;
       }
+      [inert] {
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -1,4 +1,6 @@
 /** What only a phone has: the keychain, the deep link, haptics, the back button and notifications. */
+import { readdirSync } from 'node:fs';
+
 import { act, cleanup } from '@testing-library/react-native';
 import { BackHandler, Linking } from 'react-native';
 
@@ -117,6 +119,19 @@ test('the back button closes a sheet, and asks first when it holds text', async 
   await pressBack();
   await app.see('sent 19 days ago');
   listening.mockRestore();
+});
+
+test('deleting the account leaves no token, database or exported file on the phone', async ({
+  app,
+}) => {
+  await app.start(onePitch);
+  await app.tab('Settings');
+  await app.exported();
+  const left = () => [phone.secrets.size, readdirSync(phone.folder).length > 0, phone.files.size];
+  expect(left()).toEqual([1, true, 1]);
+  await app.tap('Delete account and data');
+  await app.tap('Delete everything');
+  await app.until(left, [0, false, 0]);
 });
 
 test('acceptance 11: notification permission refused', async ({ app }) => {

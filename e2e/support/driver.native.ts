@@ -177,7 +177,7 @@ function phoneApp() {
       async exported() {
         await app.tap('Export JSON backup');
         const text = await find('the shared file', () => phone.files.get('shared'));
-        phone.files.clear();
+        phone.files.delete('shared');
         return text;
       },
       async restore(text) {

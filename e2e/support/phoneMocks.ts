@@ -12,7 +12,6 @@ const mockPhone = (globalThis.phone = {
       scheduled: [],
       channels: [],
       failingSql: null,
-      snackbar: null,
     }),
 });
 mockPhone.reset();
@@ -75,6 +74,7 @@ jest.mock('expo-constants', () => ({
   },
 }));
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: (url) => mockPhone.browser(url) }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en' }],
@@ -123,6 +123,14 @@ jest.mock('expo-notifications', () => {
 
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'cache' },
+  Directory: function Directory(...parts) {
+    const inside = [...mockPhone.files.keys()].filter((uri) => uri.startsWith(parts.join('/')));
+    return {
+      exists: inside.length > 0,
+      create() {},
+      delete: () => inside.forEach((uri) => mockPhone.files.delete(uri)),
+    };
+  },
   File: function File(...parts) {
     const uri = parts.join('/');
     return {

@@ -18,6 +18,7 @@ import { startApp } from '@/hooks/account';
 import { useDeviceEvents } from '@/hooks/lifecycle';
 import { localQueries } from '@/hooks/reads';
 import { t } from '@/i18n';
+import { stackPresentation } from '@/lib/stackPresentation';
 import { useAccountStore } from '@/store/account';
 
 void SplashScreen.preventAutoHideAsync();
@@ -39,7 +40,7 @@ function Routes() {
   return (
     <>
       <SyncBanner>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={{ headerShown: false, presentation: stackPresentation }}>
           <Stack.Protected guard={signedIn}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="log" options={{ animation: 'slide_from_bottom' }} />

@@ -1,5 +1,6 @@
 /** Quick log: any tracks to any labels, in one save. */
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { LogFooter } from '@/components/log/LogFooter';
 import { LogList } from '@/components/log/LogList';
@@ -17,19 +18,21 @@ export default function QuickLogRoute() {
   const log = useQuickLog(useLocalSearchParams<LogStart>());
   const { tracks, labels, order, count } = log;
   const { save, again, problem } = useSave();
-  const liftGuard = useLeaveGuard(log.unsaved);
+  const [saved, setSaved] = useState(false);
+  const liftGuard = useLeaveGuard(log.unsaved && !saved);
 
-  async function saveThen(next: () => void) {
-    if (!order || !(await save(logPitches(order), t('{{count}} pitches logged', { count }))))
-      return;
+  async function saveAll({ leaving }: { leaving: boolean }) {
+    const done = t('{{count}} pitches logged', { count });
+    if (!order || !(await save(logPitches(order), done, { leaving }))) return;
     tickLightly();
-    log.startAnother();
-    next();
-  }
-
-  function leave() {
-    liftGuard();
-    goBack();
+    if (leaving) {
+      setSaved(true);
+      liftGuard();
+      goBack();
+    } else {
+      log.startAnother();
+      again();
+    }
   }
 
   return (
@@ -39,8 +42,8 @@ export default function QuickLogRoute() {
         <LogFooter
           log={log}
           failure={problem}
-          onSave={() => saveThen(leave)}
-          onSaveAndAdd={() => saveThen(again)}
+          onSave={() => saveAll({ leaving: true })}
+          onSaveAndAdd={() => saveAll({ leaving: false })}
         />
       }
     >

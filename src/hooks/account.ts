@@ -8,6 +8,7 @@ import { countUnsent } from '@/db/outbox';
 import { sessionSchema, type Session } from '@/domain/session';
 import { t } from '@/i18n';
 import { claimDatabase, isSignInPopup } from '@/lib/appWindow';
+import { removeCachedBackups } from '@/lib/backupFile';
 import { deleteDatabaseFile, openDatabaseFile } from '@/lib/databaseFile';
 import { forgetSecret, keepSecret, readSecret } from '@/lib/secrets';
 import { serverUrl } from '@/lib/serverUrl';
@@ -18,7 +19,7 @@ import { useSyncStatus } from '@/store/syncStatus';
 import { startSync } from '@/sync/loop';
 import type { SyncStatus } from '@/sync/status';
 
-import { preloadProfile } from './profile';
+import { loadProfile } from './profile';
 import { localQueries } from './reads';
 import { rescheduleReminders } from './reminders';
 import { afterChange } from './writes';
@@ -41,7 +42,7 @@ async function openCopy({ userId, profile }: Session): Promise<LocalCopy> {
   await copy.db
     .transaction()
     .execute((trx) => mergeIncoming(trx, [{ table: 'profile', row: profile }]));
-  await preloadProfile(copy.db);
+  await loadProfile(copy.db);
   return copy;
 }
 
@@ -76,6 +77,7 @@ export async function closeAccount({ keepUnsent }: { keepUnsent: boolean }) {
   const keep = keepUnsent && (await countUnsent(account.copy.db)) > 0;
   await account.copy.close();
   if (!keep) await deleteDatabaseFile(account.copy.userId);
+  removeCachedBackups();
 }
 
 export async function startApp() {

@@ -1,18 +1,8 @@
-/** The account's settings. */
+/** Keeps the settings in their store equal to the local copy's. */
 import { readProfile } from '@/db/reads/profile';
 import type { Db } from '@/db/tables';
-import { DEFAULT_FOLLOW_UP_DAYS } from '@/domain/rows';
+import { useProfileStore } from '@/store/profile';
 
-import { localQueries, useRead } from './reads';
-
-const KEY = ['profile'];
-
-/** So that no screen paints a date from the wrong default first. */
-export async function preloadProfile(db: Db) {
-  localQueries.setQueryDefaults(KEY, { gcTime: Infinity });
-  localQueries.setQueryData(KEY, await readProfile(db));
+export async function loadProfile(db: Db) {
+  useProfileStore.setState({ profile: await readProfile(db) });
 }
-
-export const useProfile = () => useRead(KEY, readProfile);
-
-export const useDefaultDays = () => useProfile()?.defaultFollowUpDays ?? DEFAULT_FOLLOW_UP_DAYS;

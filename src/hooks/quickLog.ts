@@ -19,11 +19,11 @@ import {
 import { currentVersionOf } from '@/domain/tracks';
 import { say } from '@/i18n';
 import { describeIssue } from '@/i18n/issues';
+import { useDefaultDays } from '@/store/profile';
 import { useToday } from '@/store/today';
 
 import { useLabelChoices } from './labels';
 import type { LogStart } from './navigation';
-import { useDefaultDays } from './profile';
 import { useTrackChoices, useTrackWork } from './tracks';
 
 export type QuickLog = ReturnType<typeof useQuickLog>;

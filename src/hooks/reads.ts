@@ -19,10 +19,11 @@ export const localQueries = new QueryClient({
   },
 });
 
-/** A first read that is still running may have started before the change, so it starts again. */
-export async function refreshReads() {
+/** With `leaving`, the screen in front is about to close and does not read again. */
+export async function refreshReads(leaving: boolean) {
+  // A first read that is still running may have started before the change.
   await localQueries.cancelQueries();
-  await localQueries.invalidateQueries();
+  await localQueries.invalidateQueries({ refetchType: leaving ? 'none' : 'active' });
 }
 
 const useDb = () => useAccountStore(({ account }) => account?.copy.db);

@@ -6,11 +6,15 @@ import type { Receipt } from '@/domain/applyPlan';
 import { Refusal } from '@/domain/phrase';
 import type { TableName } from '@/domain/rows';
 import { say, t } from '@/i18n';
-import { currentAccount } from '@/store/account';
+import { currentAccount, useAccountStore } from '@/store/account';
 import { showNotice } from '@/store/notices';
 
+import { loadProfile } from './profile';
 import { refreshReads } from './reads';
 import { rescheduleReminders } from './reminders';
+
+/** Sync shares the one connection, so the screen reads and paints first. */
+const SYNC_DELAY_MS = 150;
 
 export const explain = (error: unknown, otherwise: string) =>
   error instanceof Refusal ? say(error.reason) : otherwise;
@@ -19,16 +23,20 @@ const notSaved = (error: unknown) =>
   explain(error, t('Could not save. Nothing was changed. Check your free space and try again.'));
 
 /** After any change to the local copy, from this device or another. */
-export function afterChange() {
-  void refreshReads().then(rescheduleReminders);
+export function afterChange(leaving = false) {
+  const db = useAccountStore.getState().account?.copy.db;
+  if (db)
+    refreshReads(leaving)
+      .then(() => loadProfile(db))
+      .then(rescheduleReminders, console.warn);
 }
 
-async function write(action: Action, undoableAs?: string): Promise<Receipt> {
+async function write(action: Action, undoableAs?: string, leaving = false): Promise<Receipt> {
   const { copy, sync } = currentAccount();
   const receipt = await copy.write(action);
   if (receipt.length === 0) return receipt;
-  afterChange();
-  sync.afterWrite();
+  afterChange(leaving);
+  setTimeout(() => sync.afterWrite(), SYNC_DELAY_MS);
   if (undoableAs)
     showNotice(undoableAs, { label: t('Undo'), onPress: () => void commit(undo(receipt)) });
   return receipt;
@@ -51,12 +59,12 @@ export function useSave() {
   const [problem, setProblem] = useState<string | null>(null);
 
   /** Answers null when nothing was saved. After a success, call `again` to take another. */
-  async function save(action: Action, undoableAs?: string): Promise<Receipt | null> {
+  async function save(action: Action, undoableAs?: string, { leaving = false } = {}) {
     if (busy.current) return null;
     busy.current = true;
     setProblem(null);
     try {
-      return await write(action, undoableAs);
+      return await write(action, undoableAs, leaving);
     } catch (error) {
       busy.current = false;
       setProblem(notSaved(error));

@@ -1,10 +1,24 @@
 /** Hands a backup to the share sheet, and picks one to restore. */
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+const EXPORTS = 'Backups';
+/** Where expo-document-picker copies the file that it picked. */
+const PICKED = 'DocumentPicker';
+
+/** A shared file must outlive the share sheet, so it is removed with the account's other data. */
+export function removeCachedBackups() {
+  for (const name of [EXPORTS, PICKED]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+}
+
 export async function shareBackupFile(name: string, json: string) {
-  const file = new File(Paths.cache, name);
+  removeCachedBackups();
+  new Directory(Paths.cache, EXPORTS).create();
+  const file = new File(Paths.cache, EXPORTS, name);
   await file.write(json);
   await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
 }

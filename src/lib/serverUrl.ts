@@ -1,4 +1,5 @@
 /** Where the backend is, and where its sign-in page returns to. */
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { createURL } from 'expo-linking';
 
@@ -12,5 +13,4 @@ export function serverUrl(): string {
 }
 
 /** Expo Go cannot own a scheme, so there it is the development server's address. */
-export const redirectUri = () =>
-  Constants.expoGoConfig ? createURL('signed-in') : APP_REDIRECT_URI;
+export const redirectUri = () => (isRunningInExpoGo() ? createURL('signed-in') : APP_REDIRECT_URI);

@@ -7,9 +7,9 @@ import { Screen } from '@/components/ui/Screen';
 import { TabList } from '@/components/ui/TabList';
 import { isOverdue } from '@/domain/pitchState';
 import { useDueCount, useDuePages } from '@/hooks/pitches';
-import { useDefaultDays } from '@/hooks/profile';
 import { dotted, t } from '@/i18n';
 import { longDay } from '@/i18n/dates';
+import { useDefaultDays } from '@/store/profile';
 import { useToday } from '@/store/today';
 
 export default function TodayRoute() {

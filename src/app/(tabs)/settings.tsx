@@ -9,13 +9,13 @@ import { Card, SectionTitle } from '@/components/ui/blocks';
 import { TabTitle } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/Screen';
 import { restoreFromFile, shareBackup } from '@/hooks/backup';
-import { useProfile } from '@/hooks/profile';
 import { deleteAccount, signOut } from '@/hooks/session';
 import { t } from '@/i18n';
+import { useProfileStore } from '@/store/profile';
 import { space } from '@/theme/tokens';
 
 export default function SettingsRoute() {
-  const profile = useProfile();
+  const { profile } = useProfileStore();
   return (
     <Screen inTabs header={<TabTitle title={t('Settings')} />}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>

@@ -14,8 +14,8 @@ import type { Label } from '@/domain/rows';
 import { nameKey } from '@/domain/text';
 import { useSchemaForm } from '@/hooks/forms';
 import { useLabelChoices } from '@/hooks/labels';
-import { useDefaultDays } from '@/hooks/profile';
 import { say, t } from '@/i18n';
+import { useDefaultDays } from '@/store/profile';
 
 const PREFERENCES = [{ value: null, label: t('No preference') }, ...METHOD_CHOICES];
 

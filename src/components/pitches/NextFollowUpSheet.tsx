@@ -12,9 +12,9 @@ import { nextFollowUpProblem } from '@/domain/pitchDates';
 import type { Pitch } from '@/domain/pitchState';
 import { useSchemaForm } from '@/hooks/forms';
 import { useLabel } from '@/hooks/labels';
-import { useDefaultDays } from '@/hooks/profile';
 import { dotted, t } from '@/i18n';
 import { closePitchSheet } from '@/store/pitchSheet';
+import { useDefaultDays } from '@/store/profile';
 import { useToday } from '@/store/today';
 
 import { FollowUpField } from './dateFields';

@@ -1,6 +1,6 @@
 /** Shows the message at the bottom: natively where the build can, else through Paper. */
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,13 +23,16 @@ export function NoticeHost() {
 
   // Shown again when the screen beneath changes, so that it never covers that screen's buttons.
   useEffect(() => {
-    if (!notice) return nativeSnackbar?.dismiss();
+    if (!nativeSnackbar) return;
+    if (!notice) return void nativeSnackbar.dismiss();
     const { text, action } = notice;
-    nativeSnackbar?.show({
+    // The bar is pinned to the window, which the keyboard does not shrink.
+    const keyboard = Keyboard.metrics()?.height ?? 0;
+    nativeSnackbar.show({
       text,
       numberOfLines: 4,
       duration: nativeSnackbar.LENGTH_INDEFINITE,
-      marginBottom: Math.round(clearance + bottom),
+      marginBottom: Math.round(clearance + bottom + keyboard),
       backgroundColor: palette.control,
       textColor: palette.text,
       action: action && {

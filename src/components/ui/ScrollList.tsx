@@ -11,12 +11,16 @@ export type ScrollListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashList
 const margins = { paddingHorizontal: space.lg, paddingBottom: FLOATING_HEIGHT + space.xl };
 // Otherwise a row added at the top, such as a pitch just logged, would appear out of sight.
 const noAnchor = { disabled: true };
+// A screenful at once costs less than the default of two rows and a layout at a time.
+const firstDraw = { initialDrawBatchSize: 10 };
 
 export const ScrollList = <Item extends { id: string }>(props: ScrollListProps<Item>) => (
   <FlashList
     keyExtractor={({ id }) => id}
     keyboardShouldPersistTaps="handled"
     maintainVisibleContentPosition={noAnchor}
+    drawDistance={150}
+    overrideProps={firstDraw}
     contentContainerStyle={margins}
     {...props}
   />

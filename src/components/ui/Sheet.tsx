@@ -1,6 +1,6 @@
 /** A sheet that rises from the bottom while it is mounted. Its handle drags it away. */
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, {
@@ -13,6 +13,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/i18n';
 import { FocusScope } from '@/lib/FocusScope';
+import { nativeSnackbar } from '@/lib/nativeSnackbar';
+import { clearNotice } from '@/store/notices';
 import { COLUMN_WIDTH, corner, palette, space } from '@/theme/tokens';
 
 import { CloseBar } from './headers';
@@ -21,7 +23,7 @@ const RISE = 64;
 const DRAG_TO_CLOSE = 80;
 const SETTLE = { duration: 160, easing: Easing.out(Easing.cubic) };
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   onClose: () => void;
   /** Replaces the bar with the title. */
@@ -32,8 +34,10 @@ export interface SheetProps {
   holdsList?: boolean;
 }
 
-export function Sheet({ title, onClose, header, children, footer, holdsList }: SheetProps) {
+function SheetPanel({ title, onClose, header, children, footer, holdsList }: SheetProps) {
   const insets = useSafeAreaInsets();
+  // On iOS, Paper splits the frame in two views, and only a plain width and height reach both.
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const drop = useSharedValue(RISE);
   useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
@@ -48,42 +52,49 @@ export function Sheet({ title, onClose, header, children, footer, holdsList }: S
   });
 
   return (
+    <Modal
+      visible
+      onDismiss={onClose}
+      overlayAccessibilityLabel={t('Dismiss')}
+      style={[styles.modal, { marginTop: insets.top + space.xl }]}
+      contentContainerStyle={[styles.frame, { width }, holdsList && styles.tall]}
+    >
+      <Animated.View
+        style={[
+          styles.sheet,
+          holdsList && styles.fill,
+          { paddingBottom: insets.bottom + space.md },
+          position,
+        ]}
+      >
+        <GestureDetector gesture={drag}>
+          <View style={styles.margins} collapsable={false}>
+            <View style={styles.handle} />
+            {header ?? <CloseBar title={title} onClose={onClose} />}
+          </View>
+        </GestureDetector>
+        {holdsList ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.margins}>
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={[styles.margins, styles.footer]}>{footer}</View>}
+      </Animated.View>
+    </Modal>
+  );
+}
+
+export function Sheet(props: SheetProps) {
+  // The native message lies above every sheet, where a tap meant for the sheet could hit its Undo.
+  useEffect(() => {
+    if (nativeSnackbar) clearNotice();
+  }, []);
+  return (
     <Portal>
-      <FocusScope name={title} onEscape={onClose}>
-        <Modal
-          visible
-          onDismiss={onClose}
-          overlayAccessibilityLabel={t('Dismiss')}
-          style={[styles.modal, { marginTop: insets.top + space.xl }]}
-          contentContainerStyle={[styles.frame, holdsList && styles.fill]}
-        >
-          <Animated.View
-            style={[
-              styles.sheet,
-              holdsList && styles.fill,
-              { paddingBottom: insets.bottom + space.md },
-              position,
-            ]}
-          >
-            <GestureDetector gesture={drag}>
-              <View style={styles.margins} collapsable={false}>
-                <View style={styles.handle} />
-                {header ?? <CloseBar title={title} onClose={onClose} />}
-              </View>
-            </GestureDetector>
-            {holdsList ? (
-              children
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.margins}
-              >
-                {children}
-              </ScrollView>
-            )}
-            {footer && <View style={[styles.margins, styles.footer]}>{footer}</View>}
-          </Animated.View>
-        </Modal>
+      <FocusScope name={props.title} onEscape={props.onClose}>
+        <SheetPanel {...props} />
       </FocusScope>
     </Portal>
   );
@@ -91,7 +102,8 @@ export function Sheet({ title, onClose, header, children, footer, holdsList }: S
 
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0 },
-  frame: { width: '100%', maxWidth: COLUMN_WIDTH, maxHeight: '100%', shadowOpacity: 0 },
+  frame: { maxHeight: '100%', shadowOpacity: 0 },
+  tall: { height: '100%' },
   fill: { flex: 1 },
   sheet: {
     flexShrink: 1,

@@ -1,0 +1,31 @@
+/** A build that has react-native-snackbar's native module shows its messages there. */
+import { act } from '@testing-library/react-native';
+
+import { expect, phone, test } from '../support/driver';
+import { fourPitches } from '../support/seeds';
+
+jest.mock('@/lib/nativeSnackbar', () => ({
+  nativeSnackbar: {
+    show: (options) => (globalThis.phone.snackbar = options),
+    dismiss: () => (globalThis.phone.snackbar = null),
+  },
+}));
+
+test('the native bar offers Undo above the tabs, and never lies over a sheet', async ({ app }) => {
+  await app.start(fourPitches);
+  async function rejectFirst() {
+    await app.tap('Mark response');
+    await app.tap('Rejected');
+    await app.until(() => phone.snackbar?.text, 'Deep Field: Rejected');
+    await app.notSee('Deep Field');
+  }
+  await rejectFirst();
+  expect(phone.snackbar.marginBottom).toBeGreaterThan(60);
+  await app.notSee('Undo');
+  await act(() => phone.snackbar.action.onPress());
+  await app.see('Deep Field');
+
+  await rejectFirst();
+  await app.tap('Mark response');
+  await app.until(() => phone.snackbar, null);
+});
