@@ -2,6 +2,7 @@ import { editPitch } from '@/db/actions/pitches';
 
 import { newAccount } from '../../server/testing/accounts';
 import { callApi } from '../../server/testing/http';
+import { seededAccount } from '../support/account';
 import { expect, test } from '../support/driver';
 import { catalogue, fourPitches, onePitch } from '../support/seeds';
 
@@ -115,4 +116,28 @@ test('an ended session keeps the app usable and its changes, until the next sign
   await app.signIn(account, 'Sign in');
   await app.notSee(/^Your session has ended/);
   await app.until(async () => (await account.serverRows('submissions'))[0].status, 'accepted');
+});
+
+test('signing in as someone else after a session ends shows and uploads nothing of the first', async ({
+  app,
+  server,
+}) => {
+  const first = await app.start(onePitch);
+  const second = await seededAccount(server.url, (device) => device.addLabel('Paper Moon'));
+  await callApi('DELETE', `${server.url}/auth/session`, await app.token());
+  await app.tap('Mark response');
+  await app.tap('Accepted');
+  await app.see(/^Your session has ended/);
+  await app.signIn(second, 'Sign in');
+  await app.notSee(/^Your session has ended/);
+  await app.until(async () => {
+    await app.tab('Labels');
+    return app.texts(/^(Paper Moon|Deep Field)$/);
+  }, ['Paper Moon']);
+  expect(await second.serverRows('submissions')).toEqual([]);
+
+  await app.tab('Settings');
+  await app.tap('Sign out');
+  await app.signIn(first);
+  await app.until(async () => (await first.serverRows('submissions'))[0].status, 'accepted');
 });

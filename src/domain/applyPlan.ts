@@ -8,7 +8,7 @@ export type RowLookup = (table: TableName, id: string) => AnyRow | undefined;
 /** Per row that an action wrote: its stamp, and the values that take the action back. */
 export type Receipt = { table: TableName; id: string; stamp: string; earlier: object }[];
 
-export interface Author {
+interface Author {
   userId: string;
   now: string;
   newId: () => string;

@@ -7,7 +7,7 @@ import { noteSchema, rowSchemas } from './rows';
 import { cleanLine, cleanNote } from './text';
 
 /** An issue whose message is a phrase; the form's error map translates it. */
-export const phraseIssue = (problem: Phrase, input: unknown) =>
+const phraseIssue = (problem: Phrase, input: unknown) =>
   ({ code: 'custom', params: { problem }, input }) as const;
 
 const line = (field: z.ZodString) => z.string().transform(cleanLine).pipe(field);

@@ -5,7 +5,7 @@ import { followUpProblem, replyDateProblem, sentDateProblem } from './pitchDates
 import { joinPlans, type NewEvent, type Plan } from './plan';
 import type { Method, ResponseStatus, Version } from './rows';
 
-export const MAX_PITCHES_AT_ONCE = 2000;
+const MAX_PITCHES_AT_ONCE = 2000;
 
 export interface Recipient {
   labelId: string;

@@ -22,7 +22,7 @@ export type Status = (typeof STATUSES)[number];
 export const MAX_LINK_LENGTH = 500;
 export const DEFAULT_FOLLOW_UP_DAYS = 7;
 
-export const idSchema = z.guid();
+const idSchema = z.guid();
 export const timestampSchema = z.iso.datetime({ precision: 3 });
 export const daySchema = z.iso.date();
 export const noteSchema = z.string().max(2000);

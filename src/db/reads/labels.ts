@@ -5,8 +5,6 @@ import { nameKey } from '@/domain/text';
 import type { Db } from '../tables';
 import { isVisible, lastPitchOf, pitchCountOf } from './visibility';
 
-export type LabelSummary = Awaited<ReturnType<typeof readLabels>>[number];
-
 const visibleLabels = (db: Db) => db.selectFrom('labels').where(isVisible('labels'));
 
 const listedLabels = (db: Db) =>

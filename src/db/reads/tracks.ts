@@ -7,7 +7,6 @@ import { listOf } from '../storedRows';
 import type { Db } from '../tables';
 import { isVisible, lastPitchOf, pitchCountOf } from './visibility';
 
-export type TrackSummary = Awaited<ReturnType<typeof readTracks>>[number];
 export type TrackChoice = Awaited<ReturnType<typeof readTrackChoices>>[number];
 export type CountedVersion = Awaited<ReturnType<typeof readVersions>>[number];
 
