@@ -44,11 +44,12 @@ export async function countUnsent(db: Db): Promise<number> {
 }
 
 /** Oldest first, without the failed ones. */
-export const readWaiting = (db: Db, limit: number) =>
+export const readWaiting = (db: Db, limit: number, afterId = 0) =>
   db
     .selectFrom('outbox')
     .select(['id', 'table', 'rowId', 'op', 'payload'])
     .where('failure', 'is', null)
+    .where('id', '>', afterId)
     .orderBy('id')
     .limit(limit)
     .execute();

@@ -6,6 +6,8 @@ import type { Db } from '@/db/tables';
 import { mergeTwinLabels } from '@/db/twinLabels';
 import type { PullPage } from '@/domain/protocol';
 
+import { nextTurn } from './timing';
+
 interface PullOptions {
   db: Db;
   api: Api;
@@ -14,9 +16,6 @@ interface PullOptions {
   /** `finishedAt` is null until the last page. */
   onPage(page: { received: number; changed: boolean; finishedAt: string | null }): void;
 }
-
-/** Lets a request leave, and a tap be handled, before the next piece of work. */
-const nextTurn = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 const storePage = (db: Db, { changes, cursor }: PullPage, finishedAt: string | null) =>
   db.transaction().execute(async (trx) => {

@@ -14,3 +14,6 @@ export const scheduleOnTimer: Schedule = (run, delayMs) => {
   const timer = setTimeout(run, delayMs);
   return () => clearTimeout(timer);
 };
+
+/** Lets a request leave, and a tap be handled, before the next piece of work. */
+export const nextTurn = () => new Promise((resolve) => setTimeout(resolve, 0));
