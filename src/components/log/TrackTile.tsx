@@ -19,10 +19,10 @@ interface Props {
 }
 
 export function TrackTile({ track, versionLabel, checked, onPress }: Props) {
-  const subtitle = dotted(
-    !!track.accepted && STATUS_NAMES.accepted,
-    versionLabel ?? track.versionLabel ?? t('No version'),
-  );
+  // Beside a version, "Accepted" would read as that version's, and it may have been another.
+  const subtitle = track.accepted
+    ? STATUS_NAMES.accepted
+    : (versionLabel ?? track.versionLabel ?? t('No version'));
   return (
     <View style={styles.cell}>
       <Tappable
