@@ -1,5 +1,5 @@
 /** The local copy's tables as Kysely sees them, and how a stored record becomes a row again. */
-import type { ColumnType, Generated, Kysely, KyselyPlugin } from 'kysely';
+import type { ColumnType, Generated, Kysely, KyselyPlugin, UnknownRow } from 'kysely';
 
 import type { RowOf, TableName } from '@/domain/rows';
 
@@ -40,16 +40,18 @@ export type Db = Kysely<LocalTables>;
 const FLAGS = ['deleted', 'archived', 'favorite', 'reminderEnabled'];
 
 /** SQLite has no booleans or objects, so those columns are converted on the way out. */
+export function decodeRecords(records: UnknownRow[]): UnknownRow[] {
+  const columns = Object.keys(records[0] ?? {});
+  const flags = FLAGS.filter((flag) => columns.includes(flag));
+  for (const record of records) {
+    for (const flag of flags) record[flag] = record[flag] === 1;
+    if (typeof record.fieldUpdatedAt === 'string')
+      record.fieldUpdatedAt = JSON.parse(record.fieldUpdatedAt);
+  }
+  return records;
+}
+
 export const decodeColumns: KyselyPlugin = {
   transformQuery: ({ node }) => node,
-  async transformResult({ result }) {
-    const columns = Object.keys(result.rows[0] ?? {});
-    const flags = FLAGS.filter((flag) => columns.includes(flag));
-    for (const record of result.rows) {
-      for (const flag of flags) record[flag] = record[flag] === 1;
-      if (typeof record.fieldUpdatedAt === 'string')
-        record.fieldUpdatedAt = JSON.parse(record.fieldUpdatedAt);
-    }
-    return result;
-  },
+  transformResult: async ({ result }) => ({ ...result, rows: decodeRecords(result.rows) }),
 };

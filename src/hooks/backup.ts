@@ -22,7 +22,7 @@ export async function shareBackup() {
   }
 }
 
-export async function restoreFromFile() {
+export async function restoreFromFile(onProgress: (share: number) => void) {
   try {
     const file = await pickBackupFile();
     if (!file) return;
@@ -43,7 +43,7 @@ export async function restoreFromFile() {
     });
     if (!confirmed) return;
     const { copy, sync } = currentAccount();
-    const written = await restoreBackup(copy, backup);
+    const written = await restoreBackup(copy, backup, onProgress);
     afterChange();
     sync.afterWrite();
     showNotice(

@@ -3,6 +3,7 @@ import type { Method } from '@/domain/rows';
 import { nameKey } from '@/domain/text';
 
 import type { Db } from '../tables';
+import { readLongList } from './longList';
 import { isVisible, lastPitchOf, pitchCountOf } from './visibility';
 
 const visibleLabels = (db: Db) => db.selectFrom('labels').where(isVisible('labels'));
@@ -14,16 +15,21 @@ const listedLabels = (db: Db) =>
 
 /** Favourites first, then by name. */
 export const readLabels = (db: Db) =>
-  listedLabels(db).select(pitchCountOf('labels').as('pitchCount')).orderBy('searchText').execute();
+  readLongList(
+    db,
+    listedLabels(db).select(pitchCountOf('labels').as('pitchCount')).orderBy('searchText'),
+  );
 
 /** Favourites first, then those used last. */
 export const readLabelChoices = (db: Db) =>
-  listedLabels(db)
-    .select(['followUpDays', 'submissionUrl', 'nameKey'])
-    .select(lastPitchOf<Method>('labels', 'method').as('lastMethod'))
-    .orderBy(lastPitchOf('labels', 'createdAt'), 'desc')
-    .orderBy('searchText')
-    .execute();
+  readLongList(
+    db,
+    listedLabels(db)
+      .select(['followUpDays', 'submissionUrl', 'nameKey'])
+      .select(lastPitchOf<Method>('labels', 'method').as('lastMethod'))
+      .orderBy(lastPitchOf('labels', 'createdAt'), 'desc')
+      .orderBy('searchText'),
+  );
 
 export const readLabel = async (db: Db, id: string) =>
   (await visibleLabels(db)

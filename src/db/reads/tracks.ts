@@ -5,6 +5,7 @@ import { linkKey } from '@/domain/links/services';
 
 import { listOf } from '../storedRows';
 import type { Db } from '../tables';
+import { readLongList } from './longList';
 import { isVisible, lastPitchOf, pitchCountOf } from './visibility';
 
 export type TrackChoice = Awaited<ReturnType<typeof readTrackChoices>>[number];
@@ -31,22 +32,26 @@ const listedTracks = (db: Db) =>
 
 /** Newest first, archived ones too. */
 export const readTracks = (db: Db) =>
-  listedTracks(db)
-    .select(pitchCountOf('tracks').as('pitchCount'))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id')
-    .execute();
+  readLongList(
+    db,
+    listedTracks(db)
+      .select(pitchCountOf('tracks').as('pitchCount'))
+      .orderBy('createdAt', 'desc')
+      .orderBy('id'),
+  );
 
 /** Those pitched or worked on last come first. */
 export const readTrackChoices = (db: Db) =>
-  listedTracks(db)
-    .select(
-      sql<SqlBool>`id in (select trackId from submissions
+  readLongList(
+    db,
+    listedTracks(db)
+      .select(
+        sql<SqlBool>`id in (select trackId from submissions
         where shown and status = 'accepted')`.as('accepted'),
-    )
-    .orderBy(sql`max(updatedAt, coalesce(${lastPitchOf('tracks', 'createdAt')}, ''))`, 'desc')
-    .orderBy('searchText')
-    .execute();
+      )
+      .orderBy(sql`max(updatedAt, coalesce(${lastPitchOf('tracks', 'createdAt')}, ''))`, 'desc')
+      .orderBy('searchText'),
+  );
 
 export const readTrack = async (db: Db, id: string) =>
   (await visibleTracks(db).selectAll().where('id', '=', id).executeTakeFirst()) ?? null;
