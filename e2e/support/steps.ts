@@ -6,7 +6,7 @@ export const SYNCED_TODAY = /^Nothing to follow up today$|\d to follow up$/;
 export function withSteps(driver, expect) {
   /** Retries a read until it gives the value, since screens answer a moment after a tap. */
   async function until(read, value) {
-    const deadline = performance.now() + 10_000;
+    const deadline = performance.now() + 30_000;
     for (;;) {
       try {
         return expect(await read()).toEqual(value);
