@@ -1,5 +1,5 @@
 /** Dates in the device's format. */
-import { daysBetween, type Day } from '@/domain/days';
+import { atTime, daysBetween, type Day } from '@/domain/days';
 
 import { localeTag, t } from '.';
 
@@ -30,4 +30,4 @@ export const dateAndTime = (timestamp: string) =>
   new Date(timestamp).toLocaleString(localeTag, { dateStyle: 'medium', timeStyle: 'short' });
 
 export const clockTime = (time: string) =>
-  new Date(`2000-01-15T${time}:00`).toLocaleTimeString(localeTag, { timeStyle: 'short' });
+  atTime(time).toLocaleTimeString(localeTag, { timeStyle: 'short' });

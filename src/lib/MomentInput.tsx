@@ -4,7 +4,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { Platform } from 'react-native';
 import { Button } from 'react-native-paper';
 
-import { dayOf, noonOf } from '@/domain/days';
+import { atTime, dayOf, noonOf } from '@/domain/days';
 import { clockTime, longDay } from '@/i18n/dates';
 import { palette, space } from '@/theme/tokens';
 
@@ -21,7 +21,7 @@ export interface MomentInputProps {
 const MODES = {
   date: { toDate: noonOf, fromDate: dayOf, describe: longDay, display: 'inline' },
   time: {
-    toDate: (time: string) => new Date(`2000-01-15T${time}:00`),
+    toDate: atTime,
     fromDate: (date: Date) => lightFormat(date, 'HH:mm'),
     describe: clockTime,
     display: 'spinner',
