@@ -81,7 +81,8 @@ test('acceptance 9: a pitch logged offline reaches a second browser', async ({
   await app.tap('Save');
   await app.see('Offline — changes will sync');
   await app.setOffline(false);
-  await expect(context.pages()[0].getByText('Night Drive · v2')).toBeVisible({ timeout: 45_000 });
+  const arrived = context.pages()[0].getByText('Night Drive · v2').filter({ visible: true });
+  await expect(arrived).toBeVisible({ timeout: 45_000 });
   await context.close();
 });
 

@@ -230,3 +230,34 @@ test('leaving a filled form asks first, and a double tap saves once', async ({ a
   await app.see('Pitch logged');
   await seePitches(app, ['Deep Field · Night Drive · v2 · Today · Email']);
 });
+
+test('a label and a track from far down long lists stay in sight once ticked', async ({ app }) => {
+  await openLog(app, async (device) => {
+    await device.addVersion(await device.addTrack('Glasshouse'), 'v1');
+    await device.addLabel('Zenith');
+    for (let n = 10; n < 60; n++) {
+      await device.addLabel(`Label ${n}`);
+      await device.addTrack(`Sketch ${n}`);
+    }
+  });
+  await app.fill('Find a track', 'glass house');
+  await app.tick('Glasshouse');
+  await app.fill('Find a track', '');
+  await app.fill('Find or add a label', 'zen');
+  await app.tick('Zenith');
+  await app.fill('Find or add a label', '');
+  await app.tick('Label 10');
+  await app.seeControls(
+    'checkbox',
+    /./,
+    ['Glasshouse · v1', 'Zenith · Not sent', 'Label 10 · Not sent'],
+    {
+      checked: true,
+    },
+  );
+  await app.tap('Save 2 pitches');
+  await seePitches(app, [
+    'Label 10 · Glasshouse · v1 · Today · Email',
+    'Zenith · Glasshouse · v1 · Today · Email',
+  ]);
+});

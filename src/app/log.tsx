@@ -16,7 +16,7 @@ import { tickLightly } from '@/lib/haptics';
 
 export default function QuickLogRoute() {
   const log = useQuickLog(useLocalSearchParams<LogStart>());
-  const { tracks, labels, order, count } = log;
+  const { order, count } = log;
   const { save, again, problem } = useSave();
   const [saved, setSaved] = useState(false);
   const liftGuard = useLeaveGuard(log.unsaved && !saved);
@@ -47,7 +47,7 @@ export default function QuickLogRoute() {
         />
       }
     >
-      {tracks && labels && <LogList log={log} tracks={tracks} labels={labels} />}
+      <LogList log={log} />
     </Screen>
   );
 }

@@ -20,7 +20,9 @@ const migrations: Record<string, Migration> = {
 
     create table tracks (${firstColumns},
       title text not null, genre text, bpm integer, musicalKey text, notes text,
-      currentVersionId text, archived integer not null, searchText text not null);
+      currentVersionId text, archived integer not null,
+      searchText text not null, letters text not null);
+    create index tracksByAge on tracks (archived, createdAt desc, id desc);
 
     create table versions (${firstColumns},
       trackId text not null, label text not null, demoUrl text, notes text,
@@ -31,7 +33,8 @@ const migrations: Record<string, Migration> = {
     create table labels (${firstColumns},
       name text not null, preferredMethod text, contactNote text, submissionUrl text,
       followUpDays integer, favorite integer not null, mergedInto text,
-      searchText text not null, nameKey text not null);
+      searchText text not null, letters text not null, nameKey text not null);
+    create index labelsInOrder on labels (favorite desc, searchText, id);
     create index labelsByName on labels (nameKey);
 
     create table submissions (${firstColumns},

@@ -15,7 +15,7 @@ import {
   type TableName,
   type TableRow,
 } from '@/domain/rows';
-import { nameKey, searchable } from '@/domain/text';
+import { nameKey, searchable, squeezed } from '@/domain/text';
 
 import type { Db } from './tables';
 
@@ -24,12 +24,19 @@ const noteText = ({ note }: { note: string | null }) => note && searchable(note)
 /** Columns that exist only here, to search and compare by. */
 const DERIVED: { [T in TableName]: Record<string, (row: RowOf<T>) => string | null> } = {
   profile: {},
-  tracks: { searchText: ({ title }) => searchable(title) },
+  tracks: {
+    searchText: ({ title }) => searchable(title),
+    letters: ({ title }) => squeezed(searchable(title)),
+  },
   versions: {
     searchText: ({ label }) => searchable(label),
     linkKey: ({ demoUrl }) => demoUrl && linkKey(demoUrl),
   },
-  labels: { searchText: ({ name }) => searchable(name), nameKey: ({ name }) => nameKey(name) },
+  labels: {
+    searchText: ({ name }) => searchable(name),
+    letters: ({ name }) => squeezed(searchable(name)),
+    nameKey: ({ name }) => nameKey(name),
+  },
   submissions: { searchText: noteText },
   events: { searchText: noteText },
 };

@@ -8,6 +8,9 @@ interface Searched<Text = string> {
   searchText: Text;
 }
 
+/** `letters` is `searchText` without spaces or punctuation. */
+type Named = Searched & { letters: string };
+
 export interface OutboxItem {
   id: Generated<number>;
   table: TableName;
@@ -22,9 +25,9 @@ export interface OutboxItem {
 
 export interface LocalTables {
   profile: RowOf<'profile'>;
-  tracks: RowOf<'tracks'> & Searched;
+  tracks: RowOf<'tracks'> & Named;
   versions: RowOf<'versions'> & Searched & { linkKey: string | null };
-  labels: RowOf<'labels'> & Searched & { nameKey: string };
+  labels: RowOf<'labels'> & Named & { nameKey: string };
   submissions: RowOf<'submissions'> &
     Searched<string | null> & {
       /** Whether it is live and its track, version and label have all arrived. */
@@ -40,7 +43,7 @@ export type Db = Kysely<LocalTables>;
 const FLAGS = ['deleted', 'archived', 'favorite', 'reminderEnabled'];
 
 /** SQLite has no booleans or objects, so those columns are converted on the way out. */
-export function decodeRecords(records: UnknownRow[]): UnknownRow[] {
+function decodeRecords(records: UnknownRow[]): UnknownRow[] {
   const columns = Object.keys(records[0] ?? {});
   const flags = FLAGS.filter((flag) => columns.includes(flag));
   for (const record of records) {

@@ -2,14 +2,13 @@
 import { plusDays, type Day } from './days';
 import type { Sending } from './newPitches';
 import type { Label, Method, ResponseStatus } from './rows';
-import { nameKey, searchable } from './text';
+import { nameKey } from './text';
 
 /** A saved label, or a typed name that becomes one when the pitch is saved. */
 export interface LabelChoice extends Pick<
   Label,
   'id' | 'name' | 'preferredMethod' | 'followUpDays' | 'submissionUrl' | 'favorite'
 > {
-  searchText: string;
   nameKey: string;
   lastMethod: Method | null;
 }
@@ -18,7 +17,6 @@ export const typedLabel = (name: string): LabelChoice => ({
   id: `typed ${nameKey(name)}`,
   name,
   nameKey: nameKey(name),
-  searchText: searchable(name),
   preferredMethod: null,
   lastMethod: null,
   followUpDays: null,

@@ -1,5 +1,4 @@
-import { searchByName } from './nameSearch';
-import { cleanLine, initialsOf, nameKey, searchable } from './text';
+import { cleanLine, initialsOf, nameKey } from './text';
 
 test.each([
   ['Deep Field', '  deep\u00A0 FIELD\u200B '],
@@ -28,29 +27,3 @@ test.each([
   ['東京', '東'],
   ['🔥', '🔥'],
 ])('the initials of %s are %s', (name, initials) => expect(initialsOf(name)).toBe(initials));
-
-describe('searching names', () => {
-  const names = [
-    'Anjunadeep Explorations',
-    'Anjunadeep',
-    'Røde Kløver',
-    'R&S',
-    '東京',
-    '!!!',
-    'Été',
-  ];
-  const items = names.map((name) => ({ name, searchText: searchable(name) }));
-
-  test.each([
-    ['anjuna deep', ['Anjunadeep', 'Anjunadeep Explorations']],
-    ['explorations ANJUNA', ['Anjunadeep Explorations']],
-    ['rode klover', ['Røde Kløver']],
-    ['r and s', ['R&S']],
-    ['ete', ['Été']],
-    ['京都', []],
-    ['???', []],
-    ['  ', names],
-  ])('%j finds %j', (query, found) => {
-    expect(searchByName(items, query).map(({ name }) => name)).toEqual(found);
-  });
-});

@@ -12,11 +12,11 @@ import type { Pitch } from '@/domain/pitchState';
 import { usePagedRead, useRead } from './reads';
 
 export const usePitchPages = (filter: PitchFilter) =>
-  usePagedRead<Pitch>(['pitches', filter], (db, limit, { last }) =>
-    readPitchPage(db, filter, limit, last),
+  usePagedRead('pitches', filter, (db, _filter, { limit }, after?: Pitch) =>
+    readPitchPage(db, filter, limit, after),
   );
 
-export const useStatusCounts = ({ trackId, labelId, search }: PitchFilter) =>
+export const useStatusCounts = ({ trackId, labelId, search = '' }: PitchFilter) =>
   useRead(
     ['status counts', trackId, labelId, search],
     (db) => countByStatus(db, { trackId, labelId, search }),
@@ -26,10 +26,7 @@ export const useStatusCounts = ({ trackId, labelId, search }: PitchFilter) =>
 export const usePitchDetail = (id: string) =>
   useRead(['pitch', id], (db) => readPitchDetail(db, id));
 
-export const useDuePages = (today: Day) =>
-  usePagedRead<Pitch>(['due', today], (db, limit, { offset }) =>
-    readDuePage(db, today, limit, offset),
-  );
+export const useDuePages = (today: Day) => usePagedRead('due', today, readDuePage);
 
 export const useDueCount = (today: Day) =>
   useRead(['due count', today], async (db) =>

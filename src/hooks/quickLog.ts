@@ -11,7 +11,6 @@ import {
   outcomeOf,
   termsFor,
   toggled,
-  typedLabel,
   type LabelChoice,
   type LabelTerms,
   type PitchDraft,
@@ -22,9 +21,9 @@ import { describeIssue } from '@/i18n/issues';
 import { useDefaultDays } from '@/store/profile';
 import { useToday } from '@/store/today';
 
-import { useLabelChoices } from './labels';
+import { useLabelChoice } from './labels';
 import type { LogStart } from './navigation';
-import { useTrackChoices, useTrackWork } from './tracks';
+import { useTrackWork } from './tracks';
 
 export type QuickLog = ReturnType<typeof useQuickLog>;
 export type TrackPick = QuickLog['picks'][number];
@@ -40,9 +39,9 @@ export function useQuickLog(start: LogStart) {
   const defaultDays = useDefaultDays();
   const [untouched, setUntouched] = useState(() => startingDraft(start));
   const [draft, setDraft] = useState(untouched);
-  const [typed, setTyped] = useState<LabelChoice[]>([]);
-  const tracks = useTrackChoices();
-  const savedLabels = useLabelChoices();
+  // The list of labels comes in pages, so the form keeps those that were ticked.
+  const [ticked, setTicked] = useState<(LabelChoice & { leads: boolean })[]>([]);
+  const startLabel = useLabelChoice(start.labelId);
   const trackIds = Object.keys(draft.tracks);
   const work = useTrackWork(trackIds);
 
@@ -51,8 +50,8 @@ export function useQuickLog(start: LogStart) {
   const note = noteInput.safeParse(draft.note, { error: describeIssue });
 
   const picks = trackIds.flatMap((id) => {
-    const track = tracks?.find((choice) => choice.id === id);
-    if (!track || !work?.trackIds.includes(id)) return [];
+    const track = work?.tracks.find((choice) => choice.id === id);
+    if (!work || !track) return [];
     const versions = work.versions.filter(({ trackId }) => trackId === id);
     const current = currentVersionOf(track, versions);
     const version = versions.find((each) => each.id === draft.tracks[id]) ?? current;
@@ -67,14 +66,12 @@ export function useQuickLog(start: LogStart) {
     ];
   });
 
-  // The label that the form was opened for stands first, where it can be seen.
-  const labels: LabelChoice[] | undefined = savedLabels && [
-    ...typed,
-    ...savedLabels.filter(({ id }) => id === start.labelId),
-    ...savedLabels.filter(({ id }) => id !== start.labelId),
+  const labels = [
+    ...ticked.filter(({ id }) => id !== startLabel?.id),
+    ...(startLabel ? [{ ...startLabel, leads: true }] : []),
   ];
 
-  const recipients = (labels ?? []).flatMap((label) => {
+  const recipients = labels.flatMap((label) => {
     const set = draft.labels[label.id];
     if (!set) return [];
     const terms = termsFor(label, set, sentDate, defaultDays);
@@ -109,8 +106,8 @@ export function useQuickLog(start: LogStart) {
 
   return {
     draft,
-    tracks,
-    labels,
+    /** The labels that stand above the list, where they can be seen. */
+    leading: labels.filter(({ leads }) => leads),
     picks,
     recipients,
     sentDate,
@@ -124,20 +121,22 @@ export function useQuickLog(start: LogStart) {
     setTerms,
     toggleTrack: (id: string) =>
       setDraft((now) => ({ ...now, tracks: toggled(now.tracks, id, null) })),
-    toggleLabel: (id: string) =>
-      setDraft((now) => ({ ...now, labels: toggled(now.labels, id, {}) })),
+    /** One that was typed, or found by a search, `leads` the list from then on. */
+    toggleLabel(label: LabelChoice, { leads }: { leads: boolean }) {
+      setTicked((now) => {
+        const before = now.find(({ id }) => id === label.id);
+        if (before && (before.leads || !leads)) return now;
+        return [{ ...label, leads }, ...now.filter((other) => other !== before)];
+      });
+      setDraft((now) => ({ ...now, labels: toggled(now.labels, label.id, {}) }));
+    },
     pickVersion: (trackId: string, versionId: string | null) =>
       setDraft((now) => ({ ...now, tracks: { ...now.tracks, [trackId]: versionId } })),
-    addTypedLabel(name: string) {
-      const label = typedLabel(name);
-      setTyped((now) => [label, ...now.filter(({ id }) => id !== label.id)]);
-      setTerms(label.id, {});
-    },
     startAnother() {
       const next = nextDraft(draft);
       setDraft(next);
       setUntouched(next);
-      setTyped([]);
+      setTicked([]);
     },
   };
 }

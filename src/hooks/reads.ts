@@ -8,10 +8,9 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
+import { FIRST_PAGE, type Page } from '@/db/reads/namedList';
 import type { Db } from '@/db/tables';
 import { useAccountStore } from '@/store/account';
-
-const PAGE_SIZE = 40;
 
 export const localQueries = new QueryClient({
   defaultOptions: {
@@ -19,52 +18,58 @@ export const localQueries = new QueryClient({
   },
 });
 
+const isUnread = ({ state }: { state: { data: unknown } }) => state.data === undefined;
+
 /** With `leaving`, the screen in front is about to close and does not read again. */
 export async function refreshReads(leaving: boolean) {
   // A first read that is still running may have started before the change.
   await localQueries.cancelQueries();
-  await localQueries.invalidateQueries({ refetchType: leaving ? 'none' : 'active' });
+  await localQueries.invalidateQueries({ refetchType: 'none' });
+  await localQueries.refetchQueries({ type: 'active', predicate: leaving ? isUnread : undefined });
 }
 
 const useDb = () => useAccountStore(({ account }) => account?.copy.db);
 
+/** A screen out of sight makes its first read, so that it is ready, and no other. */
+const useEnabled = () => useIsFocused() || isUnread;
+
 /** Undefined until read. `keepPrevious` holds the last answer on screen while a new key is read. */
 export function useRead<T>(
   queryKey: unknown[],
-  read: (db: Db) => Promise<T>,
+  read: ((db: Db) => Promise<T>) | null,
   keepPrevious = false,
 ) {
   const db = useDb();
   return useQuery({
     queryKey,
-    queryFn: db ? () => read(db) : skipToken,
-    subscribed: useIsFocused(),
+    queryFn: db && read ? () => read(db) : skipToken,
+    enabled: useEnabled(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   }).data;
 }
 
-/** Where the next page starts: after the row `last`, which is `offset` rows in. */
-interface PageStart<T> {
-  last?: T;
-  offset: number;
-}
-
-export function usePagedRead<T>(
-  queryKey: unknown[],
-  read: (db: Db, limit: number, start: PageStart<T>) => Promise<T[]>,
+/** The last rows stay while a new filter is read, and `readFor` is the filter that they answer. */
+export function usePagedRead<Filter, T>(
+  name: string,
+  filter: Filter,
+  read: (db: Db, filter: Filter, page: Page, after?: T) => Promise<T[]>,
 ) {
+  type Start = { filter: Filter; page: Page; after?: T };
   const db = useDb();
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey,
-    queryFn: db ? ({ pageParam }) => read(db, PAGE_SIZE, pageParam as PageStart<T>) : skipToken,
-    initialPageParam: { offset: 0 } as PageStart<T>,
-    getNextPageParam: (page: T[], pages) =>
-      page.length < PAGE_SIZE ? null : { last: page.at(-1), offset: pages.length * PAGE_SIZE },
-    subscribed: useIsFocused(),
+    queryKey: [name, filter],
+    queryFn: db ? ({ pageParam }) => read(db, filter, pageParam.page, pageParam.after) : skipToken,
+    initialPageParam: { filter, page: FIRST_PAGE } as Start,
+    getNextPageParam: (rows: T[], _pages, { page: { limit, offset } }): Start | null =>
+      rows.length < limit
+        ? null
+        : { filter, page: { limit, offset: offset + limit }, after: rows.at(-1) },
+    enabled: useEnabled(),
     placeholderData: keepPreviousData,
   });
   return {
     rows: data?.pages.flat(),
+    readFor: (data?.pageParams[0] as Start | undefined)?.filter ?? filter,
     // Cancelling a running refresh would leave the earlier pages stale.
     loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
   };

@@ -3,13 +3,15 @@ import { readPitchesOfTracks } from '@/db/reads/pitches';
 import {
   readTrack,
   readTrackChoices,
+  readTrackChoicesById,
+  readTrackKinds,
   readTracks,
   readVersions,
   readVersionsWithLink,
 } from '@/db/reads/tracks';
 import type { Db } from '@/db/tables';
 
-import { useRead } from './reads';
+import { usePagedRead, useRead } from './reads';
 
 async function readWork(db: Db, trackIds: string[]) {
   return {
@@ -19,9 +21,23 @@ async function readWork(db: Db, trackIds: string[]) {
   };
 }
 
-export const useTracks = () => useRead(['tracks'], readTracks);
+export const useTrackKinds = () => useRead(['track kinds'], readTrackKinds);
 
-export const useTrackChoices = () => useRead(['track choices'], readTrackChoices);
+export const useTracks = (search: string, archived: boolean) =>
+  usePagedRead('tracks', { search, archived }, readTracks);
+
+export const useTrackChoices = (search: string) =>
+  usePagedRead('track choices', search, readTrackChoices);
+
+export const useFirstTrackChoices = (search: string | null, limit: number) =>
+  useRead(
+    ['first track choices', search, limit],
+    search === null ? null : (db) => readTrackChoices(db, search, { limit, offset: 0 }),
+    true,
+  );
+
+export const useTrackChoicesById = (ids: string[]) =>
+  useRead(['track choices by id', ids], (db) => readTrackChoicesById(db, ids), true);
 
 export const useTrackDetail = (id: string) =>
   useRead(['track', id], async (db) => {
@@ -29,9 +45,18 @@ export const useTrackDetail = (id: string) =>
     return track && { track, ...(await readWork(db, [id])) };
   });
 
-/** The versions and pitches of some tracks. `trackIds` in the answer says which have been read. */
+/** Some tracks with their versions and pitches. `trackIds` in the answer says which have been read. */
 export const useTrackWork = (trackIds: string[]) =>
-  useRead(['track work', trackIds], (db) => readWork(db, trackIds), true);
+  useRead(
+    ['track work', trackIds],
+    trackIds.length === 0
+      ? null
+      : async (db) => ({
+          tracks: await readTrackChoicesById(db, trackIds),
+          ...(await readWork(db, trackIds)),
+        }),
+    true,
+  );
 
 export const useVersions = (trackId: string) =>
   useRead(['versions', trackId], (db) => readVersions(db, [trackId]));

@@ -10,17 +10,16 @@ import { SearchBox } from '@/components/ui/inputs';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { TabList } from '@/components/ui/TabList';
-import { searchByName } from '@/domain/nameSearch';
-import { useLabels } from '@/hooks/labels';
+import { useHasLabels, useLabels } from '@/hooks/labels';
 import { showLabel } from '@/hooks/navigation';
 import { dotted, t } from '@/i18n';
 import { METHOD_NAMES, pitchCount } from '@/i18n/terms';
 
 export default function LabelsRoute() {
-  const labels = useLabels();
   const [query, setQuery] = useState('');
   const [adding, setAdding] = useState(false);
-  const any = !!labels?.length;
+  const { rows, readFor, loadMore } = useLabels(query);
+  const any = useHasLabels();
   const add = { label: t('Add label'), onPress: () => setAdding(true) };
 
   const header = (
@@ -32,8 +31,9 @@ export default function LabelsRoute() {
   return (
     <Screen inTabs header={header} floating={any && <PillButton icon="add" {...add} />}>
       <TabList
-        data={labels && searchByName(labels, query)}
-        filterKey={query}
+        data={any === undefined ? undefined : rows}
+        filterKey={readFor}
+        onEndReached={loadMore}
         empty={
           any
             ? { icon: 'search', title: t('Nothing matches') }

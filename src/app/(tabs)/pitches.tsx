@@ -28,7 +28,7 @@ const NO_MATCH: EmptyStateProps = {
 export default function PitchesRoute() {
   const search = useRef<SearchBoxHandle>(null);
   const [filter, setFilter] = useState<PitchFilter>({});
-  const { rows, loadMore } = usePitchPages(filter);
+  const { rows, readFor, loadMore } = usePitchPages(filter);
   const counts = useStatusCounts({});
   const none = counts !== undefined && Object.keys(counts).length === 0;
   const filtered = Object.values(filter).some(Boolean);
@@ -55,7 +55,7 @@ export default function PitchesRoute() {
     <Screen inTabs header={header} floating={!none && <LogPitchButton />}>
       <TabList
         data={counts && rows}
-        filterKey={JSON.stringify(filter)}
+        filterKey={JSON.stringify(readFor)}
         onEndReached={loadMore}
         empty={none ? NO_PITCHES : NO_MATCH}
         renderItem={({ item }) => <PitchRow pitch={item} />}

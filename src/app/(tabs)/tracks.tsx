@@ -10,20 +10,20 @@ import { SearchBox } from '@/components/ui/inputs';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { TabList } from '@/components/ui/TabList';
-import { searchByName } from '@/domain/nameSearch';
 import { showTrack } from '@/hooks/navigation';
-import { useTracks } from '@/hooks/tracks';
+import { useTrackKinds, useTracks } from '@/hooks/tracks';
 import { dotted, t } from '@/i18n';
 import { pitchCount, trackAndVersion } from '@/i18n/terms';
 
 export default function TracksRoute() {
-  const tracks = useTracks();
+  const kinds = useTrackKinds();
   const [query, setQuery] = useState('');
   const [wantsArchived, setWantsArchived] = useState(false);
   const [adding, setAdding] = useState(false);
-  const any = !!tracks?.length;
-  const anyArchived = !!tracks?.some(({ archived }) => archived);
+  const anyArchived = !!kinds?.anyArchived;
+  const any = anyArchived || !!kinds?.anyActive;
   const showArchived = wantsArchived && anyArchived;
+  const { rows, readFor, loadMore } = useTracks(query, showArchived);
   const add = { label: t('Add track'), onPress: () => setAdding(true) };
 
   const header = (
@@ -46,17 +46,15 @@ export default function TracksRoute() {
   return (
     <Screen inTabs header={header} floating={any && <PillButton icon="add" {...add} />}>
       <TabList
-        data={
-          tracks &&
-          searchByName(
-            tracks.filter(({ archived }) => archived === showArchived),
-            query,
-          )
-        }
-        filterKey={`${showArchived} ${query}`}
+        data={kinds && rows}
+        filterKey={JSON.stringify(readFor)}
+        onEndReached={loadMore}
         empty={
           any
-            ? { icon: 'search', title: query ? t('Nothing matches') : t('Every track is archived') }
+            ? {
+                icon: 'search',
+                title: readFor.search ? t('Nothing matches') : t('Every track is archived'),
+              }
             : {
                 icon: 'musical-notes-outline',
                 title: t('No tracks yet'),

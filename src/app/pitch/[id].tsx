@@ -49,7 +49,7 @@ export default function PitchRoute() {
         { icon: 'trash-outline', tone: 'error', label: t('Delete pitch'), onPress: remove },
       ]}
       data={alsoSent}
-      renderItem={({ item }) => <PitchRow pitch={item} title={item.versionLabel} subtitle={null} />}
+      renderItem={({ item }) => <PitchRow pitch={item} title={item.versionLabel} subtitle="" />}
     >
       <PitchOverview pitch={pitch} />
       {url ? (

@@ -11,9 +11,8 @@ import { addLabel, editLabel } from '@/db/actions/labels';
 import { labelForm } from '@/domain/forms';
 import { nameTaken } from '@/domain/labels';
 import type { Label } from '@/domain/rows';
-import { nameKey } from '@/domain/text';
 import { useSchemaForm } from '@/hooks/forms';
-import { useLabelChoices } from '@/hooks/labels';
+import { useLabelsNamed } from '@/hooks/labels';
 import { say, t } from '@/i18n';
 import { useDefaultDays } from '@/store/profile';
 
@@ -31,9 +30,8 @@ export function LabelFormSheet({ label, onClose }: { label?: Label; onClose: () 
   });
   const { control } = form;
   const { field: method } = useController({ control, name: 'preferredMethod' });
-  const typedKey = nameKey(useWatch({ control, name: 'name' }));
-  const twin = useLabelChoices()?.find(
-    (other) => other.nameKey === typedKey && other.id !== label?.id,
+  const twin = useLabelsNamed(useWatch({ control, name: 'name' }))?.find(
+    ({ id }) => id !== label?.id,
   );
 
   return (

@@ -1,15 +1,20 @@
 /** Picks a saved label. */
+import { useState } from 'react';
+
 import { LabelCircle } from '@/components/ui/Artwork';
 import { PickerSheet, type PickerProps } from '@/components/ui/PickerSheet';
 import type { LabelChoice } from '@/domain/pitchDraft';
 import { useLabelChoices } from '@/hooks/labels';
 
 export function LabelPicker(props: PickerProps<LabelChoice>) {
-  const labels = useLabelChoices();
+  const [search, setSearch] = useState('');
+  const { rows, loadMore } = useLabelChoices(search);
   return (
     <PickerSheet
       {...props}
-      items={labels}
+      rows={rows}
+      loadMore={loadMore}
+      onSearch={setSearch}
       describe={({ name }) => ({ title: name, leading: <LabelCircle name={name} /> })}
     />
   );

@@ -21,7 +21,14 @@ import { space } from '@/theme/tokens';
 
 import { pastOf } from './labelPast';
 
-export function LabelChoiceRow({ label, log }: { label: LabelChoice; log: QuickLog }) {
+interface Props {
+  label: LabelChoice;
+  log: QuickLog;
+  /** Whether a search brought it up. */
+  found: boolean;
+}
+
+export function LabelChoiceRow({ label, log, found }: Props) {
   const { id, name, submissionUrl } = label;
   const past = pastOf(id, log.picks, useToday());
   const terms = log.recipients.find(({ labelId }) => labelId === id);
@@ -41,7 +48,7 @@ export function LabelChoiceRow({ label, log }: { label: LabelChoice; log: QuickL
             tone={terms ? 'accent' : 'textFaint'}
           />
         }
-        onPress={() => log.toggleLabel(id)}
+        onPress={() => log.toggleLabel(label, { leads: found })}
       >
         {past.map(({ text, warning }, line) => (
           <Words key={line} kind="caption" tone={warning ? 'warning' : undefined}>

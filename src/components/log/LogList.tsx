@@ -9,44 +9,42 @@ import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
 import { Row } from '@/components/ui/Row';
 import { ScrollList } from '@/components/ui/ScrollList';
 import { Words } from '@/components/ui/Words';
-import type { TrackChoice } from '@/db/reads/tracks';
 import { labelForm } from '@/domain/forms';
-import { searchByName } from '@/domain/nameSearch';
-import type { LabelChoice } from '@/domain/pitchDraft';
+import { typedLabel, type LabelChoice } from '@/domain/pitchDraft';
 import { cleanLine, nameKey } from '@/domain/text';
+import { useLabelChoices } from '@/hooks/labels';
 import type { QuickLog } from '@/hooks/quickLog';
 import { t } from '@/i18n';
 import { describeIssue } from '@/i18n/issues';
 
 import { LabelChoiceRow } from './LabelChoiceRow';
-import { TrackSection } from './TrackSection';
+import { TrackSection, useRecentTracks } from './TrackSection';
 
 /** Saved labels that match are suggested before the typed name is offered as a new one. */
 const MATCHES_BEFORE_OFFER = 3;
 
 type Item = LabelChoice | { id: 'offer'; offered: string };
 
-interface Props {
-  log: QuickLog;
-  tracks: TrackChoice[];
-  labels: LabelChoice[];
-}
-
-function itemsFor(labels: LabelChoice[], name: string, mayOffer: boolean): Item[] {
-  const matches: Item[] = searchByName(labels, name);
+function itemsFor(saved: LabelChoice[], leading: LabelChoice[], name: string): Item[] {
   const key = nameKey(name);
-  if (!mayOffer || labels.some((label) => label.nameKey === key)) return matches;
+  const first = leading.filter((label) => !name || label.nameKey === key);
+  const labels = [...first, ...saved.filter(({ id }) => !first.some((label) => label.id === id))];
+  const isNew = !labels.some((label) => label.nameKey === key);
+  if (!isNew || !labelForm.shape.name.safeParse(name).success) return labels;
   const offer: Item = { id: 'offer', offered: name };
-  return [...matches.slice(0, MATCHES_BEFORE_OFFER), offer, ...matches.slice(MATCHES_BEFORE_OFFER)];
+  return [...labels.slice(0, MATCHES_BEFORE_OFFER), offer, ...labels.slice(MATCHES_BEFORE_OFFER)];
 }
 
-export function LogList({ log, tracks, labels }: Props) {
+export function LogList({ log }: { log: QuickLog }) {
   const list = useRef<FlashListRef<Item>>(null);
   const tracksBox = useRef<ComponentRef<typeof View>>(null);
   const search = useRef<SearchBoxHandle>(null);
   const [query, setQuery] = useState('');
   const typed = cleanLine(query);
   const name = labelForm.shape.name.safeParse(typed, { error: describeIssue });
+  const recent = useRecentTracks();
+  const { rows, readFor, loadMore } = useLabelChoices(typed);
+  if (!recent || !rows) return null;
 
   // The keyboard takes half the screen, so the tracks make way for the matches.
   const scrollPastTracks = () =>
@@ -57,7 +55,7 @@ export function LogList({ log, tracks, labels }: Props) {
   const header = (
     <>
       <View ref={tracksBox} collapsable={false}>
-        <TrackSection log={log} tracks={tracks} />
+        <TrackSection log={log} recent={recent} />
       </View>
       <SectionTitle small title={t('Labels')} />
       <SearchBox
@@ -73,11 +71,12 @@ export function LogList({ log, tracks, labels }: Props) {
   return (
     <ScrollList
       ref={list}
-      data={itemsFor(labels, typed, name.success)}
+      data={itemsFor(rows, log.leading, readFor)}
+      onEndReached={loadMore}
       getItemType={(item) => ('offered' in item ? 'offer' : 'label')}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        typed ? null : <Words tone="textSoft">{t('Type a label’s name to add it.')}</Words>
+        readFor ? null : <Words tone="textSoft">{t('Type a label’s name to add it.')}</Words>
       }
       renderItem={({ item }) =>
         'offered' in item ? (
@@ -85,12 +84,12 @@ export function LogList({ log, tracks, labels }: Props) {
             leading={<Icon name="add-circle" size={40} tone="accent" />}
             title={t('Save label “{{name}}”', { name: item.offered })}
             onPress={() => {
-              log.addTypedLabel(item.offered);
+              log.toggleLabel(typedLabel(item.offered), { leads: true });
               search.current?.clear();
             }}
           />
         ) : (
-          <LabelChoiceRow label={item} log={log} />
+          <LabelChoiceRow label={item} log={log} found={!!readFor} />
         )
       }
     />

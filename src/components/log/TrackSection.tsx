@@ -10,8 +10,8 @@ import { TextButton } from '@/components/ui/buttons';
 import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
 import { Words } from '@/components/ui/Words';
 import type { TrackChoice } from '@/db/reads/tracks';
-import { searchByName } from '@/domain/nameSearch';
 import type { QuickLog } from '@/hooks/quickLog';
+import { useFirstTrackChoices, useTrackChoicesById } from '@/hooks/tracks';
 import { t } from '@/i18n';
 import { space } from '@/theme/tokens';
 
@@ -23,28 +23,33 @@ const FOUND_TILES = 8;
 
 type OpenSheet = { kind: 'all' | 'track' } | { kind: 'version'; trackId: string } | null;
 
-export function TrackSection({ log, tracks }: { log: QuickLog; tracks: TrackChoice[] }) {
+/** One more than is shown, which tells whether there are others. */
+export const useRecentTracks = () => useFirstTrackChoices('', RECENT_TILES + 1);
+
+export function TrackSection({ log, recent }: { log: QuickLog; recent: TrackChoice[] }) {
   const search = useRef<SearchBoxHandle>(null);
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<OpenSheet>(null);
   const close = () => setSheet(null);
   const ticked = Object.keys(log.draft.tracks);
-  const active = tracks.filter(({ archived }) => !archived);
 
   // A tile that was shown once keeps its place, whatever is ticked, added or synced later.
   const [placed, setPlaced] = useState<string[]>([]);
-  const recent = active.slice(0, RECENT_TILES).map(({ id }) => id);
-  const wanted = [...new Set([...placed, ...recent, ...ticked])];
+  const recentIds = recent.slice(0, RECENT_TILES).map(({ id }) => id);
+  const wanted = [...new Set([...placed, ...recentIds, ...ticked])];
   if (wanted.length > placed.length) setPlaced(wanted);
+  const known = [...recent, ...(useTrackChoicesById(wanted) ?? [])];
 
   const searching = query.trim() !== '';
-  const tiles = searching
-    ? searchByName(active, query).slice(0, FOUND_TILES)
-    : wanted.flatMap((id) =>
-        tracks.filter((track) => track.id === id && (!track.archived || ticked.includes(id))),
-      );
+  const found = useFirstTrackChoices(searching ? query : null, FOUND_TILES);
+  const tiles =
+    searching && found
+      ? found
+      : wanted
+          .flatMap((id) => known.find((track) => track.id === id) ?? [])
+          .filter(({ id, archived }) => !archived || ticked.includes(id));
   const pickOf = (id: string) => log.picks.find(({ track }) => track.id === id);
-  const hasMore = active.length > RECENT_TILES;
+  const hasMore = recent.length > RECENT_TILES;
 
   return (
     <View>

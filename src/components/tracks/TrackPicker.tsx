@@ -1,15 +1,20 @@
 /** Picks a track that is not archived. */
+import { useState } from 'react';
+
 import { TrackArtwork } from '@/components/ui/Artwork';
 import { PickerSheet, type PickerProps } from '@/components/ui/PickerSheet';
 import type { TrackChoice } from '@/db/reads/tracks';
 import { useTrackChoices } from '@/hooks/tracks';
 
 export function TrackPicker(props: PickerProps<TrackChoice>) {
-  const tracks = useTrackChoices();
+  const [search, setSearch] = useState('');
+  const { rows, loadMore } = useTrackChoices(search);
   return (
     <PickerSheet
       {...props}
-      items={tracks?.filter(({ archived }) => !archived)}
+      rows={rows}
+      loadMore={loadMore}
+      onSearch={setSearch}
       describe={({ id, title, versionLabel }) => ({
         title,
         subtitle: versionLabel,

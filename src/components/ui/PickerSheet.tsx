@@ -1,7 +1,6 @@
 /** Picks one track or label from a long list, with search. */
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { searchByName } from '@/domain/nameSearch';
 import { t } from '@/i18n';
 
 import { EmptyState } from './EmptyState';
@@ -20,24 +19,26 @@ export interface PickerProps<Item> {
 }
 
 interface Props<Item> extends PickerProps<Item> {
-  items: Item[] | undefined;
+  rows: Item[] | undefined;
+  loadMore: () => void;
+  onSearch: (query: string) => void;
   describe: (item: Item) => { title: string; subtitle?: string | null; leading: ReactNode };
 }
 
-export function PickerSheet<Item extends { id: string; searchText: string }>(props: Props<Item>) {
-  const { title, items, describe, chosenIds, onPick, onClose } = props;
-  const [query, setQuery] = useState('');
+export function PickerSheet<Item extends { id: string }>(props: Props<Item>) {
+  const { title, rows, loadMore, onSearch, describe, chosenIds, onPick, onClose } = props;
   const header = (
     <>
       <CloseBar title={title} onClose={onClose} />
-      <SearchBox name={t('Search')} onChange={setQuery} />
+      <SearchBox name={t('Search')} onChange={onSearch} />
     </>
   );
   return (
     <Sheet title={title} header={header} onClose={onClose} holdsList>
       <ScrollList
-        data={items && searchByName(items, query)}
-        ListEmptyComponent={items && <EmptyState icon="search" title={t('Nothing matches')} />}
+        data={rows}
+        onEndReached={loadMore}
+        ListEmptyComponent={rows && <EmptyState icon="search" title={t('Nothing matches')} />}
         renderItem={({ item }) => (
           <Row
             {...describe(item)}

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Day } from '@/domain/days';
 
 import type { Db } from '../tables';
+import type { Page } from './namedList';
 import { withNames } from './pitches';
 import { pitchIsShown } from './visibility';
 
@@ -19,7 +20,7 @@ const dueBy = (db: Db, day: Day) =>
     .where(dueDate, '<=', day);
 
 /** Overdue first, then the oldest. */
-export const readDuePage = (db: Db, today: Day, limit: number, offset: number) =>
+export const readDuePage = (db: Db, today: Day, { limit, offset }: Page) =>
   withNames(dueBy(db, today))
     .orderBy(sql`${dueDate} = ${today}`)
     .orderBy('sentDate')

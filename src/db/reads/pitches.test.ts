@@ -65,7 +65,8 @@ test('pages skip and repeat nothing among pitches of one day', async () => {
 });
 
 test('Today has the overdue first, and an undated pitch follows the default days', async () => {
-  const due = async () => positions(await readDuePage(device.db, '2027-01-06', 50, 0));
+  const due = async () =>
+    positions(await readDuePage(device.db, '2027-01-06', { limit: 50, offset: 0 }));
   await device.write(editPitch(pitches[2], { followUpDate: '2027-01-06' }));
   await device.write(editPitch(pitches[0], { followUpDate: null }));
   expect(await due()).toEqual([2, 1]);

@@ -1,5 +1,6 @@
 import { countByDueDate, readDuePage } from './due';
 import { readLabelChoices, readLabels } from './labels';
+import { FIRST_PAGE } from './namedList';
 import { countByStatus, readPitchDetail, readPitchesOfTracks, readPitchPage } from './pitches';
 import { readTrackChoices, readTracks, readVersions, readVersionsWithLink } from './tracks';
 import { openDevice } from '../testing/device';
@@ -37,7 +38,7 @@ test.each([
   ['the counts', 'pitchesByStatus', (db) => countByStatus(db, {})],
   ['a search', 'eventsWithNotes', (db) => countByStatus(db, { search: 'x' })],
   ['a pitch', 'eventsByPitch', (db) => readPitchDetail(db, pitch.id)],
-  ['Today', 'pitchesByStatus', (db) => readDuePage(db, '2027-01-06', 40, 0)],
+  ['Today', 'pitchesByStatus', (db) => readDuePage(db, '2027-01-06', FIRST_PAGE)],
   ['the due counts', 'pitchesByStatus', (db) => countByDueDate(db, '2027-01-06')],
   ['Tracks', 'pitchesByTrack', readTracks],
   ['tracks to pick', 'pitchesByTrack', readTrackChoices],
@@ -49,6 +50,10 @@ test.each([
   const steps = await planOf(read);
   expect(steps).toContain(index);
   expect(steps).not.toMatch(/^SCAN (submissions|pitch|events)$/m);
+});
+
+test('a page of Tracks or Labels comes in index order, with no sort', async () => {
+  for (const read of [readTracks, readLabels]) expect(await planOf(read)).not.toMatch(/ORDER BY$/);
 });
 
 test('a page of Pitches comes in index order, with no sort', async () => {

@@ -5,8 +5,8 @@ import { linkKey } from '@/domain/links/services';
 
 import { listOf } from '../storedRows';
 import type { Db } from '../tables';
-import { readLongList } from './longList';
-import { isVisible, lastPitchOf, pitchCountOf } from './visibility';
+import { FIRST_PAGE, pageByName } from './namedList';
+import { isAccepted, isVisible, lastPitchOf, pitchCountOf } from './visibility';
 
 export type TrackChoice = Awaited<ReturnType<typeof readTrackChoices>>[number];
 export type CountedVersion = Awaited<ReturnType<typeof readVersions>>[number];
@@ -25,33 +25,43 @@ const listedTracks = (db: Db) =>
     'title',
     'genre',
     'archived',
-    'searchText',
     'currentVersionId',
     currentVersionLabel.as('versionLabel'),
   ]);
 
-/** Newest first, archived ones too. */
-export const readTracks = (db: Db) =>
-  readLongList(
-    db,
-    listedTracks(db)
-      .select(pitchCountOf('tracks').as('pitchCount'))
-      .orderBy('createdAt', 'desc')
-      .orderBy('id'),
-  );
+const isArchived = (archived: boolean) => sql<SqlBool>`archived = ${Number(archived)}`;
 
-/** Those pitched or worked on last come first. */
-export const readTrackChoices = (db: Db) =>
-  readLongList(
-    db,
-    listedTracks(db)
-      .select(
-        sql<SqlBool>`id in (select trackId from submissions
-        where shown and status = 'accepted')`.as('accepted'),
-      )
-      .orderBy(sql`max(updatedAt, coalesce(${lastPitchOf('tracks', 'createdAt')}, ''))`, 'desc')
-      .orderBy('searchText'),
-  );
+const trackChoices = (db: Db) => listedTracks(db).select(isAccepted.as('accepted'));
+
+/** Whether there is any track on each side of the "Archived" chip. */
+export function readTrackKinds(db: Db) {
+  const some = (archived: boolean) => visibleTracks(db).select('id').where(isArchived(archived));
+  return db
+    .selectNoFrom(({ exists }) => [
+      exists(some(false)).as('anyActive'),
+      exists(some(true)).as('anyArchived'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** Newest first. */
+export const readTracks = (db: Db, { search = '', archived = false } = {}, page = FIRST_PAGE) =>
+  pageByName(listedTracks(db).where(isArchived(archived)), search, page)
+    .select(pitchCountOf('tracks').as('pitchCount'))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
+
+/** Those that are not archived, with the ones pitched or worked on last first. */
+export const readTrackChoices = (db: Db, search = '', page = FIRST_PAGE) =>
+  pageByName(trackChoices(db).where(isArchived(false)), search, page)
+    .orderBy(sql`max(updatedAt, coalesce(${lastPitchOf('tracks', 'createdAt')}, ''))`, 'desc')
+    .orderBy('searchText')
+    .orderBy('id')
+    .execute();
+
+export const readTrackChoicesById = (db: Db, ids: string[]) =>
+  trackChoices(db).where('id', 'in', listOf(ids)).execute();
 
 export const readTrack = async (db: Db, id: string) =>
   (await visibleTracks(db).selectAll().where('id', '=', id).executeTakeFirst()) ?? null;

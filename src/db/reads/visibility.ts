@@ -18,6 +18,9 @@ export const isVisible = (table: Parent) =>
 
 export const pitchCountOf = (table: Parent) => sql<number>`(select count(*) ${pitchesOf(table)})`;
 
+export const isAccepted = sql<SqlBool>`exists (select 1 ${pitchesOf('tracks')}
+  and +pitch.status = 'accepted')`;
+
 /** A column of the pitch that was logged last. */
 export const lastPitchOf = <Value>(table: Parent, column: 'createdAt' | 'method') =>
   sql<Value | null>`(select pitch.${sql.raw(column)} ${pitchesOf(table)}

@@ -1,0 +1,35 @@
+/** Searching and paging a list of tracks or labels. */
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+
+import { searchWords, squeezed } from '@/domain/text';
+
+import type { LocalTables } from '../tables';
+
+export interface Page {
+  limit: number;
+  offset: number;
+}
+
+export const FIRST_PAGE: Page = { limit: 40, offset: 0 };
+
+/**
+ * Rows with every word of the search, or with its letters under other spacing and punctuation
+ * ("anjuna deep" for "Anjunadeep"). Those that match whole come first, so call it before `orderBy`.
+ */
+export function pageByName<Table extends 'tracks' | 'labels', Row>(
+  query: SelectQueryBuilder<LocalTables, Table, Row>,
+  search: string,
+  { limit, offset }: Page,
+) {
+  const page = query.limit(limit).offset(offset);
+  const words = searchWords(search);
+  if (words.length === 0) return page;
+  const letters = squeezed(words.join(' '));
+  const everyWord = sql.join(
+    words.map((word) => sql`instr(searchText, ${word})`),
+    sql` and `,
+  );
+  return page
+    .where(sql<SqlBool>`(instr(letters, ${letters}) or (${everyWord}))`)
+    .orderBy(sql`letters = ${letters}`, 'desc');
+}
