@@ -13,7 +13,10 @@ export interface Change {
   row: AnyRow;
 }
 
-const actionSchema = z.object({ table: z.enum(TABLES), op: z.enum(PUSH_OPS) });
+const actionSchema = z.compile(z.object({ table: z.enum(TABLES), op: z.enum(PUSH_OPS) }));
+const compiledRows = Object.fromEntries(
+  TABLES.map((table) => [table, z.compile(rowSchemas[table])]),
+) as typeof rowSchemas;
 
 export function readItem(
   item: PushBody['items'][number],
@@ -23,7 +26,7 @@ export function readItem(
   if (action.error) return { message: describeIssue(action.error) };
   const { table, op } = action.data;
 
-  const { data: row, error } = rowSchemas[table].safeParse({ ...item.payload, userId });
+  const { data: row, error } = compiledRows[table].safeParse({ ...item.payload, userId });
   if (error) return { message: describeIssue(error) };
   if (row.id !== item.rowId) return { message: 'rowId: Expected the id of the payload' };
   if (table === 'profile' && row.id !== userId) return { message: 'id: Expected your own profile' };

@@ -16,6 +16,8 @@ export type Api = ReturnType<typeof createApi>;
 
 const TIMEOUT_MS = 30_000;
 
+const compiledPage = z.compile(pullPageSchema);
+
 const encodeItem = ({ table, rowId, op, payload }: EncodedItem) =>
   `{"table":"${table}","rowId":${JSON.stringify(rowId)},"op":"${op}","payload":${payload}}`;
 
@@ -66,6 +68,6 @@ export function createApi(baseUrl: string, token?: string, timeoutMs = TIMEOUT_M
     },
 
     pull: (since: string | null, signal?: AbortSignal) =>
-      call({ url: '/sync', params: { since }, signal }, [200], pullPageSchema),
+      call({ url: '/sync', params: { since }, signal }, [200], compiledPage),
   };
 }

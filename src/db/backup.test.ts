@@ -124,14 +124,22 @@ describe('restore', () => {
     expect(await countUnsent(fresh.db)).toBe(0);
   });
 
-  test('takes more rows than fit in one step', async () => {
+  test('takes more rows than fit in one step, and says how far it is, as export does', async () => {
     const backup = await exported();
     const tracks = Array.from({ length: 4001 }, () => ({
       ...backup.tracks[0],
       id: crypto.randomUUID(),
     }));
-    expect(await restoreBackup(device, { ...backup, tracks })).toBe(4001);
-    expect((await exported()).tracks).toHaveLength(4003);
+    const [restoring, exporting] = [[], []];
+    expect(await restoreBackup(device, { ...backup, tracks }, (at) => restoring.push(at))).toBe(
+      4001,
+    );
+    const text = await exportBackup(device, NOW, (at) => exporting.push(at));
+    expect(readBackup(text).tracks).toHaveLength(4003);
+    for (const shares of [restoring, exporting]) {
+      expect(shares.slice(0, 2).map((share) => share.toFixed(1))).toEqual(['0.5', '1.0']);
+      expect(shares.at(-1)).toBe(1);
+    }
   });
 });
 

@@ -1,8 +1,10 @@
 /** Exports the local copy as a backup, and restores one into it. */
+import { sql, type SqlBool } from 'kysely';
+
 import { BACKUP_LISTS, writeBackup, type Backup } from '@/domain/backup';
 import { buildBackup, restoredProfile, restoredRow } from '@/domain/backupRows';
 import { phrase, Refusal, type Phrase } from '@/domain/phrase';
-import type { AnyRow, TableName, TableRow } from '@/domain/rows';
+import type { AnyRow, RowOf, TableName, TableRow } from '@/domain/rows';
 
 import { storeOutgoing, type LocalCopy } from './localCopy';
 import { readProfile } from './reads/profile';
@@ -19,20 +21,51 @@ async function refuseBeforeFirstPull(db: Db, reason: Phrase) {
   if (!(await readSyncState(db, 'lastSyncAt'))) throw new Refusal(reason);
 }
 
+/** The share of the work that is done, up to 1. */
+type OnProgress = (share: number) => void;
+
+type BackupList = (typeof BACKUP_LISTS)[number];
+
+const readLastRowids = (db: Db) =>
+  db
+    .selectNoFrom(
+      BACKUP_LISTS.map((table) =>
+        sql<number>`(select coalesce(max(rowid), 0) from ${sql.table(table)})`.as(table),
+      ),
+    )
+    .executeTakeFirstOrThrow();
+
 /** The text of the backup file. */
-export async function exportBackup({ db }: LocalCopy, now: Date): Promise<string> {
+export async function exportBackup(
+  { db }: LocalCopy,
+  now: Date,
+  onProgress?: OnProgress,
+): Promise<string> {
   const visible = await db.transaction().execute(async (trx) => {
     await refuseBeforeFirstPull(
       trx,
       phrase('The first sync has not finished, so a backup would be incomplete.'),
     );
+    const ends = await readLastRowids(trx);
+    const total = BACKUP_LISTS.reduce((sum, table) => sum + ends[table], 0);
+    let done = 0;
+    async function load<T extends BackupList>(table: T, visible = sql<SqlBool>`true`) {
+      const rows: RowOf<T>[] = [];
+      for (let start = 0; start < ends[table]; start += ROWS_PER_STEP) {
+        const end = Math.min(start + ROWS_PER_STEP, ends[table]);
+        const step = sql<SqlBool>`rowid > ${start} and rowid <= ${end} and ${visible}`;
+        rows.push(...(await loadRows(trx, table, step)));
+        onProgress?.((done += end - start) / total);
+      }
+      return rows;
+    }
     return {
       profile: await readProfile(trx),
-      tracks: await loadRows(trx, 'tracks', isVisible('tracks')),
-      versions: await loadRows(trx, 'versions', isVisible('versions')),
-      labels: await loadRows(trx, 'labels', isVisible('labels')),
-      submissions: await loadRows(trx, 'submissions', pitchIsShown),
-      events: await loadRows(trx, 'events'),
+      tracks: await load('tracks', isVisible('tracks')),
+      versions: await load('versions', isVisible('versions')),
+      labels: await load('labels', isVisible('labels')),
+      submissions: await load('submissions', pitchIsShown),
+      events: await load('events'),
     };
   });
   return writeBackup(buildBackup(visible, now));
@@ -56,14 +89,11 @@ async function restoreRows(
   return rows.length;
 }
 
-/**
- * Stores all that the account lacks, or nothing, and says how many rows that was. `onProgress` gets
- * the share of the file that is done, up to 1.
- */
+/** Stores all that the account lacks, or nothing, and says how many rows that was. */
 export const restoreBackup = (
   copy: LocalCopy,
   backup: Backup,
-  onProgress?: (share: number) => void,
+  onProgress?: OnProgress,
 ): Promise<number> =>
   copy.db.transaction().execute(async (trx) => {
     // Before then, a row that looks missing may only be on its way.

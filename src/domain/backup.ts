@@ -91,7 +91,7 @@ export function readBackup(text: string): Backup {
   refuseIf(backupSizeProblem(text.length));
   const json = parseJson(text);
   refuseIf(versionProblem(json));
-  const { data: backup, error } = backupSchema.safeParse(json);
+  const { data: backup, error } = z.compile(backupSchema).safeParse(json);
   if (error) {
     const place = z.core.toDotPath(error.issues[0]?.path ?? []);
     throw new Refusal(

@@ -12,10 +12,10 @@ import { showNotice } from '@/store/notices';
 
 import { afterChange, explain } from './writes';
 
-export async function shareBackup() {
+export async function shareBackup(onProgress: (share: number) => void) {
   try {
     const now = new Date();
-    const json = await exportBackup(currentAccount().copy, now);
+    const json = await exportBackup(currentAccount().copy, now, onProgress);
     await shareBackupFile(`pitch-tracker-${dayOf(now)}.json`, json);
   } catch (error) {
     showNotice(explain(error, t('Could not export the backup.')));
