@@ -24,6 +24,9 @@
         display: flex;
         flex: 1;
       }
+      [data-drawn]::before {
+        content: attr(data-drawn);
+      }
       [inert] {
         visibility: hidden;
       }

@@ -1,19 +1,63 @@
 /** Every screen passes axe, and the main job needs no pointer. */
 import { AxeBuilder } from '@axe-core/playwright';
 
+import { newAccount } from '../../server/testing/accounts';
 import { expect, test } from '../support/driver';
 import { catalogue, fourPitches } from '../support/seeds';
+
+const violationsOn = async (page, where) =>
+  (await new AxeBuilder({ page }).analyze()).violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${where}: ${id}: ${html.slice(0, 200)}`),
+  );
+
+test('axe finds no violation on the sign-in pages, or in an empty account', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  const opened = page.waitForEvent('popup');
+  await app.tap('Continue');
+  const popup = await opened;
+  const violations = [];
+  async function check(words) {
+    await popup.getByText(words).first().waitFor();
+    violations.push(...(await violationsOn(popup, words)));
+  }
+  const { name, password } = newAccount();
+  async function submit(button) {
+    await popup.getByLabel('Email or username').fill(name);
+    await popup.getByLabel('Password', { exact: true }).fill(password);
+    await popup.getByRole('button', { name: button, exact: true }).click();
+  }
+
+  await check('New here?');
+  await popup.getByRole('link', { name: 'Forgot password' }).click();
+  await check('Set new password');
+  await popup.getByRole('link', { name: 'Back to sign in' }).click();
+  await submit('Sign in');
+  await popup.getByRole('alert').waitFor();
+  await check('Create account');
+  await submit('Create account');
+  await check('Save your recovery code');
+  await popup.getByRole('button', { name: 'Continue' }).click();
+  for (const [tab, words] of [
+    ['Today', 'Nothing to follow up today'],
+    ['Pitches', 'No pitches yet'],
+    ['Tracks', 'No tracks yet'],
+    ['Labels', 'No labels yet'],
+  ]) {
+    await app.tab(tab);
+    await app.see(words);
+    violations.push(...(await violationsOn(page, words)));
+  }
+  expect(violations).toEqual([]);
+});
 
 test('axe finds no violation on any screen or sheet', async ({ app, page }) => {
   const violations = [];
   async function check(words) {
     await app.see(words);
-    // That rule takes the initials drawn on artwork for a control's label.
-    const result = await new AxeBuilder({ page })
-      .disableRules('label-content-name-mismatch')
-      .analyze();
-    for (const { id, nodes } of result.violations)
-      violations.push(`${words}: ${id}: ${nodes[0].html.slice(0, 200)}`);
+    violations.push(...(await violationsOn(page, words)));
   }
   async function checkSheet(button, words) {
     await app.tap(button);

@@ -44,6 +44,6 @@ test('a label with pitches cannot be deleted, and is renamed instead', async ({ 
   await app.fill('Label name', 'Deeper Field');
   await app.tap('Save');
   await app.seeControls('button', /Night Drive/, [
-    'Deeper Field · Night Drive · v1 · 18 Dec · Email · overdue',
+    'Night Drive · v1 · 18 Dec · Email · overdue',
   ]);
 });

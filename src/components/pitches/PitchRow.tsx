@@ -18,7 +18,7 @@ interface Props {
   pitch: Pitch;
   /** A list inside a track or a label leaves out what its screen already says. */
   title?: string;
-  subtitle?: string | null;
+  subtitle?: string;
   leading?: ReactNode;
 }
 
@@ -26,22 +26,18 @@ export const PitchArtwork = ({ pitch, size }: { pitch: Pitch; size?: number }) =
   <TrackArtwork id={pitch.trackId} title={pitch.trackTitle} size={size} />
 );
 
-export function PitchRow({
-  pitch,
-  title = pitch.labelName,
-  subtitle = trackAndVersion(pitch.trackTitle, pitch.versionLabel),
-  leading,
-}: Props) {
+export function PitchRow({ pitch, title, subtitle, leading }: Props) {
   const today = useToday();
   const overdue = isOverdue(pitch, useDefaultDays(), today);
   const warnings = dotted(overdue && t('overdue'), hasOldLink(pitch) && t('old link'));
   const sent = dotted(dayAlone(pitch.sentDate, today), METHOD_NAMES[pitch.method]);
+  const what = subtitle ?? trackAndVersion(pitch.trackTitle, pitch.versionLabel);
   return (
     <Row
-      aria-label={dotted(pitch.labelName, pitch.trackTitle, pitch.versionLabel, sent, warnings)}
+      aria-label={dotted(title || pitch.labelName, what, sent, warnings)}
       leading={leading ?? <PitchArtwork pitch={pitch} />}
-      title={title}
-      subtitle={subtitle}
+      title={title ?? pitch.labelName}
+      subtitle={what}
       onPress={() => showPitch(pitch.id)}
       controls={<StatusPill pitch={pitch} />}
     >

@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { initialsOf } from '@/domain/text';
+import { decorativeText } from '@/lib/decorativeText';
 import { coloursOf } from '@/theme/artwork';
 import { corner, palette } from '@/theme/tokens';
 
@@ -16,9 +17,8 @@ const Initials = ({ name, size }: { name: string; size: number }) => (
     aria-hidden
     allowFontScaling={false}
     style={{ fontSize: size / 3, lineHeight: size / 2 }}
-  >
-    {initialsOf(name)}
-  </Words>
+    {...decorativeText(initialsOf(name))}
+  />
 );
 
 export const TrackArtwork = ({
