@@ -43,7 +43,5 @@ test('a label with pitches cannot be deleted, and is renamed instead', async ({ 
   await app.tap('Rename');
   await app.fill('Label name', 'Deeper Field');
   await app.tap('Save');
-  await app.seeControls('button', /Night Drive/, [
-    'Night Drive · v1 · 18 Dec · Email · overdue',
-  ]);
+  await app.seeControls('button', /Night Drive/, ['Night Drive · v1 · 18 Dec · Email · overdue']);
 });

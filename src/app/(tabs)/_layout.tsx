@@ -39,6 +39,7 @@ export default function MainTabs() {
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: palette.text,
         tabBarInactiveTintColor: palette.textSoft,

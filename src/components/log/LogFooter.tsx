@@ -8,6 +8,7 @@ import { PillButton, TextButton } from '@/components/ui/buttons';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { TextBox } from '@/components/ui/inputs';
+import { useLargeText } from '@/components/ui/largeText';
 import { RESPONSES } from '@/domain/rows';
 import type { QuickLog } from '@/hooks/quickLog';
 import { t } from '@/i18n';
@@ -31,6 +32,7 @@ interface Props {
 export function LogFooter({ log, failure, onSave, onSaveAndAdd }: Props) {
   const { draft, sentDate, outcome, count, order, change } = log;
   const today = useToday();
+  const large = useLargeText();
   const [noting, setNoting] = useState(false);
   return (
     <>
@@ -68,7 +70,7 @@ export function LogFooter({ log, failure, onSave, onSaveAndAdd }: Props) {
       <Hint text={log.problem ?? failure} />
       <View style={styles.buttons}>
         {order && (
-          <View style={styles.another}>
+          <View style={large ? styles.ownLine : styles.another}>
             <TextButton label={t('Save and add another')} onPress={onSaveAndAdd} />
           </View>
         )}
@@ -86,5 +88,6 @@ export function LogFooter({ log, failure, onSave, onSaveAndAdd }: Props) {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   another: { maxWidth: '32%' },
+  ownLine: { width: '100%' },
   save: { flexGrow: 1 },
 });

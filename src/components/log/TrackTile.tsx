@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TrackArtwork } from '@/components/ui/Artwork';
 import { Icon } from '@/components/ui/Icon';
+import { useLargeText } from '@/components/ui/largeText';
 import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 import type { TrackChoice } from '@/db/reads/tracks';
@@ -23,8 +24,9 @@ export function TrackTile({ track, versionLabel, checked, onPress }: Props) {
   const subtitle = track.accepted
     ? STATUS_NAMES.accepted
     : (versionLabel ?? track.versionLabel ?? t('No version'));
+  const large = useLargeText();
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, large && styles.wide]}>
       <Tappable
         role="checkbox"
         aria-checked={checked}
@@ -53,6 +55,7 @@ export function TrackTile({ track, versionLabel, checked, onPress }: Props) {
 
 const styles = StyleSheet.create({
   cell: { width: '50%', padding: space.xs },
+  wide: { width: '100%' },
   tile: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 /** A pitch on Today, with what can be done about it. */
 import { Card } from '@/components/ui/blocks';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
+import { useLargeText } from '@/components/ui/largeText';
 import { Row } from '@/components/ui/Row';
 import { daysBetween } from '@/domain/days';
 import type { Pitch } from '@/domain/pitchState';
@@ -17,16 +18,20 @@ export function DueCard({ pitch, overdue }: { pitch: Pitch; overdue: boolean }) 
   const count = daysBetween(pitch.sentDate, useToday());
   const sent = count > 0 ? t('sent {{count}} days ago', { count }) : t('sent today');
   const interested = pitch.status === 'interested' && STATUS_NAMES.interested;
+  const large = useLargeText();
+  const badge = overdue && <Badge label={t('Overdue')} tone="warning" />;
   return (
     <Card>
       <Row
-        leading={<PitchArtwork pitch={pitch} size={48} />}
+        leading={!large && <PitchArtwork pitch={pitch} size={48} />}
         title={pitch.labelName}
         subtitle={trackAndVersion(pitch.trackTitle, pitch.versionLabel)}
         detail={dotted(interested, sent)}
-        mark={overdue && <Badge label={t('Overdue')} tone="warning" />}
+        mark={!large && badge}
         onPress={() => showPitch(pitch.id)}
-      />
+      >
+        {large && <ChipWrap>{badge}</ChipWrap>}
+      </Row>
       <ChipWrap>
         <Chip label={t('Mark response')} onPress={() => openPitchSheet('response', pitch)} />
         <Chip label={t('Postpone')} onPress={() => openPitchSheet('postpone', pitch)} />

@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipWrap } from '@/components/ui/Chip';
+import { useLargeText } from '@/components/ui/largeText';
 import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 import { dueDateOf, isOpen, type Pitch } from '@/domain/pitchState';
@@ -20,6 +21,7 @@ import { StatusPill } from './StatusPill';
 
 export function PitchOverview({ pitch }: { pitch: Pitch }) {
   const today = useToday();
+  const large = useLargeText();
   const due = dueDateOf(pitch, useDefaultDays());
   const on = (day: string) => dayInSentence(day, today);
   const standing = dotted(
@@ -40,13 +42,15 @@ export function PitchOverview({ pitch }: { pitch: Pitch }) {
           <PitchArtwork pitch={pitch} size={76} />
         </Tappable>
         <Tappable style={styles.fill} onPress={() => showLabel(pitch.labelId)}>
-          <Words kind={pitch.labelName.length > 40 ? 'name' : 'title'}>{pitch.labelName}</Words>
+          <Words kind={pitch.labelName.length > 40 ? 'name' : 'title'} maxFontSizeMultiplier={1.4}>
+            {pitch.labelName}
+          </Words>
           <Words>{dotted(pitch.trackTitle, pitch.versionLabel)}</Words>
         </Tappable>
       </View>
-      <View style={styles.line}>
+      <View style={large ? styles.stack : styles.line}>
         <StatusPill pitch={pitch} />
-        <Words kind="caption" style={styles.fill}>
+        <Words kind="caption" style={!large && styles.fill}>
           {standing}
         </Words>
       </View>
@@ -72,5 +76,6 @@ export function PitchOverview({ pitch }: { pitch: Pitch }) {
 const styles = StyleSheet.create({
   overview: { gap: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stack: { alignItems: 'flex-start' },
   fill: { flex: 1 },
 });

@@ -22,7 +22,7 @@ export const STATUS_LOOKS: Record<Status, { icon: IconName; tone: Tone }> = {
 export const Badge = ({ label, icon, tone }: { label: string; icon?: IconName; tone: Tone }) => (
   <View style={styles.badge}>
     {icon && <Icon name={icon} tone={tone} size={14} />}
-    <Words kind="tag" tone={tone} maxFontSizeMultiplier={1.3}>
+    <Words kind="tag" tone={tone}>
       {label}
     </Words>
   </View>

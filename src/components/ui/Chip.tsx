@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { corner, palette, space } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
+import { useLargeText } from './largeText';
 import { Tappable } from './Tappable';
 import { Words, type Tone } from './Words';
 
@@ -25,6 +26,7 @@ interface Props {
 
 export function Chip({ label, onPress, name, icon, opens, filled, checked, role, tone }: Props) {
   const accented = filled || checked;
+  const large = useLargeText();
   const ink = accented ? 'onAccent' : (tone ?? 'text');
   return (
     <Tappable
@@ -32,11 +34,11 @@ export function Chip({ label, onPress, name, icon, opens, filled, checked, role,
       aria-checked={checked}
       aria-label={name ?? label}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, large && styles.wide]}
     >
       <View style={[styles.chip, accented && styles.accented]}>
         {icon && <Icon name={icon} size={16} tone={ink} />}
-        <Words kind="label" tone={ink} numberOfLines={1} style={styles.label}>
+        <Words kind="label" tone={ink} numberOfLines={large ? 2 : 1} style={styles.label}>
           {label}
         </Words>
         {opens && <Icon name="chevron-down" size={14} tone={ink} />}
@@ -64,6 +66,7 @@ export const ChipStrip = ({ children }: { children: ReactNode }) => (
 
 const styles = StyleSheet.create({
   target: { maxWidth: 260, flexShrink: 1 },
+  wide: { maxWidth: '100%', paddingVertical: 2 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/tokens';
 
+import { useLargeText } from './largeText';
 import { Tappable, type TappableProps } from './Tappable';
 import { Words } from './Words';
 
@@ -23,7 +24,7 @@ interface Props extends Pick<
   leading?: ReactNode;
   /** At the end, inside the row's tap. */
   mark?: ReactNode;
-  /** At the end, with taps of their own. */
+  /** At the end, with taps of their own. Under large text they go below, and the artwork gives way. */
   controls?: ReactNode;
 }
 
@@ -40,10 +41,11 @@ export function Row({
   ...tap
 }: Props) {
   const Body = tap.onPress ? Tappable : View;
+  const stacked = useLargeText() && !!controls;
   return (
-    <View style={styles.row}>
-      <Body style={styles.body} {...tap}>
-        {leading}
+    <View style={stacked ? styles.stack : styles.row}>
+      <Body style={[styles.body, !stacked && styles.fill]} {...tap}>
+        {!stacked && leading}
         <View style={styles.lines}>
           {!!title && (
             <View style={styles.titleLine}>
@@ -63,14 +65,16 @@ export function Row({
         </View>
         {mark}
       </Body>
-      {controls}
+      {stacked ? <View style={styles.row}>{controls}</View> : controls}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 6 },
+  stack: { marginBottom: space.sm },
+  fill: { flex: 1 },
+  body: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 6 },
   lines: { flex: 1, gap: 1, paddingRight: space.xs },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   title: { flexShrink: 1 },

@@ -21,7 +21,8 @@ export const SectionTitle = ({ title, action, small }: SectionProps) => (
       aria-level={2}
       kind={small ? 'caption' : 'heading'}
       numberOfLines={2}
-      style={[styles.fill, small && styles.capitals]}
+      maxFontSizeMultiplier={small ? undefined : 1.5}
+      style={[styles.title, small && styles.capitals]}
     >
       {title}
     </Words>
@@ -82,11 +83,14 @@ export function Fact({ name, value }: { name: string; value?: string | null }) {
 const styles = StyleSheet.create({
   section: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    alignContent: 'center',
+    columnGap: space.md,
     minHeight: TOUCH_SIZE - space.sm,
   },
   spaced: { marginTop: space.md, minHeight: TOUCH_SIZE },
+  title: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
   capitals: { textTransform: 'uppercase', letterSpacing: 1 },
   card: {

@@ -19,7 +19,13 @@ export const TabTitle = ({ title, subtitle }: { title: string; subtitle?: string
 export const CloseBar = ({ title, onClose }: { title: string; onClose: () => void }) => (
   <View style={styles.bar}>
     <IconButton icon="close" tone="text" label={t('Close')} onPress={onClose} />
-    <Words role="heading" kind="heading" numberOfLines={2} style={styles.barTitle}>
+    <Words
+      role="heading"
+      kind="heading"
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.4}
+      style={styles.barTitle}
+    >
       {title}
     </Words>
   </View>
