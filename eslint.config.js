@@ -94,6 +94,6 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['*.js', 'scripts/**', 'bench/**'], languageOptions: { globals: globals.node } },
+  { files: ['*.js', '{bin,scripts,bench}/**'], languageOptions: { globals: globals.node } },
   { files: tests, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

@@ -1,5 +1,7 @@
 // Runs the project's own command-line tools on the Node that runs this script.
 import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 export const root = join(import.meta.dirname, '..');
@@ -26,3 +28,10 @@ export function run(script, args, { verbose = false } = {}) {
 }
 
 export const expo = (...args) => run('expo/bin/cli', args);
+
+/** An empty folder that is removed when this script ends. */
+export function temporaryFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'pitch-check-'));
+  process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
