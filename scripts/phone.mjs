@@ -6,6 +6,7 @@ import getPort, { portNumbers } from 'get-port';
 
 import { backendSettings, expoSettings, lanAddress } from './phone-settings.cjs';
 import { root } from './tools.mjs';
+import app from '../app.json' with { type: 'json' };
 
 const children = [];
 const stopAll = () => children.forEach((child) => child.kill());
@@ -39,8 +40,9 @@ async function startBoth() {
   process.on('SIGINT', stopAll).on('SIGTERM', stopAll);
 
   const settings = expoSettings(address, await startBackend(backendSettings(address, expoPort)));
-  const expo = ['node_modules/expo/bin/cli', 'start', '--go', '--port', String(expoPort)];
-  start(expo, settings, 'inherit');
+  // With both flags, the QR code opens a page that offers Expo Go and a development build.
+  const flags = ['--go', '--scheme', app.expo.scheme, '--port', String(expoPort)];
+  start(['node_modules/expo/bin/cli', 'start', ...flags], settings, 'inherit');
   console.log(`The phone opens exp://${address}:${expoPort} and syncs with ${settings.API_URL}`);
 }
 
