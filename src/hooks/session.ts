@@ -1,6 +1,7 @@
 /** Signing in, signing out and deleting the account. */
 import { ApiError, createApi } from '@/api/client';
 import { countUnsent } from '@/db/outbox';
+import { Refusal } from '@/domain/phrase';
 import { t } from '@/i18n';
 import { serverUrl } from '@/lib/serverUrl';
 import { openSignInPage, proofOf, type SignInResult } from '@/lib/signInPage';
@@ -27,7 +28,9 @@ async function exchangeResult(result: SignInResult) {
     await openAccount(await createApi(serverUrl()).createSession(await proofOf(result)));
     useAccountStore.setState({ signInProblem: null });
   } catch (error) {
-    useAccountStore.setState({ signInProblem: signInFailure(error) });
+    // Android starts an app again with the link that once started it, which is no new attempt.
+    const replayed = error instanceof Refusal && useAccountStore.getState().account;
+    if (!replayed) useAccountStore.setState({ signInProblem: signInFailure(error) });
   }
   useAccountStore.setState({ signingIn: false });
 }

@@ -15,6 +15,11 @@ export interface SignInResult {
   state?: string;
 }
 
+export const isSignInLink = (url: string) => url.startsWith(redirectUri());
+
+export const resultIn = (url: string): SignInResult =>
+  Object.fromEntries(new URL(url).searchParams);
+
 /** Null when the user cancels. */
 export async function openSignInPage(): Promise<SignInResult | null> {
   const state = randomUUID();
@@ -29,8 +34,7 @@ export async function openSignInPage(): Promise<SignInResult | null> {
     code_challenge: digest.replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, ''),
   });
   const result = await openAuthSessionAsync(`${serverUrl()}/auth/sign-in?${query}`, redirectUri());
-  if (result.type !== 'success') return null;
-  return Object.fromEntries(new URL(result.url).searchParams);
+  return result.type === 'success' ? resultIn(result.url) : null;
 }
 
 /** The proof to exchange for a session, if the result answers this app's own attempt. */
