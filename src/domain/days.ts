@@ -11,8 +11,8 @@ export const dayOf = (moment: Date): Day => lightFormat(moment, 'yyyy-MM-dd');
 /** Noon, because a daylight-saving change can skip midnight. */
 export const noonOf = (day: Day): Date => parseISO(`${day}T12:00`);
 
-/** A time of day, `HH:mm`, on a day when no clocks change. */
-export const atTime = (time: string): Date => new Date(`2000-01-15T${time}:00`);
+/** A time of day, `HH:mm`, in UTC: Hermes and the system disagree on a zone's past offsets. */
+export const atUtcTime = (time: string): Date => new Date(`2000-01-15T${time}:00Z`);
 
 export const plusDays = (day: Day, days: number): Day => dayOf(addDays(noonOf(day), days));
 

@@ -1,5 +1,5 @@
 /** Dates in the device's format. */
-import { atTime, daysBetween, type Day } from '@/domain/days';
+import { atUtcTime, daysBetween, type Day } from '@/domain/days';
 
 import { localeTag, t } from '.';
 
@@ -30,4 +30,4 @@ export const dateAndTime = (timestamp: string) =>
   new Date(timestamp).toLocaleString(localeTag, { dateStyle: 'medium', timeStyle: 'short' });
 
 export const clockTime = (time: string) =>
-  atTime(time).toLocaleTimeString(localeTag, { timeStyle: 'short' });
+  atUtcTime(time).toLocaleTimeString(localeTag, { timeStyle: 'short', timeZone: 'UTC' });

@@ -1,10 +1,9 @@
 /** The system's date or time picker: inline on iOS, a dialog behind a button on Android. */
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
 import { Platform } from 'react-native';
 import { Button } from 'react-native-paper';
 
-import { atTime, dayOf, noonOf } from '@/domain/days';
+import { atUtcTime, dayOf, noonOf } from '@/domain/days';
 import { clockTime, longDay } from '@/i18n/dates';
 import { palette, space } from '@/theme/tokens';
 
@@ -19,22 +18,30 @@ export interface MomentInputProps {
 }
 
 const MODES = {
-  date: { toDate: noonOf, fromDate: dayOf, describe: longDay, display: 'inline' },
+  date: {
+    toDate: noonOf,
+    fromDate: dayOf,
+    describe: longDay,
+    display: 'inline',
+    timeZoneName: undefined,
+  },
   time: {
-    toDate: atTime,
-    fromDate: (date: Date) => lightFormat(date, 'HH:mm'),
+    toDate: atUtcTime,
+    fromDate: (date: Date) => date.toISOString().slice(11, 16),
     describe: clockTime,
     display: 'spinner',
+    timeZoneName: 'UTC',
   },
 } as const;
 
 export function MomentInput({ mode, name, value, onChange, onSubmit }: MomentInputProps) {
-  const { toDate, fromDate, describe, display } = MODES[mode];
+  const { toDate, fromDate, describe, display, timeZoneName } = MODES[mode];
 
   if (Platform.OS === 'android') {
     const open = () =>
       DateTimePickerAndroid.open({
         mode,
+        timeZoneName,
         value: toDate(value),
         onValueChange: (_, date) => onSubmit(fromDate(date)),
       });
@@ -55,6 +62,7 @@ export function MomentInput({ mode, name, value, onChange, onSubmit }: MomentInp
     <DateTimePicker
       mode={mode}
       display={display}
+      timeZoneName={timeZoneName}
       themeVariant="dark"
       accentColor={palette.accent}
       accessibilityLabel={name}
