@@ -39,10 +39,16 @@ function reportStatus(status: SyncStatus) {
 async function openCopy({ userId, profile }: Session): Promise<LocalCopy> {
   const file = await openDatabaseFile(userId);
   const copy = await openLocalCopy({ file, userId, clock: () => new Date(), newId: randomUUID });
-  await copy.db
-    .transaction()
-    .execute((trx) => mergeIncoming(trx, [{ table: 'profile', row: profile }]));
-  await loadProfile(copy.db);
+  try {
+    await copy.db
+      .transaction()
+      .execute((trx) => mergeIncoming(trx, [{ table: 'profile', row: profile }]));
+    await loadProfile(copy.db);
+  } catch (error) {
+    // A phone counts each opening of a file, and deletes none that is still open.
+    await copy.close();
+    throw error;
+  }
   return copy;
 }
 
