@@ -1,6 +1,6 @@
 /** Shows the message at the bottom: natively where the build can, else through Paper. */
-import { useEffect } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useEffect, useSyncExternalStore } from 'react';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,28 +11,31 @@ import { corner, palette, TOUCH_SIZE, typeface } from '@/theme/tokens';
 /** Long enough to reach Undo, or to read a reason. */
 const durationOf = ({ text, action }: Notice) => (action || text.length > 40 ? 8000 : 3000);
 
-export function NoticeHost() {
+function watchKeyboard(onChange: () => void) {
+  const listeners = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => listeners.forEach((listener) => listener.remove());
+}
+
+function NativeNotice({ bar }: { bar: NonNullable<typeof nativeSnackbar> }) {
   const { notice, clearance } = useNoticeStore();
   const { bottom } = useSafeAreaInsets();
+  const keyboard = useSyncExternalStore(watchKeyboard, () => Keyboard.metrics()?.height ?? 0);
+  // Android's bar keeps clear of the system's bar and the keyboard by itself. On iOS it does not.
+  const lift = Platform.OS === 'ios' ? bottom + keyboard : keyboard > 0 ? bottom : 0;
+  const marginBottom = Math.round(clearance + lift);
 
+  // Shown again when what lies beneath changes, so that it never covers a screen's buttons.
   useEffect(() => {
-    if (!notice) return;
-    const timer = setTimeout(clearNotice, durationOf(notice));
-    return () => clearTimeout(timer);
-  }, [notice]);
-
-  // Shown again when the screen beneath changes, so that it never covers that screen's buttons.
-  useEffect(() => {
-    if (!nativeSnackbar) return;
-    if (!notice) return void nativeSnackbar.dismiss();
+    if (!notice) return void bar.dismiss();
     const { text, action } = notice;
-    // The bar is pinned to the window, which the keyboard does not shrink.
-    const keyboard = Keyboard.metrics()?.height ?? 0;
-    nativeSnackbar.show({
+    bar.show({
       text,
       numberOfLines: 4,
-      duration: nativeSnackbar.LENGTH_INDEFINITE,
-      marginBottom: Math.round(clearance + bottom + keyboard),
+      duration: bar.LENGTH_INDEFINITE,
+      marginBottom,
       backgroundColor: palette.control,
       textColor: palette.text,
       action: action && {
@@ -44,9 +47,21 @@ export function NoticeHost() {
         },
       },
     });
-  }, [notice, clearance, bottom]);
+  }, [bar, notice, marginBottom]);
+  return null;
+}
 
-  if (!notice || nativeSnackbar) return null;
+export function NoticeHost() {
+  const { notice, clearance } = useNoticeStore();
+
+  useEffect(() => {
+    if (!notice) return;
+    const timer = setTimeout(clearNotice, durationOf(notice));
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  if (nativeSnackbar) return <NativeNotice bar={nativeSnackbar} />;
+  if (!notice) return null;
   return (
     <Snackbar
       key={notice.id}

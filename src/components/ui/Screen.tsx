@@ -22,9 +22,11 @@ interface Props {
 
 export function Screen({ header, children, footer, floating, inTabs, bleeds }: Props) {
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(insets.bottom);
+  const [footerHeight, setFooterHeight] = useState(0);
   const clearance =
-    footerHeight - insets.bottom + (inTabs ? TABS_HEIGHT : 0) + (floating ? FLOATING_HEIGHT : 0);
+    Math.max(0, footerHeight - insets.bottom) +
+    (inTabs ? TABS_HEIGHT : 0) +
+    (floating ? FLOATING_HEIGHT : 0);
   useFocusEffect(useCallback(() => useNoticeStore.setState({ clearance }), [clearance]));
 
   return (
