@@ -1,5 +1,6 @@
-/** On phones, Paper's modal already takes the back button and the screen reader's focus. */
-import type { ReactNode } from 'react';
+/** Takes the keyboard from what a sheet covers. Paper's modal already takes the back button. */
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 export interface FocusScopeProps {
   name: string;
@@ -7,4 +8,7 @@ export interface FocusScopeProps {
   children: ReactNode;
 }
 
-export const FocusScope = ({ children }: FocusScopeProps) => children;
+export function FocusScope({ children }: FocusScopeProps) {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return children;
+}

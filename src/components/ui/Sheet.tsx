@@ -12,6 +12,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/i18n';
+import { useFocusedFieldInSight } from '@/lib/focusedField';
 import { FocusScope } from '@/lib/FocusScope';
 import { nativeSnackbar } from '@/lib/nativeSnackbar';
 import { clearNotice } from '@/store/notices';
@@ -38,6 +39,7 @@ function SheetPanel({ title, onClose, header, children, footer, holdsList }: She
   const insets = useSafeAreaInsets();
   // On iOS, Paper splits the frame in two views, and only a plain width and height reach both.
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+  const followsFocus = useFocusedFieldInSight();
   const drop = useSharedValue(RISE);
   useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
@@ -45,9 +47,9 @@ function SheetPanel({ title, onClose, header, children, footer, holdsList }: She
     runOnJS: true,
     activeOffsetY: space.md,
     onUpdate: ({ translationY }) => drop.set(Math.max(0, translationY)),
-    onDeactivate: ({ translationY }) => {
+    onDeactivate: ({ translationY, canceled }) => {
       drop.set(withTiming(0, SETTLE));
-      if (translationY > DRAG_TO_CLOSE) onClose();
+      if (!canceled && translationY > DRAG_TO_CLOSE) onClose();
     },
   });
 
@@ -76,7 +78,11 @@ function SheetPanel({ title, onClose, header, children, footer, holdsList }: She
         {holdsList ? (
           children
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.margins}>
+          <ScrollView
+            {...followsFocus}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.margins}
+          >
             {children}
           </ScrollView>
         )}
