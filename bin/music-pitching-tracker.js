@@ -6,6 +6,7 @@ const { constants } = require('os');
 const { dirname, join } = require('path');
 
 const { name, version, description, dependencies, scripts } = require('../package.json');
+require('./stop-with-npm');
 
 const root = join(__dirname, '..');
 

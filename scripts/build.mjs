@@ -15,7 +15,7 @@ const targets = [
   },
   {
     name: 'server',
-    sources: ['{server,src/domain,src/theme,src/i18n}/**/*.*', 'tsdown.config.mjs'],
+    sources: ['{bin,server,src/domain,src/theme,src/i18n}/**/*.*', 'tsdown.config.mjs'],
     build: () => run('tsdown/dist/run.mjs', []),
   },
 ];

@@ -3,7 +3,7 @@ import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync, existsSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import manifest from '../package.json';
 import { send } from '../server/testing/http';
@@ -76,3 +76,20 @@ test.each(['SIGINT', 'SIGTERM'])('serves until %s, which reaches the server', as
   expect(health.status).toBe(204);
   await expect(send(`${url}/health`)).rejects.toMatchObject({ code: 'ECONNREFUSED' });
 });
+
+test.each([manifest.scripts.start, `node ${manifest.bin[manifest.name]}`])(
+  '`%s` stops when npm’s shell dies',
+  async (script) => {
+    const env = { PATH: dirname(process.execPath), PORT: '0', DATA_DIR: 'data' };
+    const shell = spawn(`${script}; exit`, {
+      shell: true,
+      cwd: folder,
+      env: { ...env, npm_lifecycle_event: 'start' },
+    });
+    const url = /http:\S+/.exec(await once(shell.stdout, 'data'))[0];
+    shell.kill();
+    // Comes only once the server has let go of the shell's output.
+    await once(shell, 'close');
+    await expect(send(`${url}/health`)).rejects.toMatchObject({ code: 'ECONNREFUSED' });
+  },
+);

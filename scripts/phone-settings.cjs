@@ -1,6 +1,8 @@
 // The settings that let the backend, Expo's development server and a phone find each other.
 const { lanNetwork } = require('lan-network');
 
+const { scheme } = require('../app.json').expo;
+
 /** The address at which a phone reaches this computer, unless `chosen` names it. */
 exports.lanAddress = async (chosen) => {
   if (chosen) {
@@ -24,7 +26,11 @@ exports.expoSettings = (address, backendPort) => ({
   // It reaches the app in the manifest, so no cached bundle can hold an old address.
   API_URL: `http://${address}:${backendPort}`,
   REACT_NATIVE_PACKAGER_HOSTNAME: address,
-  // Not EXPO_OFFLINE: it hides the Expo login that Expo Go asks for on an iPhone.
+  // Not EXPO_UNSTABLE_HEADLESS, which hides the QR code, nor EXPO_OFFLINE, which hides the login
+  // that Expo Go needs on an iPhone.
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_DEPENDENCY_VALIDATION: '1',
 });
+
+/** With the first two, the QR code opens a page that offers Expo Go and a development build. */
+exports.expoFlags = (port) => ['--go', '--scheme', scheme, '--port', String(port)];

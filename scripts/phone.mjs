@@ -4,9 +4,9 @@ import { createInterface } from 'node:readline';
 
 import getPort, { portNumbers } from 'get-port';
 
-import { backendSettings, expoSettings, lanAddress } from './phone-settings.cjs';
+import { backendSettings, expoFlags, expoSettings, lanAddress } from './phone-settings.cjs';
 import { root } from './tools.mjs';
-import app from '../app.json' with { type: 'json' };
+import '../bin/stop-with-npm.js';
 
 const children = [];
 const stopAll = () => children.forEach((child) => child.kill());
@@ -40,9 +40,7 @@ async function startBoth() {
   process.on('SIGINT', stopAll).on('SIGTERM', stopAll);
 
   const settings = expoSettings(address, await startBackend(backendSettings(address, expoPort)));
-  // With both flags, the QR code opens a page that offers Expo Go and a development build.
-  const flags = ['--go', '--scheme', app.expo.scheme, '--port', String(expoPort)];
-  start(['node_modules/expo/bin/cli', 'start', ...flags], settings, 'inherit');
+  start(['node_modules/expo/bin/cli', 'start', ...expoFlags(expoPort)], settings, 'inherit');
   console.log(`The phone opens exp://${address}:${expoPort} and syncs with ${settings.API_URL}`);
 }
 

@@ -9,6 +9,7 @@ import { buildApp } from './app';
 import { openPostgres } from './db/postgres';
 import { openSqlite } from './db/sqlite';
 import { readSettings, type Settings } from './settings';
+import '../bin/stop-with-npm';
 
 const STOP_GRACE_MS = 5000;
 const LOCAL_HOSTS = ['127.0.0.1', '0.0.0.0', '::1', '::'];
