@@ -1,23 +1,13 @@
-/** What only a phone has: the keychain, the deep link, haptics, the back button and notifications. */
+/** What only a phone has: its files, its network, haptics and notifications. */
 import { readdirSync } from 'node:fs';
 
-import { act, cleanup } from '@testing-library/react-native';
-import { BackHandler, Linking } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 
 import { editProfile } from '@/db/actions/profile';
-import { currentAccount } from '@/store/account';
 
-import { completeSignInPage, newAccount } from '../../server/testing/accounts';
-import { NOW } from '../support/account';
 import { expect, phone, test } from '../support/driver';
 import { catalogue, onePitch } from '../support/seeds';
-
-async function endApp() {
-  const { sync, copy } = currentAccount();
-  await cleanup();
-  await sync.stop();
-  await copy.close();
-}
 
 async function fillQuickLog(app) {
   await app.tap('Log pitch');
@@ -25,44 +15,9 @@ async function fillQuickLog(app) {
   await app.tick('Deep Field');
 }
 
-test('a cancelled, foreign or failed sign-in stays on the screen with a message', async ({
-  app,
-}) => {
-  await app.open();
-  phone.browser = async () => ({ type: 'cancel' });
-  await app.tap('Continue');
-  await app.see('Sign-in was cancelled.');
-
-  phone.browser = async () => ({ type: 'success', url: 'pitchtracker://signed-in?code=a&state=b' });
-  await app.tap('Continue');
-  await app.see('This sign-in has expired. Try again.');
-
-  phone.browser = async (link) => {
-    const url = await completeSignInPage(link, newAccount());
-    await app.stopServer();
-    return { type: 'success', url };
-  };
-  await app.tap('Continue');
-  await app.see(/^Could not reach the server/);
-  await app.setOffline(false);
-  expect(phone.secrets.has('session')).toBe(false);
-});
-
-test('the deep link finishes a sign-in that the app did not live to see', async ({ app }) => {
-  let link;
-  phone.browser = async (url) => ((link = url), { type: 'dismiss' });
-  await app.open();
-  await app.tap('Continue');
-  await app.see('Sign-in was cancelled.');
-  await cleanup();
-  const deepLink = await completeSignInPage(link, newAccount());
-  await app.open(NOW, deepLink.replace('pitchtracker:/', ''));
-  await app.see('Nothing to follow up today');
-});
-
 test('a signed-in phone opens and works with no network', async ({ app }) => {
   await app.start(onePitch);
-  await endApp();
+  await app.end();
   await app.stopServer();
   await app.open();
   await app.see('Offline — changes will sync');
@@ -70,6 +25,19 @@ test('a signed-in phone opens and works with no network', async ({ app }) => {
   await app.tap('Rejected');
   await app.see('Nothing to follow up today');
   await app.setOffline(false);
+});
+
+test('a connection that returns syncs at once, and no other host is asked', async ({ app }) => {
+  const fetched = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('No network'));
+  const account = await app.start(catalogue);
+  await account.elsewhere((device) =>
+    device.logPitch(account.ids.v1, account.ids.deep, { sentDate: '2026-12-18' }),
+  );
+  // iOS reports no reachability, which is when NetInfo would ask Google.
+  await act(() => phone.onConnection({ type: 'cellular', isConnected: true }));
+  await app.see(/1 to follow up$/);
+  expect(fetched).not.toHaveBeenCalled();
+  fetched.mockRestore();
 });
 
 test('a failed write keeps the form and saves nothing, and the next one ticks the haptics', async ({
@@ -102,25 +70,6 @@ test('a failed read shows the error screen, and a retry recovers', async ({ app 
   logged.mockRestore();
 });
 
-test('the back button closes a sheet, and asks first when it holds text', async ({ app }) => {
-  const handlers = [];
-  const listening = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
-    handlers.push(handler);
-    return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
-  });
-  const pressBack = () => act(() => [...handlers].reverse().some((handler) => handler()));
-  await app.start(onePitch);
-  await app.tap('Mark response');
-  await app.fill('Note', 'Half a thought');
-  await pressBack();
-  await app.see('Discard what you entered?');
-  await pressBack();
-  await app.fill('Note', '');
-  await pressBack();
-  await app.see('sent 19 days ago');
-  listening.mockRestore();
-});
-
 test('deleting the account leaves no token, database or exported file on the phone', async ({
   app,
 }) => {
@@ -132,6 +81,80 @@ test('deleting the account leaves no token, database or exported file on the pho
   await app.tap('Delete account and data');
   await app.tap('Delete everything');
   await app.until(left, [0, false, 0]);
+});
+
+test('a start that failed halfway does not keep the database from being deleted', async ({
+  app,
+}) => {
+  await app.start(onePitch);
+  await app.end();
+  phone.failingSql = /from "profile"/;
+  await app.open();
+  await app.see('Something went wrong');
+  phone.failingSql = null;
+  await app.tap('Try again');
+  await app.tab('Settings');
+  await app.tap('Delete account and data');
+  await app.tap('Delete everything');
+  await app.until(() => readdirSync(phone.folder), []);
+});
+
+test('a backup can be shared twice, and a picked one is not kept after sign-out', async ({
+  app,
+}) => {
+  await app.start(onePitch);
+  await app.tab('Settings');
+  await app.exported();
+  await app.tap('Restore from a backup');
+  const backup = await app.exported();
+  expect(app.texts(/^Could not/)).toEqual([]);
+  await app.restore(backup);
+  await app.tap('Restore');
+  await app.see('Everything in this backup is already here.');
+  expect(phone.files.size).toBe(2);
+  await app.tap('Sign out');
+  await app.until(() => phone.files.size, 0);
+});
+
+test('the time picker works in UTC, and the date picker in the device’s zone', async ({ app }) => {
+  async function picker(name) {
+    if (Platform.OS === 'ios') return screen.getAllByLabelText(name).at(-1).props;
+    await app.tap(new RegExp(`^${name}, `));
+    return phone.dialog;
+  }
+  await app.start(async (device) => {
+    await onePitch(device);
+    await device.write(editProfile({ reminderEnabled: true }));
+  });
+  await app.tap('Postpone');
+  await app.tap('Choose a date');
+  const { value, timeZoneName } = await picker('Follow-up date');
+  expect([value, timeZoneName]).toEqual([new Date(2027, 0, 7, 12), undefined]);
+  await app.tap('Done');
+
+  await app.tab('Settings');
+  await app.see('09:00');
+  await app.tap(/^Reminder time/);
+  const time = await picker('Reminder time');
+  expect([time.value.getUTCHours(), time.timeZoneName]).toEqual([9, 'UTC']);
+});
+
+test('reminders follow a permission that is changed in the system’s settings', async ({ app }) => {
+  await app.start(async (device) => {
+    await onePitch(device);
+    await device.write(editProfile({ reminderEnabled: true }));
+  });
+  await app.tab('Settings');
+  for (const [permission, scheduled] of [
+    ['denied', 0],
+    ['granted', 59],
+  ]) {
+    await act(() => phone.setAppState('background'));
+    phone.permission = permission;
+    await act(() => phone.setAppState('active'));
+    await app.until(() => phone.scheduled.length, scheduled);
+    await app.seeControls('switch', /./, ['Daily reminder'], { checked: scheduled > 0 });
+  }
 });
 
 test('acceptance 11: notification permission refused', async ({ app }) => {

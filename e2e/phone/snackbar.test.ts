@@ -1,8 +1,9 @@
 /** A build that has react-native-snackbar's native module shows its messages there. */
 import { act } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { expect, phone, test } from '../support/driver';
-import { fourPitches } from '../support/seeds';
+import { fourPitches, onePitch } from '../support/seeds';
 
 jest.mock('@/lib/nativeSnackbar', () => ({
   nativeSnackbar: {
@@ -28,4 +29,19 @@ test('the native bar offers Undo above the tabs, and never lies over a sheet', a
   await rejectFirst();
   await app.tap('Mark response');
   await app.until(() => phone.snackbar, null);
+});
+
+test('the native bar follows the keyboard, and adds no inset that Android adds', async ({
+  app,
+}) => {
+  const ios = Platform.OS === 'ios';
+  const tabs = 60;
+  await app.start(onePitch);
+  await app.setInsets(47, 34);
+  await app.tap('Mark response');
+  await app.setKeyboard(300);
+  await app.tap('Rejected');
+  await app.until(() => phone.snackbar?.marginBottom, tabs + (ios ? 334 : 34));
+  await app.setKeyboard(0);
+  await app.until(() => phone.snackbar?.marginBottom, tabs + (ios ? 34 : 0));
 });

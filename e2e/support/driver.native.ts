@@ -5,7 +5,6 @@ import { join } from 'node:path';
 
 import { act, cleanup, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
 import { createElement } from 'react';
 import { Linking, Platform } from 'react-native';
 
@@ -17,6 +16,8 @@ import { useConfirmStore } from '@/store/confirm';
 
 import { NOW, seededAccount } from './account';
 import { SYNCED_TODAY, withSteps } from './steps';
+// The library's own entry would replace expo-linking with a mock that delivers no links.
+import { getMockContext } from '../../node_modules/expo-router/build/testing-library/mock-config';
 import { completeSignInPage } from '../../server/testing/accounts';
 import { spawnServer } from '../../server/testing/process';
 
@@ -35,7 +36,7 @@ const setTime = (now) => jest.useFakeTimers({ now, doNotFake, advanceTimers: tru
 
 let server;
 beforeAll(async () => {
-  server = await spawnServer();
+  server = await spawnServer(phone.serverSettings);
   phone.serverUrl = server.url;
 });
 afterAll(() => server.stop());
@@ -48,6 +49,7 @@ beforeEach(() => {
 });
 afterEach(async () => {
   phone.failingSql = null;
+  await act(async () => phone.setKeyboard(0));
   await act(() => closeAccount({ keepUnsent: false }));
   await cleanup();
   await act(() => useConfirmStore.getState().open?.answer(false));
@@ -109,11 +111,20 @@ function phoneApp() {
       opened,
       pause,
       /** Starts the app as after a cold launch. */
-      async open(now = NOW, location = '/') {
+      async open(now = NOW, location = undefined) {
         useAccountStore.setState(useAccountStore.getInitialState());
         setTime(now);
         // `renderRouter` would freeze the timers that the app starts with.
         await render(createElement(ExpoRoot, { context: getMockContext('src/app'), location }));
+      },
+      /** Ends the app as the system does. Its files and secrets stay. */
+      async end() {
+        const { account } = useAccountStore.getState();
+        await screen.unmount();
+        await account?.sync.stop();
+        await account?.copy.close();
+        localQueries.clear();
+        phone.latestLink = null;
       },
       async start(seed, now) {
         const account = await seededAccount(server.url, seed);
@@ -153,7 +164,7 @@ function phoneApp() {
       texts: (text) => inReadingOrder(front().queryAllByText(text)).map(textOf),
       names: (role, name, state) => controls(role, name, state).map(nameOf),
       async pickDate(title, day) {
-        const date = day.includes(':') ? new Date(`2000-01-01T${day}`) : noonOf(day);
+        const date = day.includes(':') ? new Date(`2000-01-01T${day}Z`) : noonOf(day);
         if (Platform.OS === 'android') {
           await app.press('button', new RegExp(`^${title}, `), {});
           await act(() => phone.dialog.onValueChange({}, date));
@@ -174,6 +185,13 @@ function phoneApp() {
         await act(() => phone.onConnection({ isConnected: !offline }));
       },
       setTime,
+      setKeyboard: (height) => act(async () => phone.setKeyboard(height)),
+      async setInsets(top, bottom) {
+        const [provider] = screen.container.queryAll(({ type }) => type === 'RNCSafeAreaProvider');
+        const frame = { x: 0, y: 0, width: 390, height: 844 };
+        const insets = { top, bottom, left: 0, right: 0 };
+        await fireEvent(provider, 'insetsChange', { nativeEvent: { frame, insets } });
+      },
       async exported() {
         await app.tap('Export JSON backup');
         const text = await find('the shared file', () => phone.files.get('shared'));

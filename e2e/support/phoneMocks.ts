@@ -1,5 +1,6 @@
-/** Stand-ins for a phone's native modules. SQLite and the server are real. */
+/** Stand-ins for a phone's native modules, after their sources. SQLite and the server are real. */
 /* eslint-disable @typescript-eslint/no-require-imports */
+import './likeHermes';
 
 const mockPhone = (globalThis.phone = {
   reset: () =>
@@ -12,9 +13,61 @@ const mockPhone = (globalThis.phone = {
       scheduled: [],
       channels: [],
       failingSql: null,
+      openDatabases: [],
+      folders: new Set(),
+      locked: false,
+      launchLink: null,
+      latestLink: null,
     }),
+  /** An event from the native side. */
+  emit: (name, event) => require('react-native').DeviceEventEmitter.emit(name, event),
+  receiveLink(url) {
+    mockPhone.latestLink = url;
+    mockPhone.emit('url', { url });
+  },
+  setAppState: (state) => mockPhone.emit('appState', state),
+  /** Shows the keyboard at this height on a screen 844 high, or hides it with 0. */
+  setKeyboard(height) {
+    const endCoordinates = { screenX: 0, screenY: 844 - height, width: 390, height };
+    for (const phase of ['Will', 'Did'])
+      mockPhone.emit(`keyboard${phase}${height ? 'Show' : 'Hide'}`, { endCoordinates });
+  },
+  onConnection: (state) => mockPhone.emit('netInfo.networkStatusDidChange', state),
 });
 mockPhone.reset();
+
+const { AppState, DeviceEventEmitter, Linking } = require('react-native');
+
+AppState.addEventListener = (_, listener) => DeviceEventEmitter.addListener('appState', listener);
+Linking.addEventListener = (name, listener) => DeviceEventEmitter.addListener(name, listener);
+Linking.getInitialURL = async () => mockPhone.launchLink;
+
+jest.mock(
+  '../../node_modules/@react-native-community/netinfo/lib/commonjs/internal/nativeModule',
+  () => ({
+    configure() {},
+    addListener() {},
+    removeListeners() {},
+    getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
+  }),
+);
+
+jest.mock('../../node_modules/expo-linking/build/ExpoLinking', () => ({
+  getLinkingURL: () => mockPhone.latestLink,
+}));
+
+// Android has no auth session: the library opens a tab, and waits for a link or the app's return.
+jest.mock('../../node_modules/expo-web-browser/build/ExpoWebBrowser', () => ({
+  openAuthSessionAsync: (url) => mockPhone.browser(url),
+  async openBrowserAsync(url) {
+    mockPhone.setAppState('background');
+    void mockPhone.browser(url).then((result) => {
+      if (result.url) mockPhone.receiveLink(result.url);
+      mockPhone.setAppState('active');
+    });
+    return { type: 'opened' };
+  },
+}));
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
@@ -35,26 +88,37 @@ jest.mock('expo-sqlite', () => {
   return {
     async openDatabaseAsync(name) {
       const file = openNodeFile(path(name));
+      const { openDatabases } = mockPhone;
+      openDatabases.push(name);
       return {
-        ...file,
         getAllAsync: async (source, parameters) => {
           if (mockPhone.failingSql?.test(source)) throw new Error('database or disk is full');
           return file.getAllAsync(source, parameters);
         },
+        closeAsync: async () => {
+          await file.closeAsync();
+          openDatabases.splice(openDatabases.indexOf(name), 1);
+        },
       };
     },
-    deleteDatabaseAsync: async (name) => require('node:fs').rmSync(path(name)),
+    async deleteDatabaseAsync(name) {
+      if (mockPhone.openDatabases.includes(name)) throw new Error('The database is still open');
+      require('node:fs').rmSync(path(name));
+    },
   };
 });
 
-jest.mock('expo-secure-store', () => ({
-  getItemAsync: async (key) => mockPhone.secrets.get(key) ?? null,
-  setItemAsync: async (key, value) => {
-    if (!/^[\w.-]+$/.test(key)) throw new Error('Invalid key provided to SecureStore');
-    mockPhone.secrets.set(key, value);
-  },
-  deleteItemAsync: async (key) => mockPhone.secrets.delete(key),
-}));
+jest.mock('../../node_modules/expo-secure-store/build/ExpoSecureStore', () => {
+  function keychain() {
+    if (mockPhone.locked) throw new Error('User interaction is not allowed.');
+    return mockPhone.secrets;
+  }
+  return {
+    getValueWithKeyAsync: async (key) => keychain().get(key) ?? null,
+    setValueWithKeyAsync: async (value, key) => keychain().set(key, value),
+    deleteValueWithKeyAsync: async (key) => keychain().delete(key),
+  };
+});
 
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'sha256' },
@@ -68,14 +132,23 @@ jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
   default: {
+    get executionEnvironment() {
+      return mockPhone.expoGoHost ? 'storeClient' : 'bare';
+    },
+    get expoGoConfig() {
+      return mockPhone.expoGoHost ? { developer: { tool: 'expo-cli' } } : null;
+    },
     get expoConfig() {
-      return { scheme: 'pitchtracker', extra: { apiUrl: mockPhone.serverUrl } };
+      const { expoGoHost: hostUri, serverUrl: apiUrl } = mockPhone;
+      return { scheme: 'pitchtracker', hostUri, extra: { apiUrl } };
     },
   },
 }));
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: (url) => mockPhone.browser(url) }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => !!mockPhone.expoGoHost,
+}));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en' }],
 }));
@@ -88,14 +161,6 @@ jest.mock('expo-clipboard', () => ({
 jest.mock('expo-haptics', () => ({
   ImpactFeedbackStyle: { Light: 'light' },
   impactAsync: async () => (mockPhone.haptics += 1),
-}));
-
-jest.mock('@react-native-community/netinfo', () => ({
-  configure() {},
-  addEventListener(listener) {
-    mockPhone.onConnection = listener;
-    return () => {};
-  },
 }));
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -113,7 +178,11 @@ jest.mock('expo-notifications', () => {
     requestPermissionsAsync: permission,
     setNotificationChannelAsync: async (id) => mockPhone.channels.push(id),
     cancelAllScheduledNotificationsAsync: async () => (mockPhone.scheduled = []),
-    scheduleNotificationAsync: async (request) => mockPhone.scheduled.push(request),
+    async scheduleNotificationAsync(request) {
+      // The limits of iOS, which are the tighter ones.
+      if (request.trigger.date <= new Date()) throw new Error('time interval must be above 0');
+      if (mockPhone.scheduled.length < 64) mockPhone.scheduled.push(request);
+    },
     addNotificationResponseReceivedListener(listener) {
       mockPhone.tapNotification = listener;
       return { remove() {} };
@@ -124,11 +193,18 @@ jest.mock('expo-notifications', () => {
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'cache' },
   Directory: function Directory(...parts) {
-    const inside = [...mockPhone.files.keys()].filter((uri) => uri.startsWith(parts.join('/')));
+    const uri = parts.join('/');
+    const { files, folders } = mockPhone;
     return {
-      exists: inside.length > 0,
-      create() {},
-      delete: () => inside.forEach((uri) => mockPhone.files.delete(uri)),
+      exists: folders.has(uri),
+      create() {
+        if (folders.has(uri)) throw new Error('The directory already exists');
+        folders.add(uri);
+      },
+      delete() {
+        if (!folders.delete(uri)) throw new Error('The directory does not exist');
+        for (const name of files.keys()) if (name.startsWith(`${uri}/`)) files.delete(name);
+      },
     };
   },
   File: function File(...parts) {
@@ -136,7 +212,10 @@ jest.mock('expo-file-system', () => ({
     return {
       uri,
       size: mockPhone.files.get(uri)?.length ?? 0,
-      write: async (text) => mockPhone.files.set(uri, text),
+      async write(text) {
+        if (!mockPhone.folders.has(parts.slice(0, -1).join('/'))) throw new Error('No such folder');
+        mockPhone.files.set(uri, text);
+      },
       text: async () => mockPhone.files.get(uri),
     };
   },
@@ -145,5 +224,13 @@ jest.mock('expo-sharing', () => ({
   shareAsync: async (uri) => mockPhone.files.set('shared', mockPhone.files.get(uri)),
 }));
 jest.mock('expo-document-picker', () => ({
-  getDocumentAsync: async () => ({ assets: [{ uri: 'picked' }] }),
+  async getDocumentAsync() {
+    const { files, folders } = mockPhone;
+    if (!files.has('picked')) return { canceled: true, assets: null };
+    const uri = 'cache/DocumentPicker/copy.json';
+    folders.add('cache/DocumentPicker');
+    files.set(uri, files.get('picked'));
+    files.delete('picked');
+    return { canceled: false, assets: [{ uri }] };
+  },
 }));

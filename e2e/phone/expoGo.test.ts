@@ -1,0 +1,41 @@
+/** Expo Go has its own address, no native snackbar, and no push notifications. */
+import '../support/expoGo';
+
+import { completeSignInPage, newAccount } from '../../server/testing/accounts';
+import { expect, phone, test } from '../support/driver';
+import { onePitch } from '../support/seeds';
+
+test('sign-in returns to the development server’s address, also to an app that was ended', async ({
+  app,
+}) => {
+  let page;
+  phone.browser = async (url) => ((page = url), { type: 'cancel' });
+  await app.open();
+  await app.tap('Continue');
+  await app.see('Sign-in was cancelled.');
+  await app.end();
+  const link = await completeSignInPage(page, newAccount());
+  expect(link).toMatch(/^exp:\/\/127\.0\.0\.1:8081\/--\/signed-in\?/);
+  // Expo Go takes the link itself, and starts the project with it.
+  phone.launchLink = phone.latestLink = link;
+  await app.open();
+  await app.see('Nothing to follow up today');
+});
+
+test('messages and their Undo come through Paper', async ({ app }) => {
+  await app.start(onePitch);
+  await app.tap('Mark response');
+  await app.tap('Rejected');
+  await app.see('Nothing to follow up today');
+  await app.tap('Undo');
+  await app.see(/1 to follow up$/);
+});
+
+test('importing the real expo-notifications only warns', () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const native = { addListener() {}, getRegistrationInfoAsync: async () => null };
+  jest.spyOn(jest.requireMock('expo'), 'requireNativeModule').mockReturnValue(native);
+  jest.requireActual('expo-notifications');
+  expect(warn).toHaveBeenCalledWith(expect.stringContaining('Expo Go'));
+  jest.restoreAllMocks();
+});
