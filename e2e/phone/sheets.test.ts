@@ -98,3 +98,18 @@ test('Paper hands the native box its name, its keypad and a height for a thumb',
   expect(styleOf(box).minHeight).toBe(48);
   expect(styleOf(screen.getByLabelText('Notes')).height).toBeUndefined();
 });
+
+test('a screen reader reaches only the top sheet, and the screen again once it closes', async ({
+  app,
+}) => {
+  const reachable = () =>
+    ['sent 19 days ago', '+3 days', 'Done'].filter((text) => screen.queryByText(text));
+  await app.start(onePitch);
+  await app.tap('Postpone');
+  await app.tap('Choose a date');
+  await app.until(reachable, ['Done']);
+  await app.tap('Close');
+  await app.until(reachable, ['+3 days']);
+  await app.tap('Close');
+  await app.until(reachable, ['sent 19 days ago']);
+});

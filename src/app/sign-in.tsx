@@ -17,7 +17,7 @@ export default function SignInRoute() {
       <ScrollView contentContainerStyle={styles.page}>
         <View style={styles.pitch}>
           <Image aria-hidden source={require('../../assets/mark.png')} style={styles.mark} />
-          <Words role="heading" kind="display">
+          <Words role="heading" kind="display" maxFontSizeMultiplier={1.4}>
             {t('Know who has which version.')}
           </Words>
           <Words kind="option" tone="textSoft">

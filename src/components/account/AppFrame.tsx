@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ThemedPaper } from '@/components/ui/ThemedPaper';
 import { localQueries } from '@/hooks/reads';
+import { useCovered } from '@/lib/FocusScope';
 import { COLUMN_WIDTH, palette } from '@/theme/tokens';
 
 const navigationTheme = {
@@ -20,6 +21,12 @@ const navigationTheme = {
   },
 };
 
+const Main = ({ children }: { children: ReactNode }) => (
+  <View role="main" aria-hidden={useCovered()} collapsable={false} style={styles.column}>
+    {children}
+  </View>
+);
+
 export const AppFrame = ({ children }: { children: ReactNode }) => (
   <GestureHandlerRootView style={styles.window}>
     <StatusBar style="light" />
@@ -29,9 +36,7 @@ export const AppFrame = ({ children }: { children: ReactNode }) => (
         <KeyboardAvoidingView behavior="padding" style={styles.window}>
           <View style={styles.window}>
             <ThemedPaper>
-              <View role="main" style={styles.column}>
-                {children}
-              </View>
+              <Main>{children}</Main>
             </ThemedPaper>
           </View>
         </KeyboardAvoidingView>

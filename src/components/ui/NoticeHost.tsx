@@ -67,10 +67,12 @@ export function NoticeHost() {
       key={notice.id}
       visible
       duration={Infinity}
+      maxFontSizeMultiplier={1.5}
       onDismiss={() => useNoticeStore.getState().notice === notice && clearNotice()}
       action={
         notice.action && {
           ...notice.action,
+          maxFontSizeMultiplier: 1.5,
           labelStyle: styles.action,
           contentStyle: styles.target,
         }

@@ -72,7 +72,7 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  stack: { marginBottom: space.sm },
+  stack: { marginBottom: space.sm, paddingRight: space.sm },
   fill: { flex: 1 },
   body: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 6 },
   lines: { flex: 1, gap: 1, paddingRight: space.xs },
