@@ -30,6 +30,8 @@ const phone = (platform) => ({
 });
 
 module.exports = {
+  // On a busy machine a worker needs longer than the default half second to end.
+  workerGracefulExitTimeout: 5000,
   projects: [node, phone('ios'), phone('android')],
   testTimeout: 120_000,
 };

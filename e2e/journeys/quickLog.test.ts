@@ -261,3 +261,23 @@ test('a label and a track from far down long lists stay in sight once ticked', a
     'Zenith · Glasshouse · v1 · Today · Email',
   ]);
 });
+
+test('Quick log opens on the tracks as they are now, not as they were last time', async ({
+  app,
+}) => {
+  await openLog(app, async (device) => {
+    for (const n of [1, 2, 3, 4]) await device.addTrack(`Sketch ${n}`);
+  });
+  await app.see('Sketch 1');
+  await app.tap('Close');
+  await app.tab('Tracks');
+  await app.tap('Add track');
+  await app.fill('Title', 'Sketch 5');
+  await app.tap('Save');
+  await app.tap('Log pitch');
+  await app.seeControls(
+    'checkbox',
+    /^Sketch/,
+    [5, 4, 3, 2].map((n) => `Sketch ${n} · No version`),
+  );
+});

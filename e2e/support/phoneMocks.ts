@@ -91,10 +91,14 @@ jest.mock('expo-sqlite', () => {
       const { openDatabases } = mockPhone;
       openDatabases.push(name);
       return {
-        getAllAsync: async (source, parameters) => {
-          if (mockPhone.failingSql?.test(source)) throw new Error('database or disk is full');
-          return file.getAllAsync(source, parameters);
-        },
+        prepareAsync: async (source) => ({
+          async executeAsync(parameters) {
+            if (mockPhone.failingSql?.test(source)) throw new Error('database or disk is full');
+            const rows = await file.getAllAsync(source, parameters);
+            return { getAllAsync: async () => rows };
+          },
+          finalizeAsync: async () => {},
+        }),
         closeAsync: async () => {
           await file.closeAsync();
           openDatabases.splice(openDatabases.indexOf(name), 1);

@@ -47,6 +47,8 @@ const migrations: Record<string, Migration> = {
     create index pitchesByTrack on submissions (trackId, createdAt) where shown;
     create index pitchesByVersion on submissions (versionId) where shown;
     create index pitchesByLabel on submissions (labelId, createdAt) where shown;
+    create index pitchesWithNotes on submissions (searchText)
+      where shown and searchText is not null;
     create index pitchesAwaitingParents on submissions (id) where not shown and not deleted;
 
     create table events (${firstColumns},

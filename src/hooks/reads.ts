@@ -24,6 +24,8 @@ const isUnread = ({ state }: { state: { data: unknown } }) => state.data === und
 export async function refreshReads(leaving: boolean) {
   // A first read that is still running may have started before the change.
   await localQueries.cancelQueries();
+  // A screen that opens later must not show the old rows first.
+  localQueries.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
   await localQueries.invalidateQueries({ refetchType: 'none' });
   await localQueries.refetchQueries({ type: 'active', predicate: leaving ? isUnread : undefined });
 }

@@ -23,11 +23,11 @@ const notSaved = (error: unknown) =>
   explain(error, t('Could not save. Nothing was changed. Check your free space and try again.'));
 
 /** After any change to the local copy, from this device or another. */
-export function afterChange(leaving = false) {
+export function afterChange({ leaving = false, keepsProfile = false } = {}) {
   const db = useAccountStore.getState().account?.copy.db;
   if (db)
     refreshReads(leaving)
-      .then(() => loadProfile(db))
+      .then(() => (keepsProfile ? undefined : loadProfile(db)))
       .then(rescheduleReminders, console.warn);
 }
 
@@ -35,7 +35,7 @@ async function write(action: Action, undoableAs?: string, leaving = false): Prom
   const { copy, sync } = currentAccount();
   const receipt = await copy.write(action);
   if (receipt.length === 0) return receipt;
-  afterChange(leaving);
+  afterChange({ leaving, keepsProfile: receipt.every(({ table }) => table !== 'profile') });
   setTimeout(() => sync.afterWrite(), SYNC_DELAY_MS);
   if (undoableAs)
     showNotice(undoableAs, { label: t('Undo'), onPress: () => void commit(undo(receipt)) });

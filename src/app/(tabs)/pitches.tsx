@@ -29,8 +29,9 @@ export default function PitchesRoute() {
   const search = useRef<SearchBoxHandle>(null);
   const [filter, setFilter] = useState<PitchFilter>({});
   const { rows, readFor, loadMore } = usePitchPages(filter);
-  const counts = useStatusCounts({});
-  const none = counts !== undefined && Object.keys(counts).length === 0;
+  const counts = useStatusCounts(filter);
+  const totals = useStatusCounts({});
+  const none = totals !== undefined && Object.keys(totals).length === 0;
   const filtered = Object.values(filter).some(Boolean);
 
   function clear() {
@@ -44,6 +45,7 @@ export default function PitchesRoute() {
       {(!none || filtered) && (
         <PitchFilters
           filter={filter}
+          counts={counts}
           searchRef={search}
           onChange={(part) => setFilter((now) => ({ ...now, ...part }))}
           onClear={filtered ? clear : null}
@@ -54,7 +56,7 @@ export default function PitchesRoute() {
   return (
     <Screen inTabs header={header} floating={!none && <LogPitchButton />}>
       <TabList
-        data={counts && rows}
+        data={totals && rows}
         filterKey={JSON.stringify(readFor)}
         onEndReached={loadMore}
         empty={none ? NO_PITCHES : NO_MATCH}

@@ -5,22 +5,21 @@ import { LabelPicker } from '@/components/labels/LabelPicker';
 import { TrackPicker } from '@/components/tracks/TrackPicker';
 import { Chip, ChipStrip, ChipWrap } from '@/components/ui/Chip';
 import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
-import type { PitchFilter } from '@/db/reads/pitches';
+import type { PitchFilter, StatusCounts } from '@/db/reads/pitches';
 import { STATUSES } from '@/domain/rows';
-import { useStatusCounts } from '@/hooks/pitches';
 import { t } from '@/i18n';
 import { STATUS_NAMES } from '@/i18n/terms';
 
 interface Props {
   filter: PitchFilter;
+  counts: StatusCounts | undefined;
   onChange: (part: PitchFilter) => void;
   /** Null while nothing is filtered. */
   onClear: (() => void) | null;
   searchRef: Ref<SearchBoxHandle>;
 }
 
-export function PitchFilters({ filter, onChange, onClear, searchRef }: Props) {
-  const counts = useStatusCounts(filter);
+export function PitchFilters({ filter, counts, onChange, onClear, searchRef }: Props) {
   const [picking, setPicking] = useState<'track' | 'label' | null>(null);
   const [names, setNames] = useState({ track: '', label: '' });
   const { status, trackId, labelId } = filter;

@@ -1,10 +1,10 @@
 /** Text boxes and switches, with no form behind them. */
 import { useImperativeHandle, useState, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, TextInput as BareInput, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { t } from '@/i18n';
-import { corner, palette, space, TOUCH_SIZE } from '@/theme/tokens';
+import { corner, palette, space, TOUCH_SIZE, typeface, typeSize } from '@/theme/tokens';
 
 import { IconButton } from './buttons';
 import { Icon } from './Icon';
@@ -14,7 +14,7 @@ export interface TextBoxProps extends Omit<TextInputProps, 'theme'> {
   name: string;
 }
 
-export const TextBox = ({ name, multiline, contentStyle, ...rest }: TextBoxProps) => (
+export const TextBox = ({ name, multiline, ...rest }: TextBoxProps) => (
   <TextInput
     mode="outlined"
     dense
@@ -25,7 +25,7 @@ export const TextBox = ({ name, multiline, contentStyle, ...rest }: TextBoxProps
     outlineColor={palette.control}
     outlineStyle={styles.outline}
     style={styles.box}
-    contentStyle={[styles.text, multiline && styles.lines, contentStyle]}
+    contentStyle={[styles.text, multiline && styles.lines]}
     {...rest}
   />
 );
@@ -42,7 +42,7 @@ interface SearchProps {
   ref?: Ref<SearchBoxHandle>;
 }
 
-/** Holds its own text, so typing never waits for the list that it filters. */
+/** Holds its own text, so typing never waits for its list. Paper's box is slower to draw. */
 export function SearchBox({ name, placeholder = name, onChange, onFocus, ref }: SearchProps) {
   const [text, setText] = useState('');
   const change = (next: string) => {
@@ -52,16 +52,19 @@ export function SearchBox({ name, placeholder = name, onChange, onFocus, ref }: 
   useImperativeHandle(ref, () => ({ clear: () => change('') }));
   return (
     <View style={styles.search}>
-      <TextBox
-        name={name}
+      <BareInput
+        aria-label={name}
         placeholder={placeholder}
+        placeholderTextColor={palette.textFaint}
         value={text}
         onChangeText={change}
         onFocus={onFocus}
         maxLength={200}
         autoCorrect={false}
         enterKeyHint="search"
-        contentStyle={styles.searchText}
+        keyboardAppearance="dark"
+        selectionColor={palette.accent}
+        style={styles.searchText}
       />
       <View style={styles.searchIcon}>
         <Icon name="search" size={20} />
@@ -108,7 +111,16 @@ const styles = StyleSheet.create({
     textAlignVertical: 'top',
   },
   search: { justifyContent: 'center', marginBottom: space.xs },
-  searchText: { paddingHorizontal: TOUCH_SIZE - space.xs },
+  searchText: {
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: TOUCH_SIZE - space.xs,
+    borderRadius: corner.md,
+    backgroundColor: palette.control,
+    outlineColor: palette.accent,
+    color: palette.text,
+    fontFamily: typeface.regular,
+    fontSize: typeSize.md,
+  },
   searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
   track: { width: 48, padding: 3, borderRadius: corner.pill, backgroundColor: palette.textFaint },

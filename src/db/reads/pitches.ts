@@ -17,26 +17,41 @@ export interface PitchFilter {
   search?: string;
 }
 
+export type StatusCounts = Partial<Record<Status, number>>;
+
 export type PitchDetail = NonNullable<Awaited<ReturnType<typeof readPitchDetail>>>;
 
 const shownPitches = (db: Db) => db.selectFrom('submissions').where(pitchIsShown);
 type PitchQuery = ReturnType<typeof shownPitches>;
 
 /** `instr` has no wildcards, so % and _ are plain text. */
-const mentions = (word: string) => sql<SqlBool>`(
-  +trackId in (select id from tracks where instr(searchText, ${word}))
-  or +labelId in (select id from labels where instr(searchText, ${word}))
-  or +versionId in (select id from versions where instr(searchText, ${word}))
-  or instr(submissions.searchText, ${word})
-  or +submissions.id in (select submissionId from events
-    where searchText is not null and instr(searchText, ${word}) and not deleted))`;
+function mentions(word: string, byIndex: boolean) {
+  const has = sql`searchText is not null and instr(searchText, ${word})`;
+  const ways = [
+    sql`trackId in (select id from tracks where ${has})`,
+    sql`labelId in (select id from labels where ${has})`,
+    sql`versionId in (select id from versions where ${has})`,
+    sql`id in (select submissionId from events where ${has} and not deleted)`,
+    has,
+  ];
+  if (!byIndex) return sql<SqlBool>`(${sql.join(ways, sql` or `)})`;
+  const found = ways.map((way) => sql`select rowid from submissions where shown and ${way}`);
+  return sql<SqlBool>`rowid in (${sql.join(found, sql` union all `)})`;
+}
 
-function matching(db: Db, { status, trackId, labelId, search = '' }: PitchFilter): PitchQuery {
+/**
+ * A page scans in order and stops when it is full. A count finds the pitches of its longest word
+ * `byIndex`, unless that is one letter, which nearly all of them have.
+ */
+function matching(db: Db, filter: PitchFilter, { byIndex = false } = {}): PitchQuery {
+  const { status, trackId, labelId, search = '' } = filter;
   let query = shownPitches(db);
   if (status) query = query.where('status', '=', status);
   if (trackId) query = query.where('trackId', '=', trackId);
   if (labelId) query = query.where('labelId', '=', labelId);
-  for (const word of new Set(searchWords(search))) query = query.where(mentions(word));
+  const words = [...new Set(searchWords(search))].sort((a, b) => b.length - a.length);
+  for (const [position, word] of words.entries())
+    query = query.where(mentions(word, byIndex && position === 0 && word.length > 1));
   return query;
 }
 
@@ -66,13 +81,11 @@ export function readPitchPage(db: Db, filter: PitchFilter, limit: number, after?
 
 /** How many pitches of each status match the rest of the filter. */
 export async function countByStatus(db: Db, filter: Omit<PitchFilter, 'status'>) {
-  const counts = await matching(db, { ...filter, status: undefined })
+  const counts = await matching(db, { ...filter, status: undefined }, { byIndex: true })
     .select((eb) => ['status', eb.fn.countAll<number>().as('count')])
     .groupBy('status')
     .execute();
-  return Object.fromEntries(counts.map(({ status, count }) => [status, count])) as Partial<
-    Record<Status, number>
-  >;
+  return Object.fromEntries(counts.map(({ status, count }) => [status, count])) as StatusCounts;
 }
 
 export const readPitchesOfTracks = (db: Db, trackIds: string[]): Promise<Pitch[]> =>

@@ -37,6 +37,7 @@ test.each([
   ['a track’s pitches', 'pitchesByTrack', (db) => readPitchesOfTracks(db, ['x'])],
   ['the counts', 'pitchesByStatus', (db) => countByStatus(db, {})],
   ['a search', 'eventsWithNotes', (db) => countByStatus(db, { search: 'x' })],
+  ['a search’s counts', 'PRIMARY KEY (rowid', (db) => countByStatus(db, { search: 'xy' })],
   ['a pitch', 'eventsByPitch', (db) => readPitchDetail(db, pitch.id)],
   ['Today', 'pitchesByStatus', (db) => readDuePage(db, '2027-01-06', FIRST_PAGE)],
   ['the due counts', 'pitchesByStatus', (db) => countByDueDate(db, '2027-01-06')],
