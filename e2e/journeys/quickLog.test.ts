@@ -245,7 +245,7 @@ test('a label and a track from far down long lists stay in sight once ticked', a
   await app.fill('Find a track', '');
   await app.fill('Find or add a label', 'zen');
   await app.tick('Zenith');
-  await app.fill('Find or add a label', '');
+  await app.seeValue('Find or add a label', '');
   await app.tick('Label 10');
   await app.seeControls(
     'checkbox',

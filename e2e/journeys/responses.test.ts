@@ -1,5 +1,5 @@
 import { expect, test } from '../support/driver';
-import { fourPitches, onePitch, respond } from '../support/seeds';
+import { catalogue, fourPitches, onePitch, respond } from '../support/seeds';
 
 const PILL = /mark response$/;
 
@@ -146,6 +146,17 @@ test('Interested offers a follow-up date and a new version, and the old pitch ke
   await app.seeControls('radio', /^v/, ['v2'], { checked: true });
   await app.tap('Save');
   await app.seeInOrder(/^v\d$/, ['v2', 'v3']);
+});
+
+test('a track’s only version goes straight to adding the next', async ({ app }) => {
+  await app.start(async (device) => {
+    const { tideV1, salt } = await catalogue(device);
+    await respond(device, await device.logPitch(tideV1, salt), 'interested');
+  });
+  await app.tab('Pitches');
+  await app.tap(/^Salt Cellar/);
+  await app.tap('Log new version');
+  await app.seeValue('Version label', 'v2');
 });
 
 test('Accepted shows who still holds the track, and closes a pending one only when asked', async ({

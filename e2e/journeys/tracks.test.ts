@@ -196,15 +196,10 @@ test('who has what lists each label’s versions, open ones first, and narrows t
   });
   await openTrack(app);
   const rows = async () =>
-    (await app.names('button', /· Night Drive ·/, {})).map((name) =>
-      name.split(' · ').slice(0, 3).join(' '),
+    (await app.names('button', / · v\d · /, {})).map((name) =>
+      name.split(' · ').slice(0, 2).join(' '),
     );
-  const all = [
-    'Deep Field Night Drive v2',
-    'Deep Field Night Drive v1',
-    'Salt Cellar Night Drive v2',
-    'Fourth Wall Night Drive v1',
-  ];
+  const all = ['Deep Field v2', 'Deep Field v1', 'Salt Cellar v2', 'Fourth Wall v1'];
   await app.until(rows, all);
   expect(await app.texts('Deep Field')).toHaveLength(1);
   await app.tap(/^v1 ?SoundCloud, private · 2 pitches/);

@@ -31,7 +31,7 @@ test('screenshots', async ({ app, page }) => {
   await app.tab('Tracks');
   await app.tap(/^Night Drive/);
   await take('track', 'Who has what');
-  await app.tap(/^Deep Field · Night Drive · v1/);
+  await app.tap(/^Deep Field · v1/);
   await take('pitch', 'History');
   await app.tap('Back');
   await app.tap('Log pitch');

@@ -68,7 +68,8 @@ export function planNewPitches(
   if (outcome) refuseIf(replyDateProblem(outcome.respondedAt, sentDate, today));
   else for (const { followUpDate } of recipients) refuseIf(followUpProblem(followUpDate, sentDate));
 
-  return joinPlans(
-    versions.flatMap((version) => recipients.map((to) => planOne(newId(), version, to, sending))),
-  );
+  const pairs = recipients.flatMap((to) => versions.map((version) => ({ to, version })));
+  // Lists order the pitches of one save by id, and a label's should stand together.
+  const ids = pairs.map(() => newId()).sort();
+  return joinPlans(pairs.map(({ to, version }, at) => planOne(ids[at]!, version, to, sending)));
 }

@@ -24,11 +24,10 @@ import { pastOf } from './labelPast';
 interface Props {
   label: LabelChoice;
   log: QuickLog;
-  /** Whether a search brought it up. */
-  found: boolean;
+  onPress: () => void;
 }
 
-export function LabelChoiceRow({ label, log, found }: Props) {
+export function LabelChoiceRow({ label, log, onPress }: Props) {
   const { id, name, submissionUrl } = label;
   const past = pastOf(id, log.picks, useToday());
   const terms = log.recipients.find(({ labelId }) => labelId === id);
@@ -48,7 +47,7 @@ export function LabelChoiceRow({ label, log, found }: Props) {
             tone={terms ? 'accent' : 'textFaint'}
           />
         }
-        onPress={() => log.toggleLabel(label, { leads: found })}
+        onPress={onPress}
       >
         {past.map(({ text, warning }, line) => (
           <Words key={line} kind="caption" tone={warning ? 'warning' : undefined}>

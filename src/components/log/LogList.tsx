@@ -52,6 +52,12 @@ export function LogList({ log }: { log: QuickLog }) {
       list.current?.scrollToOffset({ offset: height }),
     );
 
+  // A search is for one label, so the box is left ready for the next.
+  function toggle(label: LabelChoice) {
+    log.toggleLabel(label, { leads: !!readFor });
+    if (readFor) search.current?.clear();
+  }
+
   const header = (
     <>
       <View ref={tracksBox} collapsable={false}>
@@ -83,13 +89,10 @@ export function LogList({ log }: { log: QuickLog }) {
           <Row
             leading={<Icon name="add-circle" size={40} tone="accent" />}
             title={t('Save label “{{name}}”', { name: item.offered })}
-            onPress={() => {
-              log.toggleLabel(typedLabel(item.offered), { leads: true });
-              search.current?.clear();
-            }}
+            onPress={() => toggle(typedLabel(item.offered))}
           />
         ) : (
-          <LabelChoiceRow label={item} log={log} found={!!readFor} />
+          <LabelChoiceRow label={item} log={log} onPress={() => toggle(item)} />
         )
       }
     />

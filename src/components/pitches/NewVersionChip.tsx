@@ -11,24 +11,26 @@ import { t } from '@/i18n';
 
 export function NewVersionChip({ pitch: { trackId, labelId, versionId } }: { pitch: Pitch }) {
   const versions = useVersions(trackId) ?? [];
+  const others = versions.filter(({ id }) => id !== versionId);
   const [step, setStep] = useState<'pick' | 'add' | null>(null);
   const log = (id: string) => showQuickLog({ trackId, labelId, versionId: id });
   return (
     <>
-      <Chip label={t('Log new version')} onPress={() => setStep('pick')} />
+      <Chip
+        label={t('Log new version')}
+        onPress={() => setStep(versions.length === 1 ? 'add' : 'pick')}
+      />
       {step === 'pick' && (
         <MenuSheet
           title={t('Log new version')}
           onClose={() => setStep(null)}
           items={[
             { icon: 'add', label: t('Add version'), onPress: () => setStep('add') },
-            ...versions
-              .filter(({ id }) => id !== versionId)
-              .map(({ id, label }) => ({
-                icon: 'musical-note' as const,
-                label,
-                onPress: () => log(id),
-              })),
+            ...others.map(({ id, label }) => ({
+              icon: 'musical-note' as const,
+              label,
+              onPress: () => log(id),
+            })),
           ]}
         />
       )}

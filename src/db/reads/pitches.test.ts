@@ -1,3 +1,4 @@
+import { logPitches } from '../actions/logPitches';
 import { editPitch, markResponse } from '../actions/pitches';
 import { editProfile } from '../actions/profile';
 import { undo } from '../localCopy';
@@ -87,4 +88,22 @@ test('Quick log offers recent tracks first, and favourite labels before recent o
     { name: 'Deep Field', lastMethod: 'social_dm' },
     { name: 'Aaa unused', lastMethod: null },
   ]);
+});
+
+test('the pitches of one save stand together by label, in Pitches and on Today', async () => {
+  const names = ['A', 'B', 'C', 'D', 'E', 'F'];
+  const terms = { method: 'email', followUpDate: '2026-10-08' };
+  await device.write(
+    logPitches({
+      versionIds: [night, tide],
+      labels: names.map((name) => ({ labelId: name, name, ...terms })),
+      sentDate: '2026-10-01',
+      note: null,
+      outcome: null,
+    }),
+  );
+  const labelsOf = (rows) => rows.map(({ labelName }) => labelName).join('');
+  const due = await readDuePage(device.db, '2026-10-09', { limit: 50, offset: 0 });
+  expect(labelsOf(due)).toBe('AABBCCDDEEFF');
+  expect(labelsOf((await readPitchPage(device.db, {}, 50)).slice(3))).toBe('FFEEDDCCBBAA');
 });
