@@ -80,7 +80,8 @@ test('on iOS a form scrolls to a field that the keyboard has pushed out of sight
     jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({ measureLayout });
     scrollTo.mockClear();
     await app.setKeyboard(300);
-    return scrollTo.mock.calls.flat();
+    // A tab that is drawn meanwhile scrolls its own list to the top.
+    return scrollTo.mock.calls.flat().filter(({ y }) => y !== 0);
   }
   expect(await focusFieldAt(20)).toEqual([]);
   expect(await focusFieldAt(400)).toEqual(Platform.OS === 'ios' ? [{ y: 184 }] : []);

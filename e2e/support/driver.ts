@@ -68,7 +68,10 @@ export function browserApp(page, serverUrl) {
         await app.see(SYNCED_TODAY);
       },
       pause: () => page.waitForTimeout(50),
-      tab: (name) => page.getByRole('tab', { name }).click(),
+      async tab(name) {
+        await page.getByRole('tab', { name }).click();
+        await page.getByRole('tab', { name, selected: true }).waitFor();
+      },
       press: (role, name, { nth = 0, ...where }) =>
         front(where).getByRole(role, { name, exact: true }).and(shown).nth(nth).click(),
       doubleTap: (name) =>

@@ -39,7 +39,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   badge: {
-    padding: space.xl,
+    width: 80,
+    height: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
     marginBottom: space.sm,
     borderRadius: corner.pill,
     backgroundColor: palette.control,
