@@ -1,3 +1,5 @@
+import { deleteLabel, editLabel } from '@/db/actions/labels';
+
 import { expect, test } from '../support/driver';
 import { catalogue, fourPitches, respond, V2_LINK } from '../support/seeds';
 
@@ -280,4 +282,34 @@ test('Quick log opens on the tracks as they are now, not as they were last time'
     /^Sketch/,
     [5, 4, 3, 2].map((n) => `Sketch ${n} · No version`),
   );
+});
+
+test('ticked labels follow what another device does to them meanwhile', async ({ app }) => {
+  const { ids, elsewhere } = await openLog(app, catalogue);
+  await app.tick('Night Drive');
+  await app.tick('Salt Cellar');
+  await app.tick('Deep Field');
+  await app.fill('Find or add a label', 'Anjunadeep');
+  await app.tap('Save label “Anjunadeep”');
+  await app.fill('Find or add a label', 'anjuna deep');
+  await app.seeInOrder(/njuna/, ['Anjunadeep', 'Save label “anjuna deep”']);
+  await app.tap('Clear search');
+
+  await elsewhere(async (device) => {
+    await device.write(deleteLabel(ids.salt));
+    await device.write(editLabel(ids.deep, { name: 'Deeper', preferredMethod: 'social_dm' }));
+    await device.addLabel('ANJUNADEEP');
+  });
+  await app.setOffline(true);
+  await app.setOffline(false);
+  await app.seeControls('checkbox', /Not sent/, [
+    'Anjunadeep · Not sent',
+    'Deeper · Not sent',
+    'Fourth Wall · Not sent',
+  ]);
+  await app.tap('Save 2 pitches');
+  await seePitches(app, [
+    'ANJUNADEEP · Night Drive · v2 · Today · Email',
+    'Deeper · Night Drive · v2 · Today · Social DM',
+  ]);
 });

@@ -49,11 +49,11 @@ export async function exportBackup(
     const ends = await readLastRowids(trx);
     const total = BACKUP_LISTS.reduce((sum, table) => sum + ends[table], 0);
     let done = 0;
-    async function load<T extends BackupList>(table: T, visible = sql<SqlBool>`true`) {
+    async function load<T extends BackupList>(table: T, shown = sql<SqlBool>`true`) {
       const rows: RowOf<T>[] = [];
       for (let start = 0; start < ends[table]; start += ROWS_PER_STEP) {
         const end = Math.min(start + ROWS_PER_STEP, ends[table]);
-        const step = sql<SqlBool>`rowid > ${start} and rowid <= ${end} and ${visible}`;
+        const step = sql<SqlBool>`rowid > ${start} and rowid <= ${end} and ${shown}`;
         rows.push(...(await loadRows(trx, table, step)));
         onProgress?.((done += end - start) / total);
       }

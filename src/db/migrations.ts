@@ -2,6 +2,8 @@
 import { sql, type Kysely } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 
+import { squeezed } from '@/domain/text';
+
 const statements = (source: string): Migration => ({
   async up(db) {
     for (const statement of source.split(';')) await sql.raw(statement).execute(db);
@@ -10,6 +12,15 @@ const statements = (source: string): Migration => ({
 
 const firstColumns = `id text primary key not null, userId text not null, createdAt text not null,
   updatedAt text not null, deleted integer not null, fieldUpdatedAt text`;
+
+async function addLetters(db: Kysely<unknown>, name: string) {
+  const table = sql.table(name);
+  await sql`alter table ${table} add column letters text not null default ''`.execute(db);
+  const { rows } = await sql<{ id: string; searchText: string }>`
+    select id, searchText from ${table}`.execute(db);
+  for (const { id, searchText } of rows)
+    await sql`update ${table} set letters = ${squeezed(searchText)} where id = ${id}`.execute(db);
+}
 
 // There are no foreign keys, because sync can bring a row before its parent.
 const migrations: Record<string, Migration> = {
@@ -20,9 +31,7 @@ const migrations: Record<string, Migration> = {
 
     create table tracks (${firstColumns},
       title text not null, genre text, bpm integer, musicalKey text, notes text,
-      currentVersionId text, archived integer not null,
-      searchText text not null, letters text not null);
-    create index tracksByAge on tracks (archived, createdAt desc, id desc);
+      currentVersionId text, archived integer not null, searchText text not null);
 
     create table versions (${firstColumns},
       trackId text not null, label text not null, demoUrl text, notes text,
@@ -33,8 +42,7 @@ const migrations: Record<string, Migration> = {
     create table labels (${firstColumns},
       name text not null, preferredMethod text, contactNote text, submissionUrl text,
       followUpDays integer, favorite integer not null, mergedInto text,
-      searchText text not null, letters text not null, nameKey text not null);
-    create index labelsInOrder on labels (favorite desc, searchText, id);
+      searchText text not null, nameKey text not null);
     create index labelsByName on labels (nameKey);
 
     create table submissions (${firstColumns},
@@ -47,8 +55,6 @@ const migrations: Record<string, Migration> = {
     create index pitchesByTrack on submissions (trackId, createdAt) where shown;
     create index pitchesByVersion on submissions (versionId) where shown;
     create index pitchesByLabel on submissions (labelId, createdAt) where shown;
-    create index pitchesWithNotes on submissions (searchText)
-      where shown and searchText is not null;
     create index pitchesAwaitingParents on submissions (id) where not shown and not deleted;
 
     create table events (${firstColumns},
@@ -64,10 +70,21 @@ const migrations: Record<string, Migration> = {
       unique ("table", rowId));
 
     create table syncState (key text primary key not null, value text not null)`),
+
+  '002_paged_search': {
+    async up(db) {
+      for (const table of ['tracks', 'labels']) await addLetters(db, table);
+      await statements(`
+        create index tracksByAge on tracks (archived, createdAt desc, id desc);
+        create index labelsInOrder on labels (favorite desc, searchText, id);
+        create index pitchesWithNotes on submissions (searchText)
+          where shown and searchText is not null`).up(db);
+    },
+  },
 };
 
-export async function migrate<Tables>(db: Kysely<Tables>): Promise<void> {
+export async function migrate<Tables>(db: Kysely<Tables>, upTo?: string): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error) throw error;
 }

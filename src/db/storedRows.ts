@@ -15,7 +15,7 @@ import {
   type TableName,
   type TableRow,
 } from '@/domain/rows';
-import { nameKey, searchable, squeezed } from '@/domain/text';
+import { lettersOf, nameKey, searchable } from '@/domain/text';
 
 import type { Db } from './tables';
 
@@ -26,7 +26,7 @@ const DERIVED: { [T in TableName]: Record<string, (row: RowOf<T>) => string | nu
   profile: {},
   tracks: {
     searchText: ({ title }) => searchable(title),
-    letters: ({ title }) => squeezed(searchable(title)),
+    letters: ({ title }) => lettersOf(title),
   },
   versions: {
     searchText: ({ label }) => searchable(label),
@@ -34,7 +34,7 @@ const DERIVED: { [T in TableName]: Record<string, (row: RowOf<T>) => string | nu
   },
   labels: {
     searchText: ({ name }) => searchable(name),
-    letters: ({ name }) => squeezed(searchable(name)),
+    letters: ({ name }) => lettersOf(name),
     nameKey: ({ name }) => nameKey(name),
   },
   submissions: { searchText: noteText },

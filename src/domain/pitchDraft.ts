@@ -24,6 +24,8 @@ export const typedLabel = (name: string): LabelChoice => ({
   favorite: false,
 });
 
+export const isTyped = ({ id }: LabelChoice) => id.startsWith('typed ');
+
 /** What the user set for one label. The rest follows its defaults. */
 export interface LabelTerms {
   method?: Method;

@@ -47,6 +47,8 @@ export const searchWords = (query: string) => searchable(query).split(' ').filte
 export const squeezed = (searchText: string) =>
   searchText.replace(/&/g, 'and').replace(/[^\p{L}\p{N}\p{M}]/gu, '') || searchText;
 
+export const lettersOf = (name: string) => squeezed(searchable(name));
+
 export function shortened(text: string, max: number): string {
   const characters = [...text];
   return characters.length > max

@@ -2,8 +2,8 @@
 import {
   hasLabels,
   readLabel,
-  readLabelChoice,
   readLabelChoices,
+  readLabelChoicesById,
   readLabels,
   readLabelsNamed,
 } from '@/db/reads/labels';
@@ -17,8 +17,13 @@ export const useLabels = (search: string) => usePagedRead('labels', search, read
 export const useLabelChoices = (search: string) =>
   usePagedRead('label choices', search, readLabelChoices);
 
-export const useLabelChoice = (id: string | undefined) =>
-  useRead(['label choice', id], id ? (db) => readLabelChoice(db, id) : null);
+/** `ids` in the answer says which have been read. */
+export const useLabelChoicesById = (ids: string[]) =>
+  useRead(
+    ['label choices by id', ids],
+    ids.length === 0 ? null : async (db) => ({ ids, labels: await readLabelChoicesById(db, ids) }),
+    true,
+  );
 
 export const useLabel = (id: string) => useRead(['label', id], (db) => readLabel(db, id));
 

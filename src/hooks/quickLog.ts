@@ -21,7 +21,7 @@ import { describeIssue } from '@/i18n/issues';
 import { useDefaultDays } from '@/store/profile';
 import { useToday } from '@/store/today';
 
-import { useLabelChoice } from './labels';
+import { useHeldLabels } from './heldLabels';
 import type { LogStart } from './navigation';
 import { useTrackWork } from './tracks';
 
@@ -39,9 +39,7 @@ export function useQuickLog(start: LogStart) {
   const defaultDays = useDefaultDays();
   const [untouched, setUntouched] = useState(() => startingDraft(start));
   const [draft, setDraft] = useState(untouched);
-  // The list of labels comes in pages, so the form keeps those that were ticked.
-  const [ticked, setTicked] = useState<(LabelChoice & { leads: boolean })[]>([]);
-  const startLabel = useLabelChoice(start.labelId);
+  const { labels, hold, release } = useHeldLabels(start.labelId);
   const trackIds = Object.keys(draft.tracks);
   const work = useTrackWork(trackIds);
 
@@ -65,11 +63,6 @@ export function useQuickLog(start: LogStart) {
       },
     ];
   });
-
-  const labels = [
-    ...ticked.filter(({ id }) => id !== startLabel?.id),
-    ...(startLabel ? [{ ...startLabel, leads: true }] : []),
-  ];
 
   const recipients = labels.flatMap((label) => {
     const set = draft.labels[label.id];
@@ -106,7 +99,6 @@ export function useQuickLog(start: LogStart) {
 
   return {
     draft,
-    /** The labels that stand above the list, where they can be seen. */
     leading: labels.filter(({ leads }) => leads),
     picks,
     recipients,
@@ -123,11 +115,7 @@ export function useQuickLog(start: LogStart) {
       setDraft((now) => ({ ...now, tracks: toggled(now.tracks, id, null) })),
     /** One that was typed, or found by a search, `leads` the list from then on. */
     toggleLabel(label: LabelChoice, { leads }: { leads: boolean }) {
-      setTicked((now) => {
-        const before = now.find(({ id }) => id === label.id);
-        if (before && (before.leads || !leads)) return now;
-        return [{ ...label, leads }, ...now.filter((other) => other !== before)];
-      });
+      hold(label, leads);
       setDraft((now) => ({ ...now, labels: toggled(now.labels, label.id, {}) }));
     },
     pickVersion: (trackId: string, versionId: string | null) =>
@@ -136,7 +124,7 @@ export function useQuickLog(start: LogStart) {
       const next = nextDraft(draft);
       setDraft(next);
       setUntouched(next);
-      setTicked([]);
+      release();
     },
   };
 }

@@ -1,4 +1,4 @@
-/** Queries over the local copy. Only the screen in front reads again after a change. */
+/** Queries over the local copy. After a change, a screen reads again once it is in front. */
 import {
   keepPreviousData,
   QueryClient,
@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
-import { FIRST_PAGE, type Page } from '@/db/reads/namedList';
+import { FIRST_PAGE, type Page } from '@/db/reads/page';
 import type { Db } from '@/db/tables';
 import { useAccountStore } from '@/store/account';
 
@@ -20,7 +20,7 @@ export const localQueries = new QueryClient({
 
 const isUnread = ({ state }: { state: { data: unknown } }) => state.data === undefined;
 
-/** With `leaving`, the screen in front is about to close and does not read again. */
+/** With `leaving`, the screen in front is about to close, and only first reads are made again. */
 export async function refreshReads(leaving: boolean) {
   // A first read that is still running may have started before the change.
   await localQueries.cancelQueries();

@@ -11,7 +11,7 @@ import { ScrollList } from '@/components/ui/ScrollList';
 import { Words } from '@/components/ui/Words';
 import { labelForm } from '@/domain/forms';
 import { typedLabel, type LabelChoice } from '@/domain/pitchDraft';
-import { cleanLine, nameKey } from '@/domain/text';
+import { cleanLine, lettersOf, nameKey } from '@/domain/text';
 import { useLabelChoices } from '@/hooks/labels';
 import type { QuickLog } from '@/hooks/quickLog';
 import { t } from '@/i18n';
@@ -27,8 +27,10 @@ type Item = LabelChoice | { id: 'offer'; offered: string };
 
 function itemsFor(saved: LabelChoice[], leading: LabelChoice[], name: string): Item[] {
   const key = nameKey(name);
-  const first = leading.filter((label) => !name || label.nameKey === key);
-  const labels = [...first, ...saved.filter(({ id }) => !first.some((label) => label.id === id))];
+  const first = leading.filter((label) => lettersOf(label.name).includes(lettersOf(name)));
+  // By name, since a sync can bring the label that was typed.
+  const keys = first.map((label) => label.nameKey);
+  const labels = [...first, ...saved.filter((label) => !keys.includes(label.nameKey))];
   const isNew = !labels.some((label) => label.nameKey === key);
   if (!isNew || !labelForm.shape.name.safeParse(name).success) return labels;
   const offer: Item = { id: 'offer', offered: name };

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Day } from '@/domain/days';
 
 import type { Db } from '../tables';
-import type { Page } from './namedList';
+import type { Page } from './page';
 import { withNames } from './pitches';
 import { pitchIsShown } from './visibility';
 

@@ -2,8 +2,10 @@
 import type { Method } from '@/domain/rows';
 import { nameKey } from '@/domain/text';
 
+import { listOf } from '../storedRows';
 import type { Db } from '../tables';
-import { FIRST_PAGE, pageByName } from './namedList';
+import { pageByName } from './nameSearch';
+import { FIRST_PAGE } from './page';
 import { isVisible, lastPitchOf, pitchCountOf } from './visibility';
 
 const visibleLabels = (db: Db) => db.selectFrom('labels').where(isVisible('labels'));
@@ -36,8 +38,8 @@ export const readLabelChoices = (db: Db, search = '', page = FIRST_PAGE) =>
     .orderBy('id')
     .execute();
 
-export const readLabelChoice = async (db: Db, id: string) =>
-  (await labelChoices(db).where('id', '=', id).executeTakeFirst()) ?? null;
+export const readLabelChoicesById = (db: Db, ids: string[]) =>
+  labelChoices(db).where('id', 'in', listOf(ids)).execute();
 
 export const readLabel = async (db: Db, id: string) =>
   (await visibleLabels(db)

@@ -1,6 +1,6 @@
 import { countByDueDate, readDuePage } from './due';
 import { readLabelChoices, readLabels } from './labels';
-import { FIRST_PAGE } from './namedList';
+import { FIRST_PAGE } from './page';
 import { countByStatus, readPitchDetail, readPitchesOfTracks, readPitchPage } from './pitches';
 import { readTrackChoices, readTracks, readVersions, readVersionsWithLink } from './tracks';
 import { openDevice } from '../testing/device';

@@ -5,7 +5,8 @@ import { linkKey } from '@/domain/links/services';
 
 import { listOf } from '../storedRows';
 import type { Db } from '../tables';
-import { FIRST_PAGE, pageByName } from './namedList';
+import { pageByName } from './nameSearch';
+import { FIRST_PAGE } from './page';
 import { isAccepted, isVisible, lastPitchOf, pitchCountOf } from './visibility';
 
 export type TrackChoice = Awaited<ReturnType<typeof readTrackChoices>>[number];

@@ -4,13 +4,7 @@ import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { searchWords, squeezed } from '@/domain/text';
 
 import type { LocalTables } from '../tables';
-
-export interface Page {
-  limit: number;
-  offset: number;
-}
-
-export const FIRST_PAGE: Page = { limit: 40, offset: 0 };
+import type { Page } from './page';
 
 /**
  * Rows with every word of the search, or with its letters under other spacing and punctuation
