@@ -5,6 +5,7 @@ import {
   skipToken,
   useInfiniteQuery,
   useQuery,
+  type Query,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
@@ -20,13 +21,20 @@ export const localQueries = new QueryClient({
 
 const isUnread = ({ state }: { state: { data: unknown } }) => state.data === undefined;
 
-/** With `leaving`, the screen in front is about to close, and only first reads are made again. */
+let beneathForm: Query[] = [];
+
+/** Call it as a form's screen opens, for `leaving` to know where it returns to. */
+export const noteScreenInFront = () =>
+  (beneathForm = localQueries.getQueryCache().findAll({ type: 'active' }));
+
+/** With `leaving`, the form in front is about to close, and the screen beneath reads in its place. */
 export async function refreshReads(leaving: boolean) {
   // A first read that is still running may have started before the change.
   await localQueries.cancelQueries();
   // A screen that opens later must not show the old rows first.
   localQueries.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
   await localQueries.invalidateQueries({ refetchType: 'none' });
+  if (leaving) for (const query of beneathForm) query.fetch().catch(() => {});
   await localQueries.refetchQueries({ type: 'active', predicate: leaving ? isUnread : undefined });
 }
 
