@@ -2,7 +2,16 @@ import { readLabelChoices, readLabels } from './labels';
 import { readTrackChoices, readTracks } from './tracks';
 import { openDevice } from '../testing/device';
 
-const NAMES = ['Anjunadeep Explorations', 'Anjunadeep', 'Røde Kløver', 'R&S', '東京', '!!!', 'Été'];
+const NAMES = [
+  'Anjunadeep Explorations',
+  'Anjunadeep',
+  'Røde Kløver',
+  'R&S',
+  '東京',
+  '!!!',
+  'Été',
+  'Raw',
+];
 
 const LISTS = {
   Tracks: (db, search, page) => readTracks(db, { search }, page),
@@ -31,6 +40,7 @@ describe.each(Object.entries(LISTS))('%s', (_, read) => {
     ['rode klover', ['Røde Kløver']],
     ['r and s', ['R&S']],
     ['ete', ['Été']],
+    ['ra', ['Raw', expect.any(String), expect.any(String)]],
     ['!!', ['!!!']],
     ['京都', []],
     ['%', []],

@@ -8,7 +8,8 @@ import type { Page } from './page';
 
 /**
  * Rows with every word of the search, or with its letters under other spacing and punctuation
- * ("anjuna deep" for "Anjunadeep"). Those that match whole come first, so call it before `orderBy`.
+ * ("anjuna deep" for "Anjunadeep"). Whole matches come first, then those at a word's start, so call
+ * it before `orderBy`.
  */
 export function pageByName<Table extends 'tracks' | 'labels', Row>(
   query: SelectQueryBuilder<LocalTables, Table, Row>,
@@ -25,5 +26,6 @@ export function pageByName<Table extends 'tracks' | 'labels', Row>(
   );
   return page
     .where(sql<SqlBool>`(instr(letters, ${letters}) or (${everyWord}))`)
-    .orderBy(sql`letters = ${letters}`, 'desc');
+    .orderBy(sql`letters = ${letters}`, 'desc')
+    .orderBy(sql`instr(' ' || searchText, ${` ${words[0]}`}) > 0`, 'desc');
 }

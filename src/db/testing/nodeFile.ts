@@ -3,12 +3,16 @@ import { DatabaseSync } from 'node:sqlite';
 
 export function openNodeFile(path = ':memory:') {
   const database = new DatabaseSync(path);
+  const prepared = new Map();
   return {
-    getAllAsync: async (source, parameters) =>
-      database
-        .prepare(source)
+    // Each statement is prepared once, as in the app.
+    async getAllAsync(source, parameters) {
+      if (!prepared.has(source)) prepared.set(source, database.prepare(source));
+      return prepared
+        .get(source)
         .all(...parameters)
-        .map((record) => ({ ...record })),
+        .map((record) => ({ ...record }));
+    },
     closeAsync: async () => database.close(),
   };
 }
