@@ -95,6 +95,22 @@ test('the browser’s Back asks before it drops a filled form', async ({ app, pa
   await app.seeControls('checkbox', /./, ['Night Drive · v2'], { checked: true });
 });
 
+test('a typed label’s offer stays in sight once the keyboard has shrunk Quick log', async ({
+  app,
+  page,
+}) => {
+  await app.start(async (device) => {
+    await catalogue(device);
+    await device.addTrack('Glasshouse');
+  });
+  await app.tap('Log pitch');
+  await app.tick('Night Drive');
+  await app.see(/^Night Drive · Dropbox/);
+  await app.fill('Find or add a label', 'Paper Moon');
+  await page.setViewportSize({ width: 390, height: 480 });
+  await expect(page.getByText('Save label “Paper Moon”')).toBeInViewport({ ratio: 1 });
+});
+
 test('Pitches is virtualised, and scrolling reaches its last page', async ({ app, page }) => {
   await app.start(async (device) => {
     const { v1, deep, salt } = await catalogue(device);

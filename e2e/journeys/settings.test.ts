@@ -36,6 +36,7 @@ test('the default follow-up days decide when an undated pitch is due', async ({ 
   await app.see('sent 19 days ago');
   await app.tab('Settings');
   await app.tap(/^Default follow-up days/);
+  await app.seeValue('Days after sending', '');
   await app.fill('Days after sending', '0');
   await app.see('Enter a whole number from 1 to 90.');
   await app.fill('Days after sending', '20');

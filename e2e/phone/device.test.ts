@@ -2,7 +2,7 @@
 import { readdirSync } from 'node:fs';
 
 import { act, screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
 
 import { editProfile } from '@/db/actions/profile';
 
@@ -55,6 +55,26 @@ test('a failed write keeps the form and saves nothing, and the next one ticks th
   expect(phone.haptics).toBe(1);
   await app.tab('Pitches');
   await app.seeControls('radio', /^All/, ['All 1']);
+});
+
+test('a screen reader is told of a failed save and of a message', async ({ app }) => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
+  await app.start(catalogue);
+  await fillQuickLog(app);
+  phone.failingSql = /into outbox/;
+  await app.tap('Save');
+  await app.see(/^Could not save/);
+  // React Native makes a live region of a View, and not of a Text.
+  expect(screen.getByText(/^Could not save/).parent).toMatchObject({
+    type: 'View',
+    props: { 'aria-live': 'polite' },
+  });
+  phone.failingSql = null;
+  await app.tap('Save');
+  await app.until(
+    () => announce.mock.calls.map(([text]) => text.split('.')[0]),
+    Platform.OS === 'ios' ? ['Could not save', 'Pitch logged'] : [],
+  );
 });
 
 test('a failed read shows the error screen, and a retry recovers', async ({ app }) => {
@@ -111,7 +131,7 @@ test('a backup can be shared twice, and a picked one is not kept after sign-out'
   await app.restore(backup);
   await app.tap('Restore');
   await app.see('Everything in this backup is already here.');
-  expect(phone.files.size).toBe(2);
+  expect(phone.files.size).toBe(Platform.OS === 'ios' ? 2 : 1);
   await app.tap('Sign out');
   await app.until(() => phone.files.size, 0);
 });

@@ -31,6 +31,22 @@ test('messages and their Undo come through Paper', async ({ app }) => {
   await app.see(/1 to follow up$/);
 });
 
+test('the reminder turns on without a channel of its own', async ({ app }) => {
+  await app.start(onePitch);
+  await app.tab('Settings');
+  await app.tap('Daily reminder', { role: 'switch' });
+  await app.until(() => phone.scheduled.length, 59);
+  expect(phone.scheduled[0].trigger.channelId).toBeUndefined();
+});
+
+test('a picked backup can be read', async ({ app }) => {
+  await app.start(onePitch);
+  await app.tab('Settings');
+  await app.restore(await app.exported());
+  await app.tap('Restore');
+  await app.see('Everything in this backup is already here.');
+});
+
 test('importing the real expo-notifications only warns', () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
   const native = { addListener() {}, getRegistrationInfoAsync: async () => null };

@@ -29,6 +29,18 @@ test('the native bar offers Undo above the tabs, and never lies over a sheet', a
   await rejectFirst();
   await app.tap('Mark response');
   await app.until(() => phone.snackbar, null);
+  await app.tap('Close');
+  await app.until(() => [phone.snackbar?.action.text, phone.snackbar?.duration], ['Undo', 8000]);
+});
+
+test('a message from inside a sheet shows in the sheet, not over its Save', async ({ app }) => {
+  await app.start();
+  await app.tab('Labels');
+  await app.tap('Add label');
+  await app.fill('Submission link', 'example.org/demos');
+  await app.tap(/^Copy link/);
+  await app.see('Link copied');
+  expect(phone.snackbar).toBeNull();
 });
 
 test('the native bar follows the keyboard, and adds no inset that Android adds', async ({

@@ -199,7 +199,7 @@ function phoneApp() {
         return text;
       },
       async restore(text) {
-        phone.files.set('picked', text);
+        phone.document = text;
         await app.tap('Restore from a backup');
       },
     },

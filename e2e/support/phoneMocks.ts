@@ -7,6 +7,7 @@ const mockPhone = (globalThis.phone = {
     Object.assign(mockPhone, {
       secrets: new Map(),
       files: new Map(),
+      document: null,
       clipboard: '',
       haptics: 0,
       permission: 'granted',
@@ -19,6 +20,7 @@ const mockPhone = (globalThis.phone = {
       launchLink: null,
       latestLink: null,
     }),
+  inAndroidExpoGo: () => !!mockPhone.expoGoHost && process.env.EXPO_OS === 'android',
   /** An event from the native side. */
   emit: (name, event) => require('react-native').DeviceEventEmitter.emit(name, event),
   receiveLink(url) {
@@ -29,7 +31,7 @@ const mockPhone = (globalThis.phone = {
   /** Shows the keyboard at this height on a screen 844 high, or hides it with 0. */
   setKeyboard(height) {
     const endCoordinates = { screenX: 0, screenY: 844 - height, width: 390, height };
-    for (const phase of ['Will', 'Did'])
+    for (const phase of process.env.EXPO_OS === 'ios' ? ['Will', 'Did'] : ['Did'])
       mockPhone.emit(`keyboard${phase}${height ? 'Show' : 'Hide'}`, { endCoordinates });
   },
   onConnection: (state) => mockPhone.emit('netInfo.networkStatusDidChange', state),
@@ -180,7 +182,10 @@ jest.mock('expo-notifications', () => {
     SchedulableTriggerInputTypes: { DATE: 'date' },
     getPermissionsAsync: permission,
     requestPermissionsAsync: permission,
-    setNotificationChannelAsync: async (id) => mockPhone.channels.push(id),
+    async setNotificationChannelAsync(id) {
+      if (mockPhone.inAndroidExpoGo()) throw new Error('java.lang.NullPointerException');
+      mockPhone.channels.push(id);
+    },
     cancelAllScheduledNotificationsAsync: async () => (mockPhone.scheduled = []),
     async scheduleNotificationAsync(request) {
       // The limits of iOS, which are the tighter ones.
@@ -220,7 +225,10 @@ jest.mock('expo-file-system', () => ({
         if (!mockPhone.folders.has(parts.slice(0, -1).join('/'))) throw new Error('No such folder');
         mockPhone.files.set(uri, text);
       },
-      text: async () => mockPhone.files.get(uri),
+      async text() {
+        if (uri.startsWith('expo-go/')) throw new Error('Missing READ permission');
+        return uri.startsWith('content://') ? mockPhone.document : mockPhone.files.get(uri);
+      },
     };
   },
 }));
@@ -228,13 +236,13 @@ jest.mock('expo-sharing', () => ({
   shareAsync: async (uri) => mockPhone.files.set('shared', mockPhone.files.get(uri)),
 }));
 jest.mock('expo-document-picker', () => ({
-  async getDocumentAsync() {
-    const { files, folders } = mockPhone;
-    if (!files.has('picked')) return { canceled: true, assets: null };
-    const uri = 'cache/DocumentPicker/copy.json';
-    folders.add('cache/DocumentPicker');
-    files.set(uri, files.get('picked'));
-    files.delete('picked');
-    return { canceled: false, assets: [{ uri }] };
+  async getDocumentAsync({ copyToCacheDirectory = true } = {}) {
+    const { document, files, folders } = mockPhone;
+    if (document === null) return { canceled: true, assets: null };
+    if (!copyToCacheDirectory) return { canceled: false, assets: [{ uri: 'content://backup' }] };
+    const folder = `${mockPhone.inAndroidExpoGo() ? 'expo-go' : 'cache'}/DocumentPicker`;
+    folders.add(folder);
+    files.set(`${folder}/copy.json`, document);
+    return { canceled: false, assets: [{ uri: `${folder}/copy.json` }] };
   },
 }));

@@ -17,5 +17,4 @@ export async function openLink(url: string) {
 export async function copyLink(url: string) {
   const copied = await setStringAsync(url).catch(() => false);
   showNotice(copied ? t('Link copied') : t('Could not copy this link.'));
-  return copied;
 }

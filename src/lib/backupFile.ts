@@ -2,6 +2,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 const EXPORTS = 'Backups';
 /** Where expo-document-picker copies the file that it picked. */
@@ -25,6 +26,8 @@ export async function shareBackupFile(name: string, json: string) {
 
 /** Any type can be picked, because mail and cloud apps often mislabel JSON. Null when cancelled. */
 export async function pickBackupFile(): Promise<Pick<Blob, 'size' | 'text'> | null> {
-  const picked = (await getDocumentAsync()).assets?.[0];
+  // Android reads it in place. Its copy would lie outside the folders that Expo Go lets us read.
+  const copyToCacheDirectory = Platform.OS === 'ios';
+  const picked = (await getDocumentAsync({ copyToCacheDirectory })).assets?.[0];
   return picked ? new File(picked.uri) : null;
 }

@@ -1,14 +1,17 @@
 /** Local notifications. Nothing is pushed from a server. */
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 
 import { t } from '@/i18n';
 
-const CHANNEL = 'follow-ups';
+/** Expo Go on Android fails to create a channel. With none named, the library uses its own. */
+const CHANNEL = isRunningInExpoGo() ? undefined : 'follow-ups';
 
 export const remindersAvailable: boolean = true;
 
 /** Android shows its permission prompt only once a channel exists. iOS ignores the call. */
 const createChannel = () =>
+  CHANNEL &&
   Notifications.setNotificationChannelAsync(CHANNEL, {
     name: t('Follow-up reminders'),
     // eslint-disable-next-line import/namespace -- the rule misses this re-exported enum

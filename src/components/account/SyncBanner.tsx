@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Words } from '@/components/ui/Words';
 import { signIn } from '@/hooks/session';
 import { t } from '@/i18n';
+import { useAnnouncement } from '@/lib/announcement';
 import { useAccountStore } from '@/store/account';
 import { useSyncStatus } from '@/store/syncStatus';
 import { palette, space } from '@/theme/tokens';
@@ -18,15 +19,17 @@ export function SyncBanner({ children }: { children: ReactNode }) {
   const offline = useSyncStatus(({ state }) => state === 'offline');
   const expired = useSyncStatus(({ state }) => state === 'expired');
   const shown = account !== null && (offline || expired);
+  const text = expired
+    ? (signInProblem ?? t('Your session has ended. Changes stay here until you sign in.'))
+    : t('Offline — changes will sync');
+  useAnnouncement(shown ? text : null);
   return (
     <>
       {shown && (
-        <View style={[styles.banner, { paddingTop: insets.top }]}>
+        <View aria-live="polite" style={[styles.banner, { paddingTop: insets.top }]}>
           <Icon name={expired ? 'key-outline' : 'cloud-offline-outline'} size={16} tone="warning" />
-          <Words kind="tag" role="status" aria-live="polite" style={styles.text}>
-            {expired
-              ? (signInProblem ?? t('Your session has ended. Changes stay here until you sign in.'))
-              : t('Offline — changes will sync')}
+          <Words kind="tag" role="status" style={styles.text}>
+            {text}
           </Words>
           {expired && <TextButton label={t('Sign in')} onPress={signIn} />}
         </View>

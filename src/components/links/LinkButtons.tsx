@@ -1,6 +1,4 @@
 /** Copy and Open, which sit beside every link. */
-import { useState } from 'react';
-
 import { IconButton } from '@/components/ui/buttons';
 import { describeLink } from '@/domain/links/services';
 import { copyLink, openLink } from '@/hooks/links';
@@ -12,25 +10,17 @@ export function linkTitle(url: string): string {
 }
 
 /** `of` names whose link it is, for screen readers. */
-export function LinkButtons({ url, of }: { url: string; of: string }) {
-  // The button answers too, because a sheet can hide the message.
-  const [copied, setCopied] = useState(false);
-  async function copy() {
-    setCopied(await copyLink(url));
-    setTimeout(() => setCopied(false), 2000);
-  }
-  return (
-    <>
-      <IconButton
-        icon={copied ? 'checkmark' : 'copy-outline'}
-        label={t('Copy link of {{name}}', { name: of })}
-        onPress={copy}
-      />
-      <IconButton
-        icon="open-outline"
-        label={t('Open link of {{name}}', { name: of })}
-        onPress={() => openLink(url)}
-      />
-    </>
-  );
-}
+export const LinkButtons = ({ url, of }: { url: string; of: string }) => (
+  <>
+    <IconButton
+      icon="copy-outline"
+      label={t('Copy link of {{name}}', { name: of })}
+      onPress={() => copyLink(url)}
+    />
+    <IconButton
+      icon="open-outline"
+      label={t('Open link of {{name}}', { name: of })}
+      onPress={() => openLink(url)}
+    />
+  </>
+);

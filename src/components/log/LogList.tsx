@@ -81,6 +81,8 @@ export function LogList({ log }: { log: QuickLog }) {
       ref={list}
       data={itemsFor(rows, log.leading, readFor)}
       onEndReached={loadMore}
+      // A short list can scroll only once the keyboard has shrunk it.
+      onLayout={() => search.current?.isFocused() && scrollPastTracks()}
       getItemType={(item) => ('offered' in item ? 'offer' : 'label')}
       ListHeaderComponent={header}
       ListEmptyComponent={

@@ -12,22 +12,16 @@ import { t } from '@/i18n';
 const TITLE = t('Default follow-up days');
 
 function DaysSheet({ days, onClose }: { days: number; onClose: () => void }) {
-  const { form, onlyChanged } = useSchemaForm(followUpDaysForm, {
-    defaultFollowUpDays: String(days),
-  });
+  // It opens empty: iOS does not select a number that it focuses, so a typed 5 would make 75.
+  const { form } = useSchemaForm(followUpDaysForm, { defaultFollowUpDays: '' });
   return (
-    <FormSheet
-      title={TITLE}
-      form={form}
-      action={(values) => editProfile(onlyChanged(values))}
-      onClose={onClose}
-    >
+    <FormSheet title={TITLE} form={form} action={editProfile} onClose={onClose}>
       <FormField
         control={form.control}
         field="defaultFollowUpDays"
         label={t('Days after sending')}
+        placeholder={String(days)}
         inputMode="numeric"
-        selectTextOnFocus
         autoFocus
       />
     </FormSheet>

@@ -4,6 +4,8 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/lib/announcement';
+import { useCovered } from '@/lib/FocusScope';
 import { nativeSnackbar } from '@/lib/nativeSnackbar';
 import { clearNotice, useNoticeStore, type Notice } from '@/store/notices';
 import { corner, palette, TOUCH_SIZE, typeface } from '@/theme/tokens';
@@ -26,15 +28,18 @@ function NativeNotice({ bar }: { bar: NonNullable<typeof nativeSnackbar> }) {
   // Android's bar keeps clear of the system's bar and the keyboard by itself. On iOS it does not.
   const lift = Platform.OS === 'ios' ? bottom + keyboard : keyboard > 0 ? bottom : 0;
   const marginBottom = Math.round(clearance + lift);
+  // The bar lies above every sheet, where it would take the taps meant for Save.
+  const covered = useCovered();
 
   // Shown again when what lies beneath changes, so that it never covers a screen's buttons.
   useEffect(() => {
-    if (!notice) return void bar.dismiss();
+    if (!notice || covered) return void bar.dismiss();
     const { text, action } = notice;
     bar.show({
       text,
       numberOfLines: 4,
-      duration: bar.LENGTH_INDEFINITE,
+      // On iOS a bar that is dismissed while it waits for its turn still comes, so it ends by itself.
+      duration: durationOf(notice),
       marginBottom,
       backgroundColor: palette.control,
       textColor: palette.text,
@@ -47,12 +52,13 @@ function NativeNotice({ bar }: { bar: NonNullable<typeof nativeSnackbar> }) {
         },
       },
     });
-  }, [bar, notice, marginBottom]);
+  }, [bar, notice, covered, marginBottom]);
   return null;
 }
 
 export function NoticeHost() {
   const { notice, clearance } = useNoticeStore();
+  useAnnouncement(notice?.text);
 
   useEffect(() => {
     if (!notice) return;

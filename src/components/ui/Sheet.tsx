@@ -14,11 +14,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { useFocusedFieldInSight } from '@/lib/focusedField';
 import { FocusScope } from '@/lib/FocusScope';
-import { nativeSnackbar } from '@/lib/nativeSnackbar';
-import { clearNotice } from '@/store/notices';
 import { COLUMN_WIDTH, corner, palette, space } from '@/theme/tokens';
 
 import { CloseBar } from './headers';
+import { SheetNotice } from './SheetNotice';
 
 const RISE = 64;
 const DRAG_TO_CLOSE = 80;
@@ -87,24 +86,19 @@ function SheetPanel({ title, onClose, header, children, footer, holdsList }: She
           </ScrollView>
         )}
         {footer && <View style={[styles.margins, styles.footer]}>{footer}</View>}
+        <SheetNotice />
       </Animated.View>
     </Modal>
   );
 }
 
-export function Sheet(props: SheetProps) {
-  // The native message lies above every sheet, where a tap meant for the sheet could hit its Undo.
-  useEffect(() => {
-    if (nativeSnackbar) clearNotice();
-  }, []);
-  return (
-    <Portal>
-      <FocusScope name={props.title} onEscape={props.onClose}>
-        <SheetPanel {...props} />
-      </FocusScope>
-    </Portal>
-  );
-}
+export const Sheet = (props: SheetProps) => (
+  <Portal>
+    <FocusScope name={props.title} onEscape={props.onClose}>
+      <SheetPanel {...props} />
+    </FocusScope>
+  </Portal>
+);
 
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0 },

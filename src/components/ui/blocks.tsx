@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/lib/announcement';
 import { corner, palette, space, TOUCH_SIZE } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
@@ -52,15 +53,15 @@ export function Hint({
   text?: string | null;
   tone?: keyof typeof HINT_ICONS;
 }) {
+  useAnnouncement(tone === 'error' ? text : null);
   if (!text) return null;
   return (
-    <View style={styles.hint}>
+    <View aria-live="polite" collapsable={false} style={styles.hint}>
       <Icon name={HINT_ICONS[tone]} size={16} tone={tone} />
       <Words
         kind="caption"
         tone={tone}
         role={tone === 'error' ? 'alert' : undefined}
-        aria-live="polite"
         style={styles.fill}
       >
         {text}

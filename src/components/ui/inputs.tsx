@@ -1,5 +1,5 @@
 /** Text boxes and switches, with no form behind them. */
-import { useImperativeHandle, useState, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ComponentRef, type Ref } from 'react';
 import { StyleSheet, TextInput as BareInput, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
@@ -32,6 +32,7 @@ export const TextBox = ({ name, multiline, ...rest }: TextBoxProps) => (
 
 export interface SearchBoxHandle {
   clear: () => void;
+  isFocused: () => boolean;
 }
 
 interface SearchProps {
@@ -44,15 +45,20 @@ interface SearchProps {
 
 /** Holds its own text, so typing never waits for its list. Paper's box is slower to draw. */
 export function SearchBox({ name, placeholder = name, onChange, onFocus, ref }: SearchProps) {
+  const box = useRef<ComponentRef<typeof BareInput>>(null);
   const [text, setText] = useState('');
   const change = (next: string) => {
     setText(next);
     onChange(next);
   };
-  useImperativeHandle(ref, () => ({ clear: () => change('') }));
+  useImperativeHandle(ref, () => ({
+    clear: () => change(''),
+    isFocused: () => !!box.current?.isFocused(),
+  }));
   return (
     <View style={styles.search}>
       <BareInput
+        ref={box}
         aria-label={name}
         placeholder={placeholder}
         placeholderTextColor={palette.textFaint}
