@@ -17,6 +17,7 @@ const untranspiled = [
   '@shopify/flash-list',
   'standard-navigation',
   'kysely',
+  'uuid',
 ];
 
 const phone = (platform) => ({

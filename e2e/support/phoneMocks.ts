@@ -130,6 +130,7 @@ jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'sha256' },
   CryptoEncoding: { BASE64: 'base64' },
   randomUUID: require('node:crypto').randomUUID,
+  getRandomValues: require('node:crypto').randomFillSync,
   digestStringAsync: async (algorithm, text, options) =>
     require('node:crypto').hash(algorithm, text, options?.encoding ?? 'hex'),
 }));

@@ -1,5 +1,4 @@
 /** Opens and closes an account on this device: its token, its local copy and its sync loop. */
-import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
 import { createApi } from '@/api/client';
@@ -10,6 +9,7 @@ import { t } from '@/i18n';
 import { claimDatabase, isSignInPopup } from '@/lib/appWindow';
 import { removeCachedBackups } from '@/lib/backupFile';
 import { deleteDatabaseFile, openDatabaseFile } from '@/lib/databaseFile';
+import { newRowId } from '@/lib/rowId';
 import { forgetSecret, keepSecret, readSecret } from '@/lib/secrets';
 import { serverUrl } from '@/lib/serverUrl';
 import { useAccountStore } from '@/store/account';
@@ -38,7 +38,7 @@ function reportStatus(status: SyncStatus) {
 
 async function openCopy({ userId, profile }: Session): Promise<LocalCopy> {
   const file = await openDatabaseFile(userId);
-  const copy = await openLocalCopy({ file, userId, clock: () => new Date(), newId: randomUUID });
+  const copy = await openLocalCopy({ file, userId, clock: () => new Date(), newId: newRowId });
   try {
     await copy.db
       .transaction()

@@ -72,9 +72,9 @@ export async function startSync(options: SyncOptions): Promise<SyncLoop> {
       api,
       signal,
       clock,
-      onPage({ received, changed, finishedAt }) {
+      onChange: () => signal.aborted || onChange(),
+      onPage({ received, finishedAt }) {
         failures = 0;
-        if (changed && !signal.aborted) onChange();
         const lastSyncAt = finishedAt ?? status.lastSyncAt;
         report({ state: 'syncing', pulled: status.pulled + received, lastSyncAt });
       },

@@ -75,6 +75,21 @@ test('a first pull that is cut off shows progress, and resumes after the stored 
   expect((await phone.contents()).tracks).toHaveLength(2100);
 });
 
+test('a long pull tells of changes as its pages double, and of the rest when it is cut off', async () => {
+  await studio.write(addTracks(7500));
+  await studio.sync();
+  const phone = await account.openPhone();
+  const { pull } = phone.api;
+  let pages = 0;
+  jest.spyOn(phone.api, 'pull').mockImplementation((...call) => {
+    if (++pages === 8) account.server.fail(500);
+    return pull(...call);
+  });
+  expect(await phone.start()).toMatchObject({ state: 'offline' });
+  // After pages 1, 2, 4 and 7.
+  expect(phone.changes).toBe(4);
+});
+
 test('a page that cannot be stored does not move the cursor', async () => {
   await sharePitch();
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});

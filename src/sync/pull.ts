@@ -14,7 +14,8 @@ interface PullOptions {
   signal: AbortSignal;
   clock(): Date;
   /** `finishedAt` is null until the last page. */
-  onPage(page: { received: number; changed: boolean; finishedAt: string | null }): void;
+  onPage(page: { received: number; finishedAt: string | null }): void;
+  onChange(): void;
 }
 
 const storePage = (db: Db, { changes, cursor }: PullPage, finishedAt: string | null) =>
@@ -30,18 +31,38 @@ const storePage = (db: Db, { changes, cursor }: PullPage, finishedAt: string | n
     return written > 0;
   });
 
-export async function pullChanges({ db, api, signal, clock, onPage }: PullOptions): Promise<void> {
+/**
+ * Each change that is told makes the screens read again, so a long pull tells of one only when its
+ * pages have doubled, and at its end.
+ */
+function pacedChanges(onChange: () => void) {
+  let pages = 0;
+  let told = 0;
+  function tell() {
+    if (pages > told) onChange();
+    told = pages;
+  }
+  return { tell, add: () => ++pages >= 2 * told && tell() };
+}
+
+export async function pullChanges(options: PullOptions): Promise<void> {
+  const { db, api, signal, clock, onPage } = options;
+  const changes = pacedChanges(options.onChange);
   let request: Promise<PullPage> | null = api.pull(await readSyncState(db, 'cursor'), signal);
-  while (request) {
-    const page: PullPage = await request;
-    request = page.hasMore ? api.pull(page.cursor, signal) : null;
-    if (request) {
-      // It can fail while this page is stored. The next round's await reports that.
-      request.catch(() => {});
-      await nextTurn();
+  try {
+    while (request) {
+      const page: PullPage = await request;
+      request = page.hasMore ? api.pull(page.cursor, signal) : null;
+      if (request) {
+        // It can fail while this page is stored. The next round's await reports that.
+        request.catch(() => {});
+        await nextTurn();
+      }
+      const finishedAt = request ? null : clock().toISOString();
+      if (await storePage(db, page, finishedAt)) changes.add();
+      onPage({ received: page.changes.length, finishedAt });
     }
-    const finishedAt = request ? null : clock().toISOString();
-    const changed = await storePage(db, page, finishedAt);
-    onPage({ received: page.changes.length, changed, finishedAt });
+  } finally {
+    changes.tell();
   }
 }
