@@ -44,7 +44,7 @@ export async function restoreFromFile(onProgress: (share: number) => void) {
     if (!confirmed) return;
     const { copy, sync } = currentAccount();
     const written = await restoreBackup(copy, backup, onProgress);
-    afterChange();
+    void afterChange();
     sync.afterWrite();
     showNotice(
       written > 0 ? t('Backup restored') : t('Everything in this backup is already here.'),

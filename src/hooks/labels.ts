@@ -7,8 +7,9 @@ import {
   readLabels,
   readLabelsNamed,
 } from '@/db/reads/labels';
+import type { Db } from '@/db/tables';
 
-import { usePagedRead, useRead } from './reads';
+import { readAhead, readPageAhead, usePagedRead, useRead } from './reads';
 
 export const useHasLabels = () => useRead(['has labels'], hasLabels);
 
@@ -16,6 +17,7 @@ export const useLabels = (search: string) => usePagedRead('labels', search, read
 
 export const useLabelChoices = (search: string) =>
   usePagedRead('label choices', search, readLabelChoices);
+export const readLabelChoicesAhead = () => readPageAhead('label choices', '', readLabelChoices);
 
 /** `ids` in the answer says which have been read. */
 export const useLabelChoicesById = (ids: string[]) =>
@@ -25,7 +27,10 @@ export const useLabelChoicesById = (ids: string[]) =>
     true,
   );
 
-export const useLabel = (id: string) => useRead(['label', id], (db) => readLabel(db, id));
+const oneLabel = (id: string) => [['label', id], (db: Db) => readLabel(db, id)] as const;
+
+export const useLabel = (id: string) => useRead(...oneLabel(id));
+export const readLabelAhead = (id: string) => readAhead(...oneLabel(id));
 
 export const useLabelsNamed = (name: string) =>
   useRead(['labels named', name], (db) => readLabelsNamed(db, name));

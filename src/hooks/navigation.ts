@@ -1,7 +1,10 @@
 /** The ways between screens. */
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
-import { noteScreenInFront } from './reads';
+import { readLabelAhead, readLabelChoicesAhead } from './labels';
+import { readPitchAhead, readPitchesAhead } from './pitches';
+import { noteScreenInFront, waitBriefly } from './reads';
+import { readRecentTracksAhead, readTrackAhead } from './tracks';
 
 export type LogStart = {
   trackId?: string;
@@ -9,14 +12,25 @@ export type LogStart = {
   labelId?: string;
 };
 
-// `navigate` rather than `push`, so that a double tap opens a screen once.
-export const showPitch = (id: string) => router.navigate(`/pitch/${id}`);
-export const showTrack = (id: string) => router.navigate(`/track/${id}`);
-export const showLabel = (id: string) => router.navigate(`/label/${id}`);
-export const showQuickLog = (start: LogStart = {}) => {
+async function open(href: Href, ...reads: Promise<void>[]) {
+  await waitBriefly(...reads);
+  // Not `push`, so that a double tap opens a screen once.
+  router.navigate(href);
+}
+
+export const showPitch = (id: string) => open(`/pitch/${id}`, readPitchAhead(id));
+export const showTrack = (id: string) => open(`/track/${id}`, readTrackAhead(id));
+export const showLabel = (id: string) =>
+  open(`/label/${id}`, readLabelAhead(id), readPitchesAhead({ labelId: id }));
+
+export function showQuickLog(start: LogStart = {}) {
   noteScreenInFront();
-  router.navigate({ pathname: '/log', params: { ...start } });
-};
+  return open(
+    { pathname: '/log', params: start },
+    readRecentTracksAhead(),
+    readLabelChoicesAhead(),
+  );
+}
 
 /** A screen opened by its address has nothing behind it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));

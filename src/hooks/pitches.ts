@@ -1,20 +1,24 @@
 /** Queries for pitches. */
 import { countByDueDate, readDuePage } from '@/db/reads/due';
+import type { Page } from '@/db/reads/page';
 import {
   countByStatus,
   readPitchDetail,
   readPitchPage,
   type PitchFilter,
 } from '@/db/reads/pitches';
+import type { Db } from '@/db/tables';
 import type { Day } from '@/domain/days';
 import type { Pitch } from '@/domain/pitchState';
 
-import { usePagedRead, useRead } from './reads';
+import { readAhead, readPageAhead, usePagedRead, useRead } from './reads';
 
-export const usePitchPages = (filter: PitchFilter) =>
-  usePagedRead('pitches', filter, (db, _filter, { limit }, after?: Pitch) =>
-    readPitchPage(db, filter, limit, after),
-  );
+const pitchPage = (db: Db, filter: PitchFilter, { limit }: Page, after?: Pitch) =>
+  readPitchPage(db, filter, limit, after);
+
+export const usePitchPages = (filter: PitchFilter) => usePagedRead('pitches', filter, pitchPage);
+export const readPitchesAhead = (filter: PitchFilter) =>
+  readPageAhead('pitches', filter, pitchPage);
 
 export const useStatusCounts = ({ trackId, labelId, search = '' }: PitchFilter) =>
   useRead(
@@ -23,8 +27,10 @@ export const useStatusCounts = ({ trackId, labelId, search = '' }: PitchFilter) 
     true,
   );
 
-export const usePitchDetail = (id: string) =>
-  useRead(['pitch', id], (db) => readPitchDetail(db, id));
+const pitchDetail = (id: string) => [['pitch', id], (db: Db) => readPitchDetail(db, id)] as const;
+
+export const usePitchDetail = (id: string) => useRead(...pitchDetail(id));
+export const readPitchAhead = (id: string) => readAhead(...pitchDetail(id));
 
 export const useDuePages = (today: Day) => usePagedRead('due', today, readDuePage);
 

@@ -15,7 +15,6 @@ import {
   type LabelTerms,
   type PitchDraft,
 } from '@/domain/pitchDraft';
-import { currentVersionOf } from '@/domain/tracks';
 import { say } from '@/i18n';
 import { describeIssue } from '@/i18n/issues';
 import { useDefaultDays } from '@/store/profile';
@@ -23,10 +22,9 @@ import { useToday } from '@/store/today';
 
 import { useHeldLabels } from './heldLabels';
 import type { LogStart } from './navigation';
-import { useTrackWork } from './tracks';
+import { useTrackPicks } from './trackPicks';
 
 export type QuickLog = ReturnType<typeof useQuickLog>;
-export type TrackPick = QuickLog['picks'][number];
 
 const startingDraft = ({ trackId, versionId, labelId }: LogStart): PitchDraft => ({
   ...EMPTY_DRAFT,
@@ -40,29 +38,11 @@ export function useQuickLog(start: LogStart) {
   const [untouched, setUntouched] = useState(() => startingDraft(start));
   const [draft, setDraft] = useState(untouched);
   const { labels, hold, release } = useHeldLabels(start.labelId);
-  const trackIds = Object.keys(draft.tracks);
-  const work = useTrackWork(trackIds);
+  const { picks, allRead } = useTrackPicks(draft.tracks);
 
   const sentDate = draft.sentDate ?? today;
   const outcome = outcomeOf(draft, today);
   const note = noteInput.safeParse(draft.note, { error: describeIssue });
-
-  const picks = trackIds.flatMap((id) => {
-    const track = work?.tracks.find((choice) => choice.id === id);
-    if (!work || !track) return [];
-    const versions = work.versions.filter(({ trackId }) => trackId === id);
-    const current = currentVersionOf(track, versions);
-    const version = versions.find((each) => each.id === draft.tracks[id]) ?? current;
-    return [
-      {
-        track,
-        versions,
-        current,
-        version,
-        pitches: work.pitches.filter(({ trackId }) => trackId === id),
-      },
-    ];
-  });
 
   const recipients = labels.flatMap((label) => {
     const set = draft.labels[label.id];
@@ -84,7 +64,6 @@ export function useQuickLog(start: LogStart) {
     (misdated?.problem && `${misdated.name}: ${say(misdated.problem)}`) ??
     note.error?.issues[0]?.message;
 
-  const allRead = trackIds.every((id) => work?.trackIds.includes(id));
   const order: PitchOrder | null =
     count > 0 && allRead && versionIds.length === picks.length && !problem
       ? { versionIds, labels: recipients, sentDate, outcome, note: note.data ?? null }
@@ -96,6 +75,15 @@ export function useQuickLog(start: LogStart) {
       ...now,
       labels: { ...now.labels, [id]: { ...now.labels[id], ...terms } },
     }));
+  const toggleTrack = (id: string) =>
+    setDraft((now) => ({ ...now, tracks: toggled(now.tracks, id, null) }));
+  const pickVersion = (trackId: string, versionId: string | null) =>
+    setDraft((now) => ({ ...now, tracks: { ...now.tracks, [trackId]: versionId } }));
+  /** One that was typed, or found by a search, `leads` the list from then on. */
+  const toggleLabel = (label: LabelChoice, { leads }: { leads: boolean }) => {
+    hold(label, leads);
+    setDraft((now) => ({ ...now, labels: toggled(now.labels, label.id, {}) }));
+  };
 
   return {
     draft,
@@ -111,15 +99,9 @@ export function useQuickLog(start: LogStart) {
     unsaved: JSON.stringify(draft) !== JSON.stringify(untouched),
     change,
     setTerms,
-    toggleTrack: (id: string) =>
-      setDraft((now) => ({ ...now, tracks: toggled(now.tracks, id, null) })),
-    /** One that was typed, or found by a search, `leads` the list from then on. */
-    toggleLabel(label: LabelChoice, { leads }: { leads: boolean }) {
-      hold(label, leads);
-      setDraft((now) => ({ ...now, labels: toggled(now.labels, label.id, {}) }));
-    },
-    pickVersion: (trackId: string, versionId: string | null) =>
-      setDraft((now) => ({ ...now, tracks: { ...now.tracks, [trackId]: versionId } })),
+    toggleTrack,
+    toggleLabel,
+    pickVersion,
     startAnother() {
       const next = nextDraft(draft);
       setDraft(next);

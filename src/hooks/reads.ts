@@ -1,17 +1,19 @@
 /** Queries over the local copy. After a change, a screen reads again once it is in front. */
 import {
+  infiniteQueryOptions,
   keepPreviousData,
   QueryClient,
   skipToken,
   useInfiniteQuery,
   useQuery,
   type Query,
+  type QueryKey,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { FIRST_PAGE, type Page } from '@/db/reads/page';
 import type { Db } from '@/db/tables';
-import { useAccountStore } from '@/store/account';
+import { currentAccount, useAccountStore } from '@/store/account';
 
 export const localQueries = new QueryClient({
   defaultOptions: {
@@ -34,21 +36,29 @@ export async function refreshReads(leaving: boolean) {
   // A screen that opens later must not show the old rows first.
   localQueries.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
   await localQueries.invalidateQueries({ refetchType: 'none' });
-  if (leaving) for (const query of beneathForm) query.fetch().catch(() => {});
-  await localQueries.refetchQueries({ type: 'active', predicate: leaving ? isUnread : undefined });
+  await Promise.allSettled([
+    ...(leaving ? beneathForm.map((query) => query.fetch()) : []),
+    localQueries.refetchQueries({ type: 'active', predicate: leaving ? isUnread : undefined }),
+  ]);
 }
+
+const LONGEST_WAIT_MS = 60;
+
+/** A tap waits for its reads, so that its result is drawn once, but not for a busy database. */
+export const waitBriefly = (...reads: Promise<unknown>[]) =>
+  Promise.race([Promise.allSettled(reads), new Promise((end) => setTimeout(end, LONGEST_WAIT_MS))]);
 
 const useDb = () => useAccountStore(({ account }) => account?.copy.db);
 
 /** A screen out of sight makes its first read, so that it is ready, and no other. */
 const useEnabled = () => useIsFocused() || isUnread;
 
+type Read<T> = (db: Db) => Promise<T>;
+type PagedRead<Filter, T> = (db: Db, filter: Filter, page: Page, after?: T) => Promise<T[]>;
+type PageStart<Filter, T> = { filter: Filter; page: Page; after?: T };
+
 /** Undefined until read. `keepPrevious` holds the last answer on screen while a new key is read. */
-export function useRead<T>(
-  queryKey: unknown[],
-  read: ((db: Db) => Promise<T>) | null,
-  keepPrevious = false,
-) {
+export function useRead<T>(queryKey: QueryKey, read: Read<T> | null, keepPrevious = false) {
   const db = useDb();
   return useQuery({
     queryKey,
@@ -58,29 +68,43 @@ export function useRead<T>(
   }).data;
 }
 
-/** The last rows stay while a new filter is read, and `readFor` is the filter that they answer. */
-export function usePagedRead<Filter, T>(
+const pagedQuery = <Filter, T>(
+  db: Db | undefined,
   name: string,
   filter: Filter,
-  read: (db: Db, filter: Filter, page: Page, after?: T) => Promise<T[]>,
-) {
-  type Start = { filter: Filter; page: Page; after?: T };
-  const db = useDb();
-  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  read: PagedRead<Filter, T>,
+) =>
+  infiniteQueryOptions({
     queryKey: [name, filter],
     queryFn: db ? ({ pageParam }) => read(db, filter, pageParam.page, pageParam.after) : skipToken,
-    initialPageParam: { filter, page: FIRST_PAGE } as Start,
-    getNextPageParam: (rows: T[], _pages, { page: { limit, offset } }): Start | null =>
+    initialPageParam: { filter, page: FIRST_PAGE } as PageStart<Filter, T>,
+    getNextPageParam: (rows: T[], _, { page: { limit, offset } }): PageStart<Filter, T> | null =>
       rows.length < limit
         ? null
         : { filter, page: { limit, offset: offset + limit }, after: rows.at(-1) },
+  });
+
+/** The last rows stay while a new filter is read, and `readFor` is the filter that they answer. */
+export function usePagedRead<Filter, T>(name: string, filter: Filter, read: PagedRead<Filter, T>) {
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    ...pagedQuery(useDb(), name, filter, read),
     enabled: useEnabled(),
     placeholderData: keepPreviousData,
   });
   return {
     rows: data?.pages.flat(),
-    readFor: (data?.pageParams[0] as Start | undefined)?.filter ?? filter,
+    readFor: (data?.pageParams[0] as PageStart<Filter, T> | undefined)?.filter ?? filter,
     // Cancelling a running refresh would leave the earlier pages stale.
     loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
   };
 }
+
+/** For a screen that is about to open. It meets a failure again in its own read. */
+export const readAhead = <T>(queryKey: QueryKey, read: Read<T>) =>
+  localQueries.prefetchQuery({ queryKey, queryFn: () => read(currentAccount().copy.db) });
+
+export const readPageAhead = <Filter, T>(
+  name: string,
+  filter: Filter,
+  read: PagedRead<Filter, T>,
+) => localQueries.prefetchInfiniteQuery(pagedQuery(currentAccount().copy.db, name, filter, read));

@@ -11,7 +11,7 @@ import {
 } from '@/db/reads/tracks';
 import type { Db } from '@/db/tables';
 
-import { usePagedRead, useRead } from './reads';
+import { readAhead, usePagedRead, useRead } from './reads';
 
 async function readWork(db: Db, trackIds: string[]) {
   return {
@@ -29,21 +29,33 @@ export const useTracks = (search: string, archived: boolean) =>
 export const useTrackChoices = (search: string) =>
   usePagedRead('track choices', search, readTrackChoices);
 
-export const useFirstTrackChoices = (search: string | null, limit: number) =>
-  useRead(
-    ['first track choices', search, limit],
-    search === null ? null : (db) => readTrackChoices(db, search, { limit, offset: 0 }),
-    true,
-  );
+export const RECENT_TRACKS = 4;
+const FOUND_TRACKS = 8;
+
+const firstTracks = (search: string, limit: number) => (db: Db) =>
+  readTrackChoices(db, search, { limit, offset: 0 });
+
+/** One more than is shown, which tells whether there are others. */
+const recentTracks = [['recent tracks'], firstTracks('', RECENT_TRACKS + 1)] as const;
+
+export const useRecentTracks = () => useRead(...recentTracks);
+export const readRecentTracksAhead = () => readAhead(...recentTracks);
+
+export const useFoundTracks = (search: string) =>
+  useRead(['found tracks', search], search ? firstTracks(search, FOUND_TRACKS) : null, true);
 
 export const useTrackChoicesById = (ids: string[]) =>
   useRead(['track choices by id', ids], (db) => readTrackChoicesById(db, ids), true);
 
-export const useTrackDetail = (id: string) =>
-  useRead(['track', id], async (db) => {
-    const track = await readTrack(db, id);
-    return track && { track, ...(await readWork(db, [id])) };
-  });
+async function readTrackDetail(db: Db, id: string) {
+  const track = await readTrack(db, id);
+  return track && { track, ...(await readWork(db, [id])) };
+}
+
+const trackDetail = (id: string) => [['track', id], (db: Db) => readTrackDetail(db, id)] as const;
+
+export const useTrackDetail = (id: string) => useRead(...trackDetail(id));
+export const readTrackAhead = (id: string) => readAhead(...trackDetail(id));
 
 /** Some tracks with their versions and pitches. `trackIds` in the answer says which have been read. */
 export const useTrackWork = (trackIds: string[]) =>

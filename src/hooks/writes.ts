@@ -10,7 +10,7 @@ import { currentAccount, useAccountStore } from '@/store/account';
 import { showNotice } from '@/store/notices';
 
 import { loadProfile } from './profile';
-import { refreshReads } from './reads';
+import { refreshReads, waitBriefly } from './reads';
 import { rescheduleReminders } from './reminders';
 
 /** Sync shares the one connection, so the screen reads and paints first. */
@@ -23,10 +23,10 @@ const notSaved = (error: unknown) =>
   explain(error, t('Could not save. Nothing was changed. Check your free space and try again.'));
 
 /** After any change to the local copy, from this device or another. */
-export function afterChange({ leaving = false, keepsProfile = false } = {}) {
+export async function afterChange({ leaving = false, keepsProfile = false } = {}) {
   const db = useAccountStore.getState().account?.copy.db;
   if (db)
-    refreshReads(leaving)
+    await refreshReads(leaving)
       .then(() => (keepsProfile ? undefined : loadProfile(db)))
       .then(rescheduleReminders, console.warn);
 }
@@ -35,7 +35,8 @@ async function write(action: Action, undoableAs?: string, leaving = false): Prom
   const { copy, sync } = currentAccount();
   const receipt = await copy.write(action);
   if (receipt.length === 0) return receipt;
-  afterChange({ leaving, keepsProfile: receipt.every(({ table }) => table !== 'profile') });
+  const keepsProfile = receipt.every(({ table }) => table !== 'profile');
+  await waitBriefly(afterChange({ leaving, keepsProfile }));
   setTimeout(() => sync.afterWrite(), SYNC_DELAY_MS);
   if (undoableAs)
     showNotice(undoableAs, { label: t('Undo'), onPress: () => void commit(undo(receipt)) });

@@ -34,6 +34,7 @@ export default function PitchesRoute() {
   const none = totals !== undefined && Object.keys(totals).length === 0;
   const filtered = Object.values(filter).some(Boolean);
 
+  const change = (part: PitchFilter) => setFilter((now) => ({ ...now, ...part }));
   function clear() {
     search.current?.clear();
     setFilter({});
@@ -47,7 +48,7 @@ export default function PitchesRoute() {
           filter={filter}
           counts={counts}
           searchRef={search}
-          onChange={(part) => setFilter((now) => ({ ...now, ...part }))}
+          onChange={change}
           onClear={filtered ? clear : null}
         />
       )}

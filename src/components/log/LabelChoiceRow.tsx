@@ -19,42 +19,47 @@ import { dotted, say, t } from '@/i18n';
 import { useToday } from '@/store/today';
 import { space } from '@/theme/tokens';
 
-import { pastOf } from './labelPast';
+import { pastOf, type PastLine } from './labelPast';
 
 interface Props {
   label: LabelChoice;
-  log: QuickLog;
-  onPress: () => void;
+  onToggle: (label: LabelChoice) => void;
 }
 
-export function LabelChoiceRow({ label, log, onPress }: Props) {
+type CheckProps = Props & { past: PastLine[]; checked: boolean };
+
+const LabelCheck = ({ label, past, checked, onToggle }: CheckProps) => (
+  <Row
+    role="checkbox"
+    aria-checked={checked}
+    aria-label={dotted(label.name, ...past.map(({ text }) => text))}
+    leading={<LabelCircle name={label.name} />}
+    title={label.name}
+    badge={label.favorite && <FavouriteStar />}
+    mark={
+      <Icon
+        name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+        size={26}
+        tone={checked ? 'accent' : 'textFaint'}
+      />
+    }
+    onPress={() => onToggle(label)}
+  >
+    {past.map(({ text, warning }, line) => (
+      <Words key={line} kind="caption" tone={warning ? 'warning' : undefined}>
+        {text}
+      </Words>
+    ))}
+  </Row>
+);
+
+export function LabelChoiceRow({ label, log, onToggle }: Props & { log: QuickLog }) {
   const { id, name, submissionUrl } = label;
   const past = pastOf(id, log.picks, useToday());
   const terms = log.recipients.find(({ labelId }) => labelId === id);
   return (
     <View role="group" aria-label={name}>
-      <Row
-        role="checkbox"
-        aria-checked={!!terms}
-        aria-label={dotted(name, ...past.map(({ text }) => text))}
-        leading={<LabelCircle name={name} />}
-        title={name}
-        badge={label.favorite && <FavouriteStar />}
-        mark={
-          <Icon
-            name={terms ? 'checkmark-circle' : 'ellipse-outline'}
-            size={26}
-            tone={terms ? 'accent' : 'textFaint'}
-          />
-        }
-        onPress={onPress}
-      >
-        {past.map(({ text, warning }, line) => (
-          <Words key={line} kind="caption" tone={warning ? 'warning' : undefined}>
-            {text}
-          </Words>
-        ))}
-      </Row>
+      <LabelCheck label={label} past={past} checked={!!terms} onToggle={onToggle} />
       {terms && (
         <View style={styles.terms}>
           <View style={styles.gutter}>

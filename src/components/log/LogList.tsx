@@ -14,11 +14,12 @@ import { typedLabel, type LabelChoice } from '@/domain/pitchDraft';
 import { cleanLine, lettersOf, nameKey } from '@/domain/text';
 import { useLabelChoices } from '@/hooks/labels';
 import type { QuickLog } from '@/hooks/quickLog';
+import { useRecentTracks } from '@/hooks/tracks';
 import { t } from '@/i18n';
 import { describeIssue } from '@/i18n/issues';
 
 import { LabelChoiceRow } from './LabelChoiceRow';
-import { TrackSection, useRecentTracks } from './TrackSection';
+import { TrackSection } from './TrackSection';
 
 /** Saved labels that match are suggested before the typed name is offered as a new one. */
 const MATCHES_BEFORE_OFFER = 3;
@@ -38,6 +39,7 @@ function itemsFor(saved: LabelChoice[], leading: LabelChoice[], name: string): I
 }
 
 export function LogList({ log }: { log: QuickLog }) {
+  const { draft, picks, toggleTrack, toggleLabel, pickVersion } = log;
   const list = useRef<FlashListRef<Item>>(null);
   const tracksBox = useRef<ComponentRef<typeof View>>(null);
   const search = useRef<SearchBoxHandle>(null);
@@ -56,14 +58,20 @@ export function LogList({ log }: { log: QuickLog }) {
 
   // A search is for one label, so the box is left ready for the next.
   function toggle(label: LabelChoice) {
-    log.toggleLabel(label, { leads: !!readFor });
+    toggleLabel(label, { leads: !!readFor });
     if (readFor) search.current?.clear();
   }
 
   const header = (
     <>
       <View ref={tracksBox} collapsable={false}>
-        <TrackSection log={log} recent={recent} />
+        <TrackSection
+          recent={recent}
+          tracks={draft.tracks}
+          picks={picks}
+          toggleTrack={toggleTrack}
+          pickVersion={pickVersion}
+        />
       </View>
       <SectionTitle small title={t('Labels')} />
       <SearchBox
@@ -96,7 +104,7 @@ export function LogList({ log }: { log: QuickLog }) {
             onPress={() => toggle(typedLabel(item.offered))}
           />
         ) : (
-          <LabelChoiceRow label={item} log={log} onPress={() => toggle(item)} />
+          <LabelChoiceRow label={item} log={log} onToggle={toggle} />
         )
       }
     />

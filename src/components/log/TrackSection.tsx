@@ -11,45 +11,44 @@ import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
 import { Words } from '@/components/ui/Words';
 import type { TrackChoice } from '@/db/reads/tracks';
 import type { QuickLog } from '@/hooks/quickLog';
-import { useFirstTrackChoices, useTrackChoicesById } from '@/hooks/tracks';
+import { RECENT_TRACKS, useFoundTracks, useTrackChoicesById } from '@/hooks/tracks';
 import { t } from '@/i18n';
 import { space } from '@/theme/tokens';
 
 import { TrackTile } from './TrackTile';
 import { VersionChoice } from './VersionChoice';
 
-const RECENT_TILES = 4;
-const FOUND_TILES = 8;
-
 type OpenSheet = { kind: 'all' | 'track' } | { kind: 'version'; trackId: string } | null;
 
-/** One more than is shown, which tells whether there are others. */
-export const useRecentTracks = () => useFirstTrackChoices('', RECENT_TILES + 1);
+interface Props extends Pick<QuickLog, 'picks' | 'toggleTrack' | 'pickVersion'> {
+  recent: TrackChoice[];
+  tracks: QuickLog['draft']['tracks'];
+}
 
-export function TrackSection({ log, recent }: { log: QuickLog; recent: TrackChoice[] }) {
+export function TrackSection({ recent, tracks, picks, toggleTrack, pickVersion }: Props) {
   const search = useRef<SearchBoxHandle>(null);
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<OpenSheet>(null);
   const close = () => setSheet(null);
-  const ticked = Object.keys(log.draft.tracks);
+  const ticked = Object.keys(tracks);
 
   // A tile that was shown once keeps its place, whatever is ticked, added or synced later.
   const [placed, setPlaced] = useState<string[]>([]);
-  const recentIds = recent.slice(0, RECENT_TILES).map(({ id }) => id);
+  const recentIds = recent.slice(0, RECENT_TRACKS).map(({ id }) => id);
   const wanted = [...new Set([...placed, ...recentIds, ...ticked])];
   if (wanted.length > placed.length) setPlaced(wanted);
   const known = [...recent, ...(useTrackChoicesById(wanted) ?? [])];
 
   const searching = query.trim() !== '';
-  const found = useFirstTrackChoices(searching ? query : null, FOUND_TILES);
+  const found = useFoundTracks(query.trim());
   const tiles =
     searching && found
       ? found
       : wanted
           .flatMap((id) => known.find((track) => track.id === id) ?? [])
           .filter(({ id, archived }) => !archived || ticked.includes(id));
-  const pickOf = (id: string) => log.picks.find(({ track }) => track.id === id);
-  const hasMore = recent.length > RECENT_TILES;
+  const pickOf = (id: string) => picks.find(({ track }) => track.id === id);
+  const hasMore = recent.length > RECENT_TRACKS;
 
   return (
     <View>
@@ -78,15 +77,15 @@ export function TrackSection({ log, recent }: { log: QuickLog; recent: TrackChoi
             track={track}
             versionLabel={pickOf(track.id)?.version?.label}
             checked={ticked.includes(track.id)}
-            onPress={() => log.toggleTrack(track.id)}
+            onToggle={toggleTrack}
           />
         ))}
       </View>
-      {log.picks.map((pick) => (
+      {picks.map((pick) => (
         <VersionChoice
           key={pick.track.id}
           pick={pick}
-          onPick={(versionId) => log.pickVersion(pick.track.id, versionId)}
+          onPick={(versionId) => pickVersion(pick.track.id, versionId)}
           onAdd={() => setSheet({ kind: 'version', trackId: pick.track.id })}
         />
       ))}
@@ -95,7 +94,7 @@ export function TrackSection({ log, recent }: { log: QuickLog; recent: TrackChoi
         <TrackPicker
           title={t('All tracks')}
           chosenIds={ticked}
-          onPick={({ id }) => log.toggleTrack(id)}
+          onPick={({ id }) => toggleTrack(id)}
           onClose={close}
         />
       )}
@@ -105,7 +104,7 @@ export function TrackSection({ log, recent }: { log: QuickLog; recent: TrackChoi
           onClose={close}
           onAdded={(trackId) => {
             search.current?.clear();
-            log.pickVersion(trackId, null);
+            pickVersion(trackId, null);
             setSheet({ kind: 'version', trackId });
           }}
         />
@@ -114,7 +113,7 @@ export function TrackSection({ log, recent }: { log: QuickLog; recent: TrackChoi
         <VersionFormSheet
           trackId={sheet.trackId}
           siblings={pickOf(sheet.trackId)?.versions ?? []}
-          onAdded={(versionId) => log.pickVersion(sheet.trackId, versionId)}
+          onAdded={(versionId) => pickVersion(sheet.trackId, versionId)}
           onClose={close}
         />
       )}

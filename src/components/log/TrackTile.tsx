@@ -16,10 +16,10 @@ interface Props {
   /** The version that would be pitched, where it is not the current one. */
   versionLabel?: string;
   checked: boolean;
-  onPress: () => void;
+  onToggle: (id: string) => void;
 }
 
-export function TrackTile({ track, versionLabel, checked, onPress }: Props) {
+export function TrackTile({ track, versionLabel, checked, onToggle }: Props) {
   // Beside a version, "Accepted" would read as that version's, and it may have been another.
   const subtitle = track.accepted
     ? STATUS_NAMES.accepted
@@ -31,7 +31,7 @@ export function TrackTile({ track, versionLabel, checked, onPress }: Props) {
         role="checkbox"
         aria-checked={checked}
         aria-label={dotted(track.title, subtitle)}
-        onPress={onPress}
+        onPress={() => onToggle(track.id)}
         style={[styles.tile, checked && styles.checked]}
       >
         <TrackArtwork id={track.id} title={track.title} size={48} />

@@ -7,7 +7,7 @@ import { Hint } from '@/components/ui/blocks';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Words } from '@/components/ui/Words';
 import { shortened } from '@/domain/text';
-import type { TrackPick } from '@/hooks/quickLog';
+import type { TrackPick } from '@/hooks/trackPicks';
 import { dotted, t } from '@/i18n';
 import { space } from '@/theme/tokens';
 

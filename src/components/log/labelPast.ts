@@ -2,7 +2,7 @@
 import type { Day } from '@/domain/days';
 import type { Pitch } from '@/domain/pitchState';
 import { shortened } from '@/domain/text';
-import type { TrackPick } from '@/hooks/quickLog';
+import type { TrackPick } from '@/hooks/trackPicks';
 import { dotted, t } from '@/i18n';
 import { dayAlone, shortDay } from '@/i18n/dates';
 import { STATUS_NAMES } from '@/i18n/terms';
@@ -14,6 +14,10 @@ export interface PastLine {
   warning?: boolean;
 }
 
+// Most rows get one of these, and need no redraw while it stays the same.
+const NO_TRACK: PastLine[] = [];
+const NOT_SENT: PastLine[] = [{ text: t('Not sent') }];
+
 function duplicateWarning({ sentDate }: Pitch, version: string, today: Day) {
   return sentDate === today
     ? t('{{version}} was already sent here today', { version })
@@ -24,6 +28,7 @@ function duplicateWarning({ sentDate }: Pitch, version: string, today: Day) {
 }
 
 export function pastOf(labelId: string, picks: TrackPick[], today: Day): PastLine[] {
+  if (picks.length === 0) return NO_TRACK;
   const lines = picks.flatMap(({ track, version, pitches }): PastLine[] => {
     const prefix = picks.length > 1 ? `${shortened(track.title, 24)}: ` : '';
     const sent = pitches.filter((pitch) => pitch.labelId === labelId);
@@ -43,5 +48,5 @@ export function pastOf(labelId: string, picks: TrackPick[], today: Day): PastLin
       });
     return told;
   });
-  return picks.length > 0 && lines.length === 0 ? [{ text: t('Not sent') }] : lines;
+  return lines.length === 0 ? NOT_SENT : lines;
 }

@@ -6,7 +6,7 @@ import { TrackPicker } from '@/components/tracks/TrackPicker';
 import { Chip, ChipStrip, ChipWrap } from '@/components/ui/Chip';
 import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
 import type { PitchFilter, StatusCounts } from '@/db/reads/pitches';
-import { STATUSES } from '@/domain/rows';
+import { STATUSES, type Status } from '@/domain/rows';
 import { t } from '@/i18n';
 import { STATUS_NAMES } from '@/i18n/terms';
 
@@ -19,12 +19,24 @@ interface Props {
   searchRef: Ref<SearchBoxHandle>;
 }
 
+interface StatusChipProps extends Pick<Props, 'onChange'> {
+  /** None for "All". */
+  status?: Status;
+  count: number | undefined;
+  checked: boolean;
+}
+
+function StatusChip({ status, count, checked, onChange }: StatusChipProps) {
+  const name = status ? STATUS_NAMES[status] : t('All');
+  const label = count === undefined ? name : `${name} ${count}`;
+  return <Chip label={label} checked={checked} onPress={() => onChange({ status })} />;
+}
+
 export function PitchFilters({ filter, counts, onChange, onClear, searchRef }: Props) {
   const [picking, setPicking] = useState<'track' | 'label' | null>(null);
   const [names, setNames] = useState({ track: '', label: '' });
   const { status, trackId, labelId } = filter;
   const total = Object.values(counts ?? {}).reduce((sum, count) => sum + count, 0);
-  const counted = (name: string, count = 0) => (counts ? `${name} ${count}` : name);
 
   const pickerChip = (
     kind: 'track' | 'label',
@@ -53,17 +65,14 @@ export function PitchFilters({ filter, counts, onChange, onClear, searchRef }: P
         onChange={(search) => onChange({ search })}
       />
       <ChipStrip>
-        <Chip
-          label={counted(t('All'), total)}
-          checked={!status}
-          onPress={() => onChange({ status: undefined })}
-        />
+        <StatusChip count={counts && total} checked={!status} onChange={onChange} />
         {STATUSES.map((each) => (
-          <Chip
+          <StatusChip
             key={each}
-            label={counted(STATUS_NAMES[each], counts?.[each])}
+            status={each}
+            count={counts && (counts[each] ?? 0)}
             checked={status === each}
-            onPress={() => onChange({ status: each })}
+            onChange={onChange}
           />
         ))}
       </ChipStrip>

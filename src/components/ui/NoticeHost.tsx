@@ -1,11 +1,12 @@
 /** Shows the message at the bottom: natively where the build can, else through Paper. */
-import { useEffect, useSyncExternalStore } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/lib/announcement';
 import { useCovered } from '@/lib/FocusScope';
+import { useKeyboardHeight } from '@/lib/keyboard';
 import { nativeSnackbar } from '@/lib/nativeSnackbar';
 import { clearNotice, useNoticeStore, type Notice } from '@/store/notices';
 import { corner, palette, TOUCH_SIZE, typeface } from '@/theme/tokens';
@@ -13,18 +14,10 @@ import { corner, palette, TOUCH_SIZE, typeface } from '@/theme/tokens';
 /** Long enough to reach Undo, or to read a reason. */
 const durationOf = ({ text, action }: Notice) => (action || text.length > 40 ? 8000 : 3000);
 
-function watchKeyboard(onChange: () => void) {
-  const listeners = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => listeners.forEach((listener) => listener.remove());
-}
-
 function NativeNotice({ bar }: { bar: NonNullable<typeof nativeSnackbar> }) {
   const { notice, clearance } = useNoticeStore();
   const { bottom } = useSafeAreaInsets();
-  const keyboard = useSyncExternalStore(watchKeyboard, () => Keyboard.metrics()?.height ?? 0);
+  const keyboard = useKeyboardHeight();
   // Android's bar keeps clear of the system's bar and the keyboard by itself. On iOS it does not.
   const lift = Platform.OS === 'ios' ? bottom + keyboard : keyboard > 0 ? bottom : 0;
   const marginBottom = Math.round(clearance + lift);

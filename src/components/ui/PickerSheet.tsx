@@ -27,6 +27,8 @@ interface Props<Item> extends PickerProps<Item> {
 
 export function PickerSheet<Item extends { id: string }>(props: Props<Item>) {
   const { title, rows, loadMore, onSearch, describe, chosenIds, onPick, onClose } = props;
+  // Drawing an empty sheet first would only hold up the read.
+  if (!rows) return null;
   const header = (
     <>
       <CloseBar title={title} onClose={onClose} />
@@ -38,7 +40,7 @@ export function PickerSheet<Item extends { id: string }>(props: Props<Item>) {
       <ScrollList
         data={rows}
         onEndReached={loadMore}
-        ListEmptyComponent={rows && <EmptyState icon="search" title={t('Nothing matches')} />}
+        ListEmptyComponent={<EmptyState icon="search" title={t('Nothing matches')} />}
         renderItem={({ item }) => (
           <Row
             {...describe(item)}

@@ -42,18 +42,23 @@ export function Row({
 }: Props) {
   const Body = tap.onPress ? Tappable : View;
   const stacked = useLargeText() && !!controls;
+  const name = !!title && (
+    <Words kind="name" numberOfLines={titleLines} style={styles.title}>
+      {title}
+    </Words>
+  );
   return (
     <View style={stacked ? styles.stack : styles.row}>
       <Body style={[styles.body, !stacked && styles.fill]} {...tap}>
         {!stacked && leading}
         <View style={styles.lines}>
-          {!!title && (
+          {badge ? (
             <View style={styles.titleLine}>
-              <Words kind="name" numberOfLines={titleLines} style={styles.title}>
-                {title}
-              </Words>
+              {name}
               {badge}
             </View>
+          ) : (
+            name
           )}
           {!!subtitle && <Words kind="caption">{subtitle}</Words>}
           {!!detail && (

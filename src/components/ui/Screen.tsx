@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNoticeStore } from '@/store/notices';
 import { palette, space, TOUCH_SIZE } from '@/theme/tokens';
 
-export const TABS_HEIGHT = 60;
+import { TABS_HEIGHT } from './TabBar';
+
 export const FLOATING_HEIGHT = TOUCH_SIZE + space.lg;
 
 interface Props {

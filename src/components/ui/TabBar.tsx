@@ -1,0 +1,57 @@
+/** The bar of the five tabs. The router's own redraws every tab on any navigation. */
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '@/i18n';
+import { useKeyboardHeight } from '@/lib/keyboard';
+import { palette } from '@/theme/tokens';
+
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+export const TABS_HEIGHT = 60;
+
+export const TABS = [
+  { name: 'index', href: '/', title: t('Today'), icon: 'today' },
+  { name: 'pitches', href: '/pitches', title: t('Pitches'), icon: 'paper-plane' },
+  { name: 'tracks', href: '/tracks', title: t('Tracks'), icon: 'musical-notes' },
+  { name: 'labels', href: '/labels', title: t('Labels'), icon: 'albums' },
+  { name: 'settings', href: '/settings', title: t('Settings'), icon: 'settings' },
+] as const;
+
+function Tab({ href, title, icon, selected }: (typeof TABS)[number] & { selected: boolean }) {
+  const tone = selected ? 'text' : 'textSoft';
+  return (
+    <Tappable
+      role="tab"
+      aria-label={title}
+      aria-selected={selected}
+      onPress={() => router.navigate(href)}
+      style={styles.tab}
+    >
+      <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
+      <Words kind="caption" tone={tone} allowFontScaling={false} numberOfLines={1}>
+        {title}
+      </Words>
+    </Tappable>
+  );
+}
+
+export function TabBar({ current }: { current: string | undefined }) {
+  const { bottom } = useSafeAreaInsets();
+  if (useKeyboardHeight() > 0) return null;
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
+      {TABS.map((tab) => (
+        <Tab key={tab.name} {...tab} selected={tab.name === current} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', backgroundColor: palette.page },
+  tab: { flex: 1, height: TABS_HEIGHT, alignItems: 'center', gap: 2 },
+});
