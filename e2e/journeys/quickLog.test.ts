@@ -210,6 +210,7 @@ test('old pitches take an outcome, stay off Today, and keep the tracks and date 
   await app.tick('Salt Cellar');
   await app.tap('Outcome: No outcome yet');
   await app.choose('No Response');
+  await app.see('Closed today');
   await app.tap('Save');
   await app.tap(/^Deep Field/);
   await app.seeInOrder(/^(20 Oct|1 Oct)/, ['20 Oct · after 19 days', '1 Oct']);

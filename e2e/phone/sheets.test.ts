@@ -53,6 +53,17 @@ test('a sheet keeps clear of the status bar, the home bar and the keyboard', asy
   await app.until(() => styleOf(frame).paddingBottom, 0);
 });
 
+test('the tab bar keeps clear of the home bar, and makes way for the keyboard', async ({ app }) => {
+  await app.start();
+  await app.setInsets(47, 34);
+  const bar = around(screen.getByLabelText('Settings'), ({ props }) => props.role === 'tablist');
+  expect(styleOf(bar).paddingBottom).toBe(34);
+  await app.setKeyboard(300);
+  await app.seeControls('tab', /./, []);
+  await app.setKeyboard(0);
+  await app.seeControls('tab', /./, ['Today'], { selected: true });
+});
+
 test('a sheet takes the keyboard from the field that it covers', async ({ app }) => {
   await app.start(catalogue);
   await app.tap('Log pitch');

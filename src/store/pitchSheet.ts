@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import type { Pitch } from '@/domain/pitchState';
 
 interface OpenSheet {
-  kind: 'response' | 'postpone' | 'followedUp' | 'reopen';
+  kind: 'response' | 'postpone' | 'chase' | 'followedUp' | 'reopen';
   pitch: Pitch;
   /** What was typed in the sheet that this one replaces. */
   note: string;

@@ -43,7 +43,7 @@ export default function PitchRoute() {
     <HeroPage
       title={labelName}
       colourId={pitch.trackId}
-      collapseAt={60}
+      collapseAt={24}
       menu={[
         { icon: 'create-outline', label: t('Edit pitch'), onPress: () => setEditing(true) },
         { icon: 'trash-outline', tone: 'error', label: t('Delete pitch'), onPress: remove },

@@ -49,6 +49,7 @@ export function LogFooter({ log, failure, onSave, onSaveAndAdd }: Props) {
         {outcome && (
           <ReplyDateField
             sentDate={sentDate}
+            silent={outcome.status === 'no_response'}
             value={outcome.respondedAt}
             onChange={(respondedAt) => change({ respondedAt })}
           />

@@ -1,4 +1,6 @@
 /** A pitch on Today, with what can be done about it. */
+import { useWindowDimensions } from 'react-native';
+
 import { Card } from '@/components/ui/blocks';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { useLargeText } from '@/components/ui/largeText';
@@ -14,11 +16,23 @@ import { useToday } from '@/store/today';
 import { PitchArtwork } from './PitchRow';
 import { Badge } from './StatusPill';
 
+/** The least width that holds the three chips on one line. */
+const CHIPS_WIDTH = 360;
+
 export function DueCard({ pitch, overdue }: { pitch: Pitch; overdue: boolean }) {
   const count = daysBetween(pitch.sentDate, useToday());
   const sent = count > 0 ? t('sent {{count}} days ago', { count }) : t('sent today');
   const interested = pitch.status === 'interested' && STATUS_NAMES.interested;
   const large = useLargeText();
+  const narrow = useWindowDimensions().width < CHIPS_WIDTH && !large;
+  const more = (
+    <Chip
+      icon="ellipsis-horizontal"
+      label=""
+      name={t('More actions')}
+      onPress={() => openPitchSheet('chase', pitch)}
+    />
+  );
   const badge = overdue && <Badge label={t('Overdue')} tone="warning" />;
   return (
     <Card>
@@ -27,14 +41,16 @@ export function DueCard({ pitch, overdue }: { pitch: Pitch; overdue: boolean }) 
         title={pitch.labelName}
         subtitle={trackAndVersion(pitch.trackTitle, pitch.versionLabel)}
         detail={dotted(interested, sent)}
-        mark={!large && badge}
+        mark={!large && !narrow && badge}
+        controls={narrow && more}
         onPress={() => showPitch(pitch.id)}
       >
-        {large && <ChipWrap>{badge}</ChipWrap>}
+        {(large || narrow) && <ChipWrap>{badge}</ChipWrap>}
       </Row>
       <ChipWrap>
         <Chip label={t('Mark response')} onPress={() => openPitchSheet('response', pitch)} />
         <Chip label={t('Postpone')} onPress={() => openPitchSheet('postpone', pitch)} />
+        {!narrow && more}
       </ChipWrap>
     </Card>
   );

@@ -10,14 +10,18 @@ import { laterDay, plusDays, type Day } from '@/domain/days';
 import { noteForm } from '@/domain/forms';
 import { nextFollowUpProblem } from '@/domain/pitchDates';
 import type { Pitch } from '@/domain/pitchState';
+import { shortened } from '@/domain/text';
 import { useSchemaForm } from '@/hooks/forms';
 import { useLabel } from '@/hooks/labels';
+import { useSentTogether } from '@/hooks/sentTogether';
 import { dotted, t } from '@/i18n';
+import { trackAndVersion } from '@/i18n/terms';
 import { closePitchSheet } from '@/store/pitchSheet';
 import { useDefaultDays } from '@/store/profile';
 import { useToday } from '@/store/today';
 
 import { FollowUpField } from './dateFields';
+import { SentTogetherSwitch } from './SentTogetherSwitch';
 
 const KINDS = {
   followedUp: { title: t('I followed up'), done: t('Follow-up recorded'), action: markFollowedUp },
@@ -35,6 +39,7 @@ export function NextFollowUpSheet({ kind, pitch, note }: Props) {
   const today = useToday();
   const defaultDays = useDefaultDays();
   const label = useLabel(pitch.labelId);
+  const together = useSentTogether(pitch);
   const { form } = useSchemaForm(noteForm, { note });
   const [chosen, setChosen] = useState<Day | null>(null);
   const next =
@@ -44,12 +49,17 @@ export function NextFollowUpSheet({ kind, pitch, note }: Props) {
     <FormSheet
       title={title}
       form={form}
-      action={(values) => action(pitch.id, next, values.note)}
-      undoableAs={done}
+      action={(values) => together.action((id) => action(id, next, values.note))}
+      undoableAs={together.message(done)}
       blocked={label === undefined}
       onClose={closePitchSheet}
     >
-      <Words tone="textSoft">{dotted(pitch.labelName, pitch.trackTitle, pitch.versionLabel)}</Words>
+      <Words tone="textSoft">
+        {dotted(
+          shortened(pitch.labelName, 40),
+          trackAndVersion(pitch.trackTitle, pitch.versionLabel),
+        )}
+      </Words>
       <FormField
         control={form.control}
         field="note"
@@ -65,6 +75,7 @@ export function NextFollowUpSheet({ kind, pitch, note }: Props) {
           onChange={setChosen}
         />
       </ChipWrap>
+      <SentTogetherSwitch {...together} />
     </FormSheet>
   );
 }

@@ -10,25 +10,30 @@ import type { Day } from '@/domain/days';
 import { nextFollowUpProblem } from '@/domain/pitchDates';
 import type { Pitch } from '@/domain/pitchState';
 import { POSTPONE_PRESETS, postponedBy } from '@/domain/responses';
+import { useSentTogether } from '@/hooks/sentTogether';
 import { useSave } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { dayInSentence, longDay } from '@/i18n/dates';
-import { closePitchSheet, openPitchSheet } from '@/store/pitchSheet';
+import { closePitchSheet } from '@/store/pitchSheet';
 import { useDefaultDays } from '@/store/profile';
 import { useToday } from '@/store/today';
 
 import { PitchSheetHeader } from './PitchSheetHeader';
+import { SentTogetherSwitch } from './SentTogetherSwitch';
 
 export function PostponeSheet({ pitch }: { pitch: Pitch }) {
   const today = useToday();
   const defaultDays = useDefaultDays();
   const [choosing, setChoosing] = useState(false);
   const { save, problem } = useSave();
+  // One with a later date of its own would be brought forward.
+  const together = useSentTogether(pitch, (other) => other.followUpDate === pitch.followUpDate);
   const dayAfter = (days: number) => postponedBy(pitch, days, defaultDays, today);
 
   async function postpone(to: Day) {
     const done = t('Follow up {{day}}', { day: dayInSentence(to, today) });
-    if (await save(postponePitch(pitch.id, to), done)) closePitchSheet();
+    const action = together.action((id) => postponePitch(id, to));
+    if (await save(action, together.message(done))) closePitchSheet();
   }
 
   return (
@@ -38,6 +43,7 @@ export function PostponeSheet({ pitch }: { pitch: Pitch }) {
         header={<PitchSheetHeader pitch={pitch} onClose={closePitchSheet} />}
         onClose={closePitchSheet}
       >
+        <SentTogetherSwitch {...together} />
         <Hint text={problem} />
         {POSTPONE_PRESETS.map((count) => (
           <MenuRow
@@ -52,11 +58,6 @@ export function PostponeSheet({ pitch }: { pitch: Pitch }) {
           icon="calendar-outline"
           label={t('Choose a date')}
           onPress={() => setChoosing(true)}
-        />
-        <MenuRow
-          icon="arrow-redo-outline"
-          label={t('I followed up')}
-          onPress={() => openPitchSheet('followedUp', pitch)}
         />
       </Sheet>
       {choosing && (

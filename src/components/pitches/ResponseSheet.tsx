@@ -13,6 +13,7 @@ import { noteForm } from '@/domain/forms';
 import type { Pitch } from '@/domain/pitchState';
 import { RESPONSES, type ResponseStatus } from '@/domain/rows';
 import { useGuardedClose, useSchemaForm } from '@/hooks/forms';
+import { useSentTogether } from '@/hooks/sentTogether';
 import { useSave } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { STATUS_NAMES } from '@/i18n/terms';
@@ -21,6 +22,7 @@ import { useToday } from '@/store/today';
 
 import { ReplyDateField } from './dateFields';
 import { PitchSheetHeader } from './PitchSheetHeader';
+import { SentTogetherSwitch } from './SentTogetherSwitch';
 import { STATUS_LOOKS } from './StatusPill';
 
 export function ResponseSheet({ pitch }: { pitch: Pitch }) {
@@ -29,6 +31,7 @@ export function ResponseSheet({ pitch }: { pitch: Pitch }) {
   const { isDirty } = useFormState({ control: form.control });
   const [onDate, setOnDate] = useState<Day | null>(null);
   const { save, problem } = useSave();
+  const together = useSentTogether(pitch);
   const leave = useGuardedClose(isDirty, closePitchSheet);
 
   const mark = (status: ResponseStatus) =>
@@ -37,7 +40,8 @@ export function ResponseSheet({ pitch }: { pitch: Pitch }) {
         status === pitch.status
           ? t('Note added')
           : t('{{label}}: {{status}}', { label: pitch.labelName, status: STATUS_NAMES[status] });
-      if (await save(markResponse(pitch.id, { status, note, onDate }), done)) closePitchSheet();
+      const action = together.action((id) => markResponse(id, { status, note, onDate }));
+      if (await save(action, together.message(done))) closePitchSheet();
     })();
 
   return (
@@ -56,6 +60,7 @@ export function ResponseSheet({ pitch }: { pitch: Pitch }) {
       <ChipWrap>
         <ReplyDateField sentDate={pitch.sentDate} value={onDate ?? today} onChange={setOnDate} />
       </ChipWrap>
+      <SentTogetherSwitch {...together} />
       <Hint text={problem} />
       {RESPONSES.map((status) => (
         <MenuRow

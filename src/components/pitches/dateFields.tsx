@@ -31,13 +31,20 @@ export function SentDateField(props: Props) {
   );
 }
 
-export function ReplyDateField({ sentDate, ...props }: Props & { sentDate: Day }) {
+interface ReplyProps extends Props {
+  sentDate: Day;
+  /** The label never replied, and this is the day that the producer gave up. */
+  silent?: boolean;
+}
+
+export function ReplyDateField({ sentDate, silent, ...props }: ReplyProps) {
   const today = useToday();
+  const when = { day: dayInSentence(props.value, today) };
   return (
     <DateField
       {...props}
-      title={t('Reply date')}
-      label={t('Replied {{day}}', { day: dayInSentence(props.value, today) })}
+      title={silent ? t('Closing date') : t('Reply date')}
+      label={silent ? t('Closed {{day}}', when) : t('Replied {{day}}', when)}
       shortcuts={recentDays(today).filter(({ day }) => day >= sentDate)}
       check={(day) => replyDateProblem(day, sentDate, today)}
     />

@@ -1,8 +1,8 @@
 /** Pill chips. Paper's own is too low for a thumb, and cannot tell a browser that it is checked. */
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { corner, palette, space } from '@/theme/tokens';
+import { COLUMN_WIDTH, corner, palette, space } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { useLargeText } from './largeText';
@@ -38,9 +38,11 @@ export function Chip({ label, onPress, name, icon, opens, filled, checked, role,
     >
       <View style={[styles.chip, accented && styles.accented]}>
         {icon && <Icon name={icon} size={16} tone={ink} />}
-        <Words kind="label" tone={ink} numberOfLines={large ? 2 : 1} style={styles.label}>
-          {label}
-        </Words>
+        {!!label && (
+          <Words kind="label" tone={ink} numberOfLines={large ? 2 : 1} style={styles.label}>
+            {label}
+          </Words>
+        )}
         {opens && <Icon name="chevron-down" size={14} tone={ink} />}
       </View>
     </Tappable>
@@ -51,18 +53,21 @@ export const ChipWrap = ({ children }: { children: ReactNode }) => (
   <View style={styles.wrap}>{children}</View>
 );
 
-/** One line that scrolls sideways, out to the screen's edges. */
-export const ChipStrip = ({ children }: { children: ReactNode }) => (
-  <ScrollView
-    horizontal
-    showsHorizontalScrollIndicator={false}
-    keyboardShouldPersistTaps="handled"
-    style={styles.strip}
-    contentContainerStyle={styles.stripContent}
-  >
-    {children}
-  </ScrollView>
-);
+/** One line that scrolls sideways, out to the screen's edges. A mouse cannot, so a wide window wraps. */
+export function ChipStrip({ children }: { children: ReactNode }) {
+  if (useWindowDimensions().width > COLUMN_WIDTH) return <ChipWrap>{children}</ChipWrap>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 const styles = StyleSheet.create({
   target: { maxWidth: 260, flexShrink: 1 },

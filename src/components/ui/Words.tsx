@@ -17,6 +17,8 @@ export const Words = ({ kind = 'body', tone, style, ...rest }: Props) => (
 
 const font = (size: number, face: keyof typeof typeface, color: string = palette.text) => ({
   color,
+  // In a browser's row, a long word would otherwise run off the screen.
+  minWidth: 0,
   fontFamily: typeface[face],
   fontSize: size,
   lineHeight: Math.round(size * (size > typeSize.lg ? 1.2 : 1.35)),

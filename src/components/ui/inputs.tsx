@@ -70,7 +70,7 @@ export function SearchBox({ name, placeholder = name, onChange, onFocus, ref }: 
         enterKeyHint="search"
         keyboardAppearance="dark"
         selectionColor={palette.accent}
-        style={styles.searchText}
+        style={[styles.searchText, !text && styles.withoutClear]}
       />
       <View style={styles.searchIcon}>
         <Icon name="search" size={20} />
@@ -86,16 +86,18 @@ export function SearchBox({ name, placeholder = name, onChange, onFocus, ref }: 
 
 interface SwitchProps {
   label: string;
+  detail?: string;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The whole row is the switch, so it is drawn here rather than nesting a second control. */
-export const SwitchRow = ({ label, value, onChange }: SwitchProps) => (
+export const SwitchRow = ({ label, detail, value, onChange }: SwitchProps) => (
   <Row
     role="switch"
     aria-checked={value}
     title={label}
+    subtitle={detail}
     onPress={() => onChange(!value)}
     mark={
       <View style={[styles.track, value && styles.trackOn]}>
@@ -127,6 +129,7 @@ const styles = StyleSheet.create({
     fontFamily: typeface.regular,
     fontSize: typeSize.md,
   },
+  withoutClear: { paddingRight: 0 },
   searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
   track: { width: 48, padding: 3, borderRadius: corner.pill, backgroundColor: palette.textFaint },

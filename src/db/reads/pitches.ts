@@ -94,6 +94,13 @@ export const readPitchesOfTracks = (db: Db, trackIds: string[]): Promise<Pitch[]
 export const readPitchesById = (db: Db, ids: string[]): Promise<Pitch[]> =>
   withNames(shownPitches(db).where('id', 'in', listOf(ids))).execute();
 
+/** The other pitches that went to this one's label on the same day, and stand as it does. */
+export const readSentTogether = (db: Db, { id, labelId, sentDate, status }: Pitch) =>
+  newestFirst(matching(db, { labelId, status }))
+    .where('sentDate', '=', sentDate)
+    .where('id', '!=', id)
+    .execute();
+
 export async function readPitchDetail(db: Db, id: string) {
   const [pitch] = await readPitchesById(db, [id]);
   if (!pitch) return null;

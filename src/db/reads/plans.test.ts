@@ -1,7 +1,13 @@
 import { countByDueDate, readDuePage } from './due';
 import { readLabelChoices, readLabels } from './labels';
 import { FIRST_PAGE } from './page';
-import { countByStatus, readPitchDetail, readPitchesOfTracks, readPitchPage } from './pitches';
+import {
+  countByStatus,
+  readPitchDetail,
+  readPitchesOfTracks,
+  readPitchPage,
+  readSentTogether,
+} from './pitches';
 import { readTrackChoices, readTracks, readVersions, readVersionsWithLink } from './tracks';
 import { openDevice } from '../testing/device';
 import { openNodeFile } from '../testing/nodeFile';
@@ -39,6 +45,7 @@ test.each([
   ['a search', 'eventsWithNotes', (db) => countByStatus(db, { search: 'x' })],
   ['a search’s counts', 'PRIMARY KEY (rowid', (db) => countByStatus(db, { search: 'xy' })],
   ['a pitch', 'eventsByPitch', (db) => readPitchDetail(db, pitch.id)],
+  ['pitches sent together', 'pitchesByStatus', (db) => readSentTogether(db, pitch)],
   ['Today', 'pitchesByStatus', (db) => readDuePage(db, '2027-01-06', FIRST_PAGE)],
   ['the due counts', 'pitchesByStatus', (db) => countByDueDate(db, '2027-01-06')],
   ['Tracks', 'pitchesByTrack', readTracks],
