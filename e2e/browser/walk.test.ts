@@ -111,6 +111,28 @@ test('a typed label’s offer stays in sight once the keyboard has shrunk Quick 
   await expect(page.getByText('Save label “Paper Moon”')).toBeInViewport({ ratio: 1 });
 });
 
+test('a form or screen that closes is never drawn with the result of its own save', async ({
+  app,
+  page,
+}) => {
+  await app.start(catalogue);
+  await app.tab('Labels');
+  await app.tap('Add label');
+  await app.fill('Label name', 'Paper Moon');
+  const drawn = await page.evaluateHandle(() => {
+    const texts = [];
+    const watch = new MutationObserver(() => texts.push(document.body.textContent));
+    watch.observe(document.body, { subtree: true, childList: true });
+    return texts;
+  });
+  await app.tap('Save');
+  await app.tap(/^Paper Moon/);
+  await app.menu('Delete label');
+  await app.see('Paper Moon deleted');
+  await app.see('Salt Cellar');
+  expect(String(await drawn.jsonValue())).not.toMatch(/already|is not here/);
+});
+
 test('Pitches is virtualised, and scrolling reaches its last page', async ({ app, page }) => {
   await app.start(async (device) => {
     const { v1, deep, salt } = await catalogue(device);

@@ -36,9 +36,12 @@ test('one response covers the pitches sent together only when asked, and one Und
   await app.tap('Undo');
   await app.see(/5 to follow up$/);
 
+  await app.tap(/^Fourth Wall.*Low Tide/);
+  await app.see('History');
   await app.tap('Mark response');
   await app.see('Also the 2 sent with it');
   await app.tap('Rejected');
+  await app.tap('Back');
   await app.see(/4 to follow up$/);
 });
 

@@ -3,8 +3,9 @@ import { router, type Href } from 'expo-router';
 
 import { readLabelAhead, readLabelChoicesAhead } from './labels';
 import { readPitchAhead, readPitchesAhead } from './pitches';
-import { noteScreenInFront, waitBriefly } from './reads';
+import { noteScreenInFront } from './reads';
 import { readRecentTracksAhead, readTrackAhead } from './tracks';
+import { waitForReads } from './waitForReads';
 
 export type LogStart = {
   trackId?: string;
@@ -13,7 +14,7 @@ export type LogStart = {
 };
 
 async function open(href: Href, ...reads: Promise<void>[]) {
-  await waitBriefly(...reads);
+  await waitForReads(...reads);
   // Not `push`, so that a double tap opens a screen once.
   router.navigate(href);
 }

@@ -42,12 +42,6 @@ export async function refreshReads(leaving: boolean) {
   ]);
 }
 
-const LONGEST_WAIT_MS = 60;
-
-/** A tap waits for its reads, so that its result is drawn once, but not for a busy database. */
-export const waitBriefly = (...reads: Promise<unknown>[]) =>
-  Promise.race([Promise.allSettled(reads), new Promise((end) => setTimeout(end, LONGEST_WAIT_MS))]);
-
 const useDb = () => useAccountStore(({ account }) => account?.copy.db);
 
 /** A screen out of sight makes its first read, so that it is ready, and no other. */

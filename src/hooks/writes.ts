@@ -10,8 +10,9 @@ import { currentAccount, useAccountStore } from '@/store/account';
 import { showNotice } from '@/store/notices';
 
 import { loadProfile } from './profile';
-import { refreshReads, waitBriefly } from './reads';
+import { refreshReads } from './reads';
 import { rescheduleReminders } from './reminders';
+import { waitForReads } from './waitForReads';
 
 /** Sync shares the one connection, so the screen reads and paints first. */
 const SYNC_DELAY_MS = 150;
@@ -36,7 +37,7 @@ async function write(action: Action, undoableAs?: string, leaving = false): Prom
   const receipt = await copy.write(action);
   if (receipt.length === 0) return receipt;
   const keepsProfile = receipt.every(({ table }) => table !== 'profile');
-  await waitBriefly(afterChange({ leaving, keepsProfile }));
+  await waitForReads(afterChange({ leaving, keepsProfile }));
   setTimeout(() => sync.afterWrite(), SYNC_DELAY_MS);
   if (undoableAs)
     showNotice(undoableAs, { label: t('Undo'), onPress: () => void commit(undo(receipt)) });
