@@ -45,6 +45,20 @@ test('one response covers the pitches sent together only when asked, and one Und
   await app.see(/4 to follow up$/);
 });
 
+test('after a response, the switch offers the pitches that share the new status', async ({
+  app,
+}) => {
+  await app.start(async (device) => respond(device, await ep(device), 'interested'));
+  await app.tap(/^Fourth Wall.*Low Tide/);
+  await app.see('History');
+  await app.tap('Mark response');
+  await app.see('Night Drive v2');
+  await app.tap('Interested');
+  await app.tap('Interested, mark response');
+  await app.see('Glasshouse v1');
+  await app.notSee('Night Drive v2');
+});
+
 test('postponing together leaves out a pitch with a date of its own', async ({ app }) => {
   await app.start(async (device) => device.write(postponePitch(await ep(device), '2027-03-01')));
   await app.tap('Postpone');

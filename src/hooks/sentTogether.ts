@@ -15,7 +15,7 @@ export type SentTogether = ReturnType<typeof useSentTogether>;
 export function useSentTogether(pitch: Pitch, fits?: (other: Pitch) => boolean) {
   const [included, include] = useState(false);
   const read = useRead(
-    ['sent together', pitch.id],
+    ['sent together', pitch.id, pitch.labelId, pitch.sentDate, pitch.status],
     isOpen(pitch) ? (db) => readSentTogether(db, pitch) : null,
   );
   const others = read?.filter((other) => !fits || fits(other)) ?? [];
