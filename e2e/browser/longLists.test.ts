@@ -28,3 +28,30 @@ test('Tracks, Labels, Pitches and Quick log scroll to their last row', async ({ 
   await app.see('Add note');
   await scrollTo('Label 100');
 });
+
+test('the Tab key takes a list’s rows in order, down, up and after a search', async ({
+  app,
+  page,
+}) => {
+  const numbers = Array.from({ length: 45 }, (_, at) => 100 + at);
+  await app.start(async (device) => {
+    for (const n of numbers) await device.addLabel(`Label ${n}`);
+  });
+  async function walk(key, rows) {
+    for (const n of rows) {
+      const row = page.getByRole('button', { name: `Label ${n}` });
+      await expect(row).toBeAttached();
+      await page.keyboard.press(key);
+      await expect(row).toBeFocused();
+    }
+  }
+
+  await app.tab('Labels');
+  await app.fill('Search labels', '');
+  await walk('Tab', numbers);
+  await walk('Shift+Tab', numbers.toReversed().slice(1));
+  await app.fill('Search labels', '3');
+  await app.notSee('Label 100');
+  await app.fill('Search labels', '');
+  await walk('Tab', numbers.slice(0, 15));
+});

@@ -2,6 +2,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
 
+import { ListCell } from '@/lib/ListCell';
 import { space } from '@/theme/tokens';
 
 import { FLOATING_HEIGHT } from './Screen';
@@ -17,6 +18,7 @@ const firstDraw = { initialDrawBatchSize: 10 };
 export const ScrollList = <Item extends { id: string }>(props: ScrollListProps<Item>) => (
   <FlashList
     keyExtractor={({ id }) => id}
+    CellRendererComponent={ListCell}
     keyboardShouldPersistTaps="handled"
     maintainVisibleContentPosition={noAnchor}
     drawDistance={150}

@@ -1,0 +1,38 @@
+/** A list reuses its cells in any order, but the Tab key and screen readers follow the page's. */
+import { useImperativeHandle, useLayoutEffect, useRef, type ComponentRef, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+type Cell = ComponentRef<typeof View> & HTMLElement;
+
+const placeOf = (cell: Element) => Number(cell.getAttribute('data-place'));
+const precedes = (cell: Element, other: Element) =>
+  !!(cell.compareDocumentPosition(other) & Node.DOCUMENT_POSITION_FOLLOWING);
+
+function putInOrder(list: Element) {
+  const cells = [...list.children].sort((a, b) => placeOf(a) - placeOf(b));
+  // A cell that is moved loses its focus and any press under way, so the others move around it.
+  const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
+  const fixed = focused >= 0 ? focused : Math.floor(cells.length / 2);
+  cells.slice(0, fixed + 1).reduceRight((next, cell) => {
+    if (precedes(next, cell)) next.before(cell);
+    return cell;
+  });
+  cells.slice(fixed).reduce((previous, cell) => {
+    if (precedes(cell, previous)) previous.after(cell);
+    return cell;
+  });
+}
+
+export function ListCell({
+  index,
+  ref,
+  ...view
+}: ViewProps & { index: number; ref: Ref<unknown> }) {
+  const cell = useRef<Cell>(null);
+  useImperativeHandle(ref, () => cell.current, []);
+  useLayoutEffect(() => {
+    const list = cell.current?.parentElement;
+    if (list) putInOrder(list);
+  }, [index]);
+  return <View ref={cell} {...view} {...{ dataSet: { place: index } }} />;
+}
