@@ -63,6 +63,8 @@ test('a backup restores into a new account and exports the same records', async 
 
   await app.restore(backup.slice(0, -20));
   await app.see(/^This file is not valid JSON/);
+  await app.restore(Buffer.from(backup.replace('Night Drive', 'Mañana'), 'latin1'));
+  await app.see(/^This file is not UTF-8 text/);
   await app.restore(backup);
   await app.see(/^It holds 2 tracks, 3 versions, 3 labels and 4 pitches/);
   await app.tap('Restore');

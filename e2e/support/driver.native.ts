@@ -194,12 +194,12 @@ function phoneApp() {
       },
       async exported() {
         await app.tap('Export JSON backup');
-        const text = await find('the shared file', () => phone.files.get('shared'));
+        const bytes = await find('the shared file', () => phone.files.get('shared'));
         phone.files.delete('shared');
-        return text;
+        return bytes.toString();
       },
-      async restore(text) {
-        phone.document = text;
+      async restore(content) {
+        phone.document = Buffer.from(content);
         await app.tap('Restore from a backup');
       },
     },

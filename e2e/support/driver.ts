@@ -105,13 +105,13 @@ export function browserApp(page, serverUrl) {
         await app.tap('Export JSON backup');
         return readFileSync(await (await download).path(), 'utf8');
       },
-      async restore(text) {
+      async restore(content) {
         const chooser = page.waitForEvent('filechooser');
         await app.tap('Restore from a backup');
         const file = {
           name: 'backup.json',
           mimeType: 'application/json',
-          buffer: Buffer.from(text),
+          buffer: Buffer.from(content),
         };
         await (await chooser).setFiles(file);
       },

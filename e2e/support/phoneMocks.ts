@@ -219,17 +219,20 @@ jest.mock('expo-file-system', () => ({
   },
   File: function File(...parts) {
     const uri = parts.join('/');
+    async function bytes() {
+      if (uri.startsWith('expo-go/')) throw new Error('Missing READ permission');
+      return uri.startsWith('content://') ? mockPhone.document : mockPhone.files.get(uri);
+    }
     return {
       uri,
       size: mockPhone.files.get(uri)?.length ?? 0,
-      async write(text) {
+      async write(content) {
         if (!mockPhone.folders.has(parts.slice(0, -1).join('/'))) throw new Error('No such folder');
-        mockPhone.files.set(uri, text);
+        mockPhone.files.set(uri, Buffer.from(content));
       },
-      async text() {
-        if (uri.startsWith('expo-go/')) throw new Error('Missing READ permission');
-        return uri.startsWith('content://') ? mockPhone.document : mockPhone.files.get(uri);
-      },
+      bytes,
+      text: async () =>
+        new TextDecoder('utf-8', { fatal: process.env.EXPO_OS === 'ios' }).decode(await bytes()),
     };
   },
 }));

@@ -20,7 +20,8 @@ export async function shareBackupFile(name: string, json: string) {
   removeCachedBackups();
   new Directory(Paths.cache, EXPORTS).create();
   const file = new File(Paths.cache, EXPORTS, name);
-  await file.write(json);
+  // A string would be copied twice on Android's small Java heap.
+  await file.write(new TextEncoder().encode(json));
   await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
 }
 
@@ -29,5 +30,8 @@ export async function pickBackupFile(): Promise<Pick<Blob, 'size' | 'text'> | nu
   // Android reads it in place. Its copy would lie outside the folders that Expo Go lets us read.
   const copyToCacheDirectory = Platform.OS === 'ios';
   const picked = (await getDocumentAsync({ copyToCacheDirectory })).assets?.[0];
-  return picked ? new File(picked.uri) : null;
+  if (!picked) return null;
+  const file = new File(picked.uri);
+  // On iOS the file's own `text` guesses the encoding, and fails without naming the cause.
+  return { size: file.size, text: async () => new TextDecoder().decode(await file.bytes()) };
 }
