@@ -152,6 +152,12 @@ function phoneApp() {
         await fireEvent.press(await enabled(role, name, where));
         await pause();
       },
+      async touch(name, { x, y, at }) {
+        const currentTarget = await enabled('button', name);
+        const nativeEvent = { pageX: x, pageY: y };
+        await fireEvent(currentTarget, 'press', { currentTarget, nativeEvent, timeStamp: at });
+        await pause();
+      },
       async doubleTap(name) {
         const button = await enabled('button', name);
         await act(() => [1, 2].forEach(() => button.props.onClick({ nativeEvent: {} })));

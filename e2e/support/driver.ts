@@ -1,5 +1,6 @@
 /** Runs journeys in Chromium. Jest takes `driver.native.ts` instead, for the phone presets. */
 import { readFileSync } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
 
 import { test as base, expect } from '@playwright/test';
 
@@ -9,9 +10,22 @@ import { spawnServer } from '../../server/testing/process';
 
 export { expect };
 
+let lastClick = { x: 0, y: 0, at: 0 };
+
+/** A person takes a moment before tapping what has just come under their finger. */
+async function click(control) {
+  await control.hover();
+  const box = await control.boundingBox();
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  if (Math.hypot(x - lastClick.x, y - lastClick.y) < 48)
+    await setTimeout(Math.max(0, lastClick.at + 400 - performance.now()));
+  await control.click();
+  lastClick = { x, y, at: performance.now() };
+}
+
 export async function fillSignInPage(page, { name, password, create }, button = 'Continue') {
   const opened = page.waitForEvent('popup');
-  await page.getByRole('button', { name: button, exact: true }).click();
+  await click(page.getByRole('button', { name: button, exact: true }));
   const popup = await opened;
   await popup.getByLabel('Email or username').fill(name);
   await popup.getByLabel('Password', { exact: true }).fill(password);
@@ -69,11 +83,18 @@ export function browserApp(page, serverUrl) {
       },
       pause: () => page.waitForTimeout(50),
       async tab(name) {
-        await page.getByRole('tab', { name }).click();
+        await click(page.getByRole('tab', { name }));
         await page.getByRole('tab', { name, selected: true }).waitFor();
       },
       press: (role, name, { nth = 0, ...where }) =>
-        front(where).getByRole(role, { name, exact: true }).and(shown).nth(nth).click(),
+        click(front(where).getByRole(role, { name, exact: true }).and(shown).nth(nth)),
+      touch: (name, point) =>
+        front()
+          .getByRole('button', { name, exact: true })
+          .evaluate((button, { x, y, at }) => {
+            const event = new MouseEvent('click', { bubbles: true, clientX: x, clientY: y });
+            button.dispatchEvent(Object.defineProperty(event, 'timeStamp', { value: at }));
+          }, point),
       doubleTap: (name) =>
         front()
           .getByRole('button', { name, exact: true })

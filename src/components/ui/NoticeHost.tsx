@@ -11,8 +11,15 @@ import { nativeSnackbar } from '@/lib/nativeSnackbar';
 import { clearNotice, useNoticeStore, type Notice } from '@/store/notices';
 import { corner, palette, TOUCH_SIZE, typeface } from '@/theme/tokens';
 
+import { unlessStray } from './strayTaps';
+
 /** Long enough to reach Undo, or to read a reason. */
 const durationOf = ({ text, action }: Notice) => (action || text.length > 40 ? 8000 : 3000);
+
+function takeAction({ action }: Notice) {
+  clearNotice();
+  action?.onPress();
+}
 
 function NativeNotice({ bar }: { bar: NonNullable<typeof nativeSnackbar> }) {
   const { notice, clearance } = useNoticeStore();
@@ -39,10 +46,7 @@ function NativeNotice({ bar }: { bar: NonNullable<typeof nativeSnackbar> }) {
       action: action && {
         text: action.label,
         textColor: palette.accent,
-        onPress() {
-          clearNotice();
-          action.onPress();
-        },
+        onPress: () => takeAction(notice),
       },
     });
   }, [bar, notice, covered, marginBottom]);
@@ -67,10 +71,12 @@ export function NoticeHost() {
       visible
       duration={Infinity}
       maxFontSizeMultiplier={1.5}
-      onDismiss={() => useNoticeStore.getState().notice === notice && clearNotice()}
+      // Paper calls this after any press on the action, a stray one too.
+      onDismiss={() => {}}
       action={
         notice.action && {
-          ...notice.action,
+          label: notice.action.label,
+          onPress: unlessStray(() => takeAction(notice)),
           maxFontSizeMultiplier: 1.5,
           labelStyle: styles.action,
           contentStyle: styles.target,

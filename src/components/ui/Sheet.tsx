@@ -18,6 +18,7 @@ import { COLUMN_WIDTH, corner, palette, space } from '@/theme/tokens';
 
 import { CloseBar } from './headers';
 import { SheetNotice } from './SheetNotice';
+import { unlessStray } from './strayTaps';
 
 const RISE = 64;
 const DRAG_TO_CLOSE = 80;
@@ -55,7 +56,7 @@ function SheetPanel({ title, onClose, header, children, footer, holdsList }: She
   return (
     <Modal
       visible
-      onDismiss={onClose}
+      onDismiss={unlessStray(onClose)}
       overlayAccessibilityLabel={t('Dismiss')}
       style={[styles.modal, { marginTop: insets.top + space.xl }]}
       contentContainerStyle={[styles.frame, { width }, holdsList && styles.tall]}

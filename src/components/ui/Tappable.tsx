@@ -10,6 +10,8 @@ import {
 import { spaceKeyPresses } from '@/lib/spaceKey';
 import { TOUCH_SIZE } from '@/theme/tokens';
 
+import { unlessStray } from './strayTaps';
+
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
@@ -18,7 +20,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
 export const Tappable = ({ style, role = 'button', onPress, ...rest }: TappableProps) => (
   <Pressable
     role={role}
-    onPress={() => void onPress?.()}
+    onPress={unlessStray(onPress)}
     style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     {...(role !== 'button' && spaceKeyPresses(onPress))}
     {...rest}

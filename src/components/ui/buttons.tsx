@@ -5,6 +5,7 @@ import { Button } from 'react-native-paper';
 import { corner, palette, space, TOUCH_SIZE, typeface, typeSize } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
+import { unlessStray } from './strayTaps';
 import { Tappable } from './Tappable';
 import { Words, type Tone } from './Words';
 
@@ -37,7 +38,7 @@ export const PillButton = ({
     textColor={look === 'quiet' ? palette.text : palette.onAccent}
     accessibilityLabel={label}
     loading={busy}
-    onPress={() => void onPress()}
+    onPress={unlessStray(onPress)}
     maxFontSizeMultiplier={1.5}
     style={[styles.pill, style]}
     contentStyle={styles.pillContent}
