@@ -1,3 +1,5 @@
+import { editVersion } from '@/db/actions/tracks';
+
 import { expect, test } from '../support/driver';
 import { catalogue, fourPitches, onePitch, respond } from '../support/seeds';
 
@@ -229,4 +231,16 @@ test('a sheet acts on its own pitch and keeps its note while a sync moves the li
   await app.seeValue('Note', 'Not for us');
   await app.tap('Rejected');
   await app.seeControls('button', PILL, ['Pending, mark response', 'Rejected, mark response']);
+});
+
+test('an open sheet gives the link that another device has just set', async ({ app }) => {
+  const { ids, elsewhere } = await app.start(onePitch);
+  await app.tap('More actions');
+  const demoUrl = 'https://example.org/reset';
+  await elsewhere((device) => device.write(editVersion(ids.v1, { demoUrl })));
+  await app.setOffline(true);
+  await app.setOffline(false);
+  await app.see(/example\.org/);
+  await app.tap('Copy link of v1');
+  await app.until(app.clipboard, demoUrl);
 });

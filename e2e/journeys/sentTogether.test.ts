@@ -1,5 +1,6 @@
 /** An EP goes to a label as several pitches, which it answers as one. */
 import { postponePitch } from '@/db/actions/pitches';
+import { readPitchPage } from '@/db/reads/pitches';
 
 import { test } from '../support/driver';
 import { catalogue, respond, V2_LINK } from '../support/seeds';
@@ -19,6 +20,9 @@ async function ep(device) {
   await device.logPitch(v1, fourth, { sentDate: '2026-12-20' });
   return glass;
 }
+
+const pendingIds = async ({ db }) =>
+  (await readPitchPage(db, { status: 'pending' }, 40)).map(({ id }) => id);
 
 const include = (app) => app.tap(/^Also the/, { role: 'switch' });
 
@@ -81,4 +85,42 @@ test('Today gives what a chase needs, and records it for the whole EP', async ({
   await app.tap('Save');
   await app.see('Follow-up recorded · 3 pitches');
   await app.see(/2 to follow up$/);
+});
+
+test('an open sheet postpones from the dates that another device has just set', async ({ app }) => {
+  const { elsewhere } = await app.start(ep);
+  await app.tap('Postpone');
+  await include(app);
+  await elsewhere(async (device) => {
+    for (const id of await pendingIds(device)) await device.write(postponePitch(id, '2027-03-01'));
+  });
+  await app.setOffline(true);
+  await app.setOffline(false);
+  await app.until(() => app.isBehind('Nothing to follow up today'), true);
+  await app.tap(/^\+3 days.* 4 Mar/);
+  await app.see('Follow up 4 Mar · 3 pitches');
+});
+
+test('Reopen keeps the switch and guards the note, and the next sheet starts off', async ({
+  app,
+}) => {
+  await app.start(async (device) => {
+    await ep(device);
+    for (const id of await pendingIds(device)) await respond(device, id, 'interested');
+  });
+  await app.tab('Pitches');
+  await app.tap(/^Fourth Wall.*Low Tide/);
+  await app.tap('Mark response');
+  await include(app);
+  await app.fill('Note', 'Wrong label');
+  await app.tap('Reopen');
+  await app.see('Save');
+  await app.tap('Close');
+  await app.tap('Keep editing');
+  await app.seeValue('Note', 'Wrong label');
+  await app.tap('Save');
+  await app.see('Pitch reopened · 3 pitches');
+  await app.tap('Mark response');
+  await app.see('Also the 2 sent with it');
+  await app.seeControls('switch', /^Also the/, [], { checked: true });
 });

@@ -5,6 +5,7 @@ import {
   countByStatus,
   readPitchDetail,
   readPitchPage,
+  readSentTogether,
   type PitchFilter,
 } from '@/db/reads/pitches';
 import type { Db } from '@/db/tables';
@@ -31,6 +32,9 @@ const pitchDetail = (id: string) => [['pitch', id], (db: Db) => readPitchDetail(
 
 export const usePitchDetail = (id: string) => useRead(...pitchDetail(id));
 export const readPitchAhead = (id: string) => readAhead(...pitchDetail(id));
+
+export const usePitchGroup = (id: string) =>
+  useRead(['sent together', id], (db) => readSentTogether(db, id));
 
 export const useDuePages = (today: Day) => usePagedRead('due', today, readDuePage);
 

@@ -52,6 +52,7 @@ export function NextFollowUpSheet({ kind, pitch, note }: Props) {
       action={(values) => together.action((id) => action(id, next, values.note))}
       undoableAs={together.message(done)}
       blocked={label === undefined}
+      carriesInput={note !== ''}
       onClose={closePitchSheet}
     >
       <Words tone="textSoft">

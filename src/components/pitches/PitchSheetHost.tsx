@@ -1,17 +1,22 @@
 /** The one action sheet for pitches, mounted at the root and opened through its store. */
-import { usePitchSheetStore } from '@/store/pitchSheet';
+import { usePitchGroup } from '@/hooks/pitches';
+import { usePitchSheetStore, type OpenSheet } from '@/store/pitchSheet';
 
 import { ChaseSheet } from './ChaseSheet';
 import { NextFollowUpSheet } from './NextFollowUpSheet';
 import { PostponeSheet } from './PostponeSheet';
 import { ResponseSheet } from './ResponseSheet';
 
+function PitchSheet({ kind, pitch: tapped, note }: OpenSheet) {
+  // It shows at once, and from its first read on follows what a sync does to the pitch.
+  const pitch = usePitchGroup(tapped.id)?.find(({ id }) => id === tapped.id) ?? tapped;
+  if (kind === 'response') return <ResponseSheet pitch={pitch} />;
+  if (kind === 'postpone') return <PostponeSheet pitch={pitch} />;
+  if (kind === 'chase') return <ChaseSheet pitch={pitch} />;
+  return <NextFollowUpSheet kind={kind} pitch={pitch} note={note} />;
+}
+
 export function PitchSheetHost() {
   const open = usePitchSheetStore((state) => state.open);
-  if (!open) return null;
-  const { kind, pitch, note } = open;
-  if (kind === 'response') return <ResponseSheet key={pitch.id} pitch={pitch} />;
-  if (kind === 'postpone') return <PostponeSheet key={pitch.id} pitch={pitch} />;
-  if (kind === 'chase') return <ChaseSheet key={pitch.id} pitch={pitch} />;
-  return <NextFollowUpSheet key={pitch.id} kind={kind} pitch={pitch} note={note} />;
+  return open && <PitchSheet key={open.pitch.id} {...open} />;
 }

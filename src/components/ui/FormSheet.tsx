@@ -14,13 +14,14 @@ import { Sheet } from './Sheet';
 
 interface Props<Typed extends FieldValues, Values> {
   title: string;
-
   form: UseFormReturn<Typed, unknown, Values>;
   action: (values: Values) => Action;
   /** The message that offers Undo. */
   undoableAs?: string;
   /** Disables Save for a reason outside the schema. */
   blocked?: boolean;
+  /** Its first values were typed in another sheet, so leaving would lose them. */
+  carriesInput?: boolean;
   onSaved?: (receipt: Receipt) => void;
   onClose: () => void;
   children: ReactNode;
@@ -30,7 +31,7 @@ export function FormSheet<Typed extends FieldValues, Values>(props: Props<Typed,
   const { title, form, action, undoableAs, blocked, onSaved, onClose, children } = props;
   const { isDirty, isValid } = useFormState({ control: form.control });
   const { save, problem } = useSave();
-  const leave = useGuardedClose(isDirty, onClose);
+  const leave = useGuardedClose(isDirty || !!props.carriesInput, onClose);
 
   const submit = form.handleSubmit(async (values) => {
     const receipt = await save(action(values), undoableAs);

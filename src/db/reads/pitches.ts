@@ -94,11 +94,13 @@ export const readPitchesOfTracks = (db: Db, trackIds: string[]): Promise<Pitch[]
 export const readPitchesById = (db: Db, ids: string[]): Promise<Pitch[]> =>
   withNames(shownPitches(db).where('id', 'in', listOf(ids))).execute();
 
-/** The other pitches that went to this one's label on the same day, and stand as it does. */
-export const readSentTogether = (db: Db, { id, labelId, sentDate, status }: Pitch) =>
-  newestFirst(matching(db, { labelId, status }))
-    .where('sentDate', '=', sentDate)
-    .where('id', '!=', id)
+/** A pitch, and those that went to its label on the same day and stand as it does. */
+export const readSentTogether = (db: Db, id: string): Promise<Pitch[]> =>
+  newestFirst(shownPitches(db))
+    .where(
+      sql<SqlBool>`(status, sentDate, labelId) =
+        (select status, sentDate, labelId from submissions where id = ${id})`,
+    )
     .execute();
 
 export async function readPitchDetail(db: Db, id: string) {

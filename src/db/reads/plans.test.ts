@@ -45,7 +45,7 @@ test.each([
   ['a search', 'eventsWithNotes', (db) => countByStatus(db, { search: 'x' })],
   ['a search’s counts', 'PRIMARY KEY (rowid', (db) => countByStatus(db, { search: 'xy' })],
   ['a pitch', 'eventsByPitch', (db) => readPitchDetail(db, pitch.id)],
-  ['pitches sent together', 'pitchesByStatus', (db) => readSentTogether(db, pitch)],
+  ['pitches sent together', 'pitchesByStatus', (db) => readSentTogether(db, pitch.id)],
   ['Today', 'pitchesByStatus', (db) => readDuePage(db, '2027-01-06', FIRST_PAGE)],
   ['the due counts', 'pitchesByStatus', (db) => countByDueDate(db, '2027-01-06')],
   ['Tracks', 'pitchesByTrack', readTracks],
