@@ -1,4 +1,6 @@
 import { deleteLabel, editLabel } from '@/db/actions/labels';
+import { deleteVersion } from '@/db/actions/tracks';
+import { planNewLabel } from '@/domain/labels';
 
 import { expect, test } from '../support/driver';
 import { catalogue, fourPitches, respond, V2_LINK } from '../support/seeds';
@@ -313,4 +315,42 @@ test('ticked labels follow what another device does to them meanwhile', async ({
     'ANJUNADEEP · Night Drive · v2 · Today · Email',
     'Deeper · Night Drive · v2 · Today · Social DM',
   ]);
+});
+
+test('a ticked label stays ticked when it is merged into its twin', async ({ app }) => {
+  const { elsewhere, serverRows } = await openLog(app, catalogue);
+  for (const name of ['Low Tide', 'Deep Field', 'Salt Cellar']) await app.tick(name);
+  const twin = '00000000-0000-7000-8000-000000000001';
+  await elsewhere(async (device) => {
+    await device.write(() => planNewLabel(twin, { name: 'deep field' }));
+    await device.addLabel('Paper Moon');
+  });
+  await app.setOffline(true);
+  await app.setOffline(false);
+  await app.see('Paper Moon');
+  await app.until(async () => (await serverRows('labels')).some((row) => row.mergedInto), true);
+  // Or the next sync would move a pitch that was saved to the wrong one.
+  await app.setOffline(true);
+  await app.seeInOrder(/^deep field$/i, ['Deep Field']);
+  await app.tap('Save 2 pitches');
+  await seePitches(app, [
+    'Salt Cellar · Low Tide · v1 · Today · Email',
+    'deep field · Low Tide · v1 · Today · Email',
+  ]);
+  await app.setOffline(false);
+});
+
+test('a picked version that is gone is not replaced by the current one', async ({ app }) => {
+  const { ids, elsewhere } = await openLog(app, catalogue);
+  await app.tick('Night Drive');
+  await app.tick('Deep Field');
+  await app.choose('v1');
+  await elsewhere((device) => device.write(deleteVersion(ids.v1)));
+  await app.setOffline(true);
+  await app.setOffline(false);
+  await app.see('Choose a version of Night Drive.');
+  await app.seeDisabled('Save');
+  await app.choose('v2');
+  await app.tap('Save');
+  await seePitches(app, ['Deep Field · Night Drive · v2 · Today · Email']);
 });

@@ -13,7 +13,9 @@ export function useHeldLabels(startId: string | undefined) {
   const savedIds = tapped.filter((label) => !isTyped(label)).map(({ id }) => id);
   const read = useLabelChoicesById(startId ? [startId, ...savedIds] : savedIds);
   const asRead = (id: string | undefined, leads: boolean) =>
-    read?.labels.filter((label) => label.id === id).map((label) => ({ ...label, leads })) ?? [];
+    read?.labels
+      .filter((label) => label.id === id)
+      .map((label) => ({ ...label, leads: leads || !!label.mergedInto })) ?? [];
 
   // A tap shows at once. From its first read on, a label follows what a sync does to it.
   const labels: Held[] = [

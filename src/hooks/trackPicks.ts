@@ -15,7 +15,8 @@ export function useTrackPicks(ticked: PitchDraft['tracks']) {
     const versions = work.versions.filter(({ trackId }) => trackId === id);
     const pitches = work.pitches.filter(({ trackId }) => trackId === id);
     const current = currentVersionOf(track, versions);
-    const version = versions.find((each) => each.id === ticked[id]) ?? current;
+    // A picked version that is not read yet, or was deleted, never gives way to another.
+    const version = ticked[id] ? versions.find((each) => each.id === ticked[id]) : current;
     return [{ track, versions, current, version, pitches }];
   });
   return { picks, allRead: trackIds.every((id) => work?.trackIds.includes(id)) };

@@ -34,7 +34,11 @@ export function VersionChoice({
       {!version && (
         <Hint
           tone="warning"
-          text={t('{{name}} has no version yet. Add one to pitch it.', { name })}
+          text={
+            current
+              ? t('Choose a version of {{name}}.', { name })
+              : t('{{name}} has no version yet. Add one to pitch it.', { name })
+          }
         />
       )}
       {version && (
@@ -57,9 +61,9 @@ export function VersionChoice({
             ))}
             <Chip
               icon="add"
-              label={version ? t('Add') : t('Add version')}
+              label={current ? t('Add') : t('Add version')}
               name={t('Add version')}
-              filled={!version}
+              filled={!current}
               onPress={onAdd}
             />
           </ChipStrip>

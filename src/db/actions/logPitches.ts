@@ -31,9 +31,9 @@ export const logPitches =
     const recipients = new Map<string, Recipient>();
     const labelPlans: Plan[] = [];
     for (const { name, ...recipient } of labels) {
-      // A sync can bring a label of the typed name while the form is open.
-      const label =
-        saved.find(({ id }) => id === recipient.labelId) ?? (await readLabelsNamed(db, name))[0];
+      // While the form is open, a sync can bring a label of the typed name, or merge a ticked one.
+      const own = saved.find(({ id }) => id === recipient.labelId);
+      const label = own && !own.mergedInto ? own : ((await readLabelsNamed(db, name))[0] ?? own);
       const labelId = label?.id ?? newId();
       recipients.set(labelId, { ...recipient, labelId });
       labelPlans.push(label ? { rows: reviveLabel(label) } : planNewLabel(labelId, { name }));

@@ -10,12 +10,14 @@ import { isVisible, lastPitchOf, pitchCountOf } from './visibility';
 
 const visibleLabels = (db: Db) => db.selectFrom('labels').where(isVisible('labels'));
 
-const listedLabels = (db: Db) =>
-  visibleLabels(db).select(['id', 'name', 'favorite', 'preferredMethod']);
+const LISTED = ['id', 'name', 'favorite', 'preferredMethod'] as const;
+
+const listedLabels = (db: Db) => visibleLabels(db).select(LISTED);
 
 const labelChoices = (db: Db) =>
-  listedLabels(db)
-    .select(['followUpDays', 'submissionUrl', 'nameKey'])
+  db
+    .selectFrom('labels')
+    .select([...LISTED, 'followUpDays', 'submissionUrl', 'nameKey'])
     .select(lastPitchOf<Method>('labels', 'method').as('lastMethod'));
 
 export const hasLabels = async (db: Db) => !!(await listedLabels(db).limit(1).executeTakeFirst());
@@ -31,15 +33,20 @@ export const readLabels = (db: Db, search = '', page = FIRST_PAGE) =>
 
 /** Favourites first, then those used last. */
 export const readLabelChoices = (db: Db, search = '', page = FIRST_PAGE) =>
-  pageByName(labelChoices(db), search, page)
+  pageByName(labelChoices(db).where(isVisible('labels')), search, page)
     .orderBy('favorite', 'desc')
     .orderBy(lastPitchOf('labels', 'createdAt'), 'desc')
     .orderBy('searchText')
     .orderBy('id')
     .execute();
 
+/** One that was merged away is among them: it still stands for the label that remains. */
 export const readLabelChoicesById = (db: Db, ids: string[]) =>
-  labelChoices(db).where('id', 'in', listOf(ids)).execute();
+  labelChoices(db)
+    .select('mergedInto')
+    .where('id', 'in', listOf(ids))
+    .where((eb) => eb.or([isVisible('labels'), eb('mergedInto', 'is not', null)]))
+    .execute();
 
 export const readLabel = async (db: Db, id: string) =>
   (await visibleLabels(db)
