@@ -15,6 +15,8 @@ import { FIRST_PAGE, type Page } from '@/db/reads/page';
 import type { Db } from '@/db/tables';
 import { currentAccount, useAccountStore } from '@/store/account';
 
+import { useNextPage } from './nextPage';
+
 export const localQueries = new QueryClient({
   defaultOptions: {
     queries: { networkMode: 'always', staleTime: Infinity, retry: false, throwOnError: true },
@@ -80,17 +82,15 @@ const pagedQuery = <Filter, T>(
 
 /** The last rows stay while a new filter is read, and `readFor` is the filter that they answer. */
 export function usePagedRead<Filter, T>(name: string, filter: Filter, read: PagedRead<Filter, T>) {
-  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...pagedQuery(useDb(), name, filter, read),
     enabled: useEnabled(),
     placeholderData: keepPreviousData,
   });
-  return {
-    rows: data?.pages.flat(),
-    readFor: (data?.pageParams[0] as PageStart<Filter, T> | undefined)?.filter ?? filter,
-    // Cancelling a running refresh would leave the earlier pages stale.
-    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
-  };
+  const { data } = query;
+  const readFor = (data?.pageParams[0] as PageStart<Filter, T> | undefined)?.filter ?? filter;
+  const loadMore = useNextPage(query);
+  return { rows: data?.pages.flat(), readFor, loadMore };
 }
 
 /** For a screen that is about to open. It meets a failure again in its own read. */

@@ -13,8 +13,10 @@ export const useConfirmStore = create<{
   open: (Question & { answer: (confirmed: boolean) => void }) | null;
 }>(() => ({ open: null }));
 
+export const withdrawQuestion = () => useConfirmStore.getState().open?.answer(false);
+
 export function askToConfirm(question: Question): Promise<boolean> {
-  useConfirmStore.getState().open?.answer(false);
+  withdrawQuestion();
   return new Promise((resolve) => {
     const answer = (confirmed: boolean) => {
       useConfirmStore.setState({ open: null });
