@@ -17,8 +17,9 @@ async function click(control) {
   await control.hover();
   const box = await control.boundingBox();
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-  if (Math.hypot(x - lastClick.x, y - lastClick.y) < 48)
-    await setTimeout(Math.max(0, lastClick.at + 400 - performance.now()));
+  // A sheet may still be rising, so heights are only roughly known.
+  if (Math.abs(x - lastClick.x) < 48 && Math.abs(y - lastClick.y) < 160)
+    await setTimeout(Math.max(0, lastClick.at + 450 - performance.now()));
   await control.click();
   lastClick = { x, y, at: performance.now() };
 }
