@@ -303,8 +303,7 @@ test('ticked labels follow what another device does to them meanwhile', async ({
     await device.write(editLabel(ids.deep, { name: 'Deeper', preferredMethod: 'social_dm' }));
     await device.addLabel('ANJUNADEEP');
   });
-  await app.setOffline(true);
-  await app.setOffline(false);
+  await app.reconnect();
   await app.seeControls('checkbox', /Not sent/, [
     'Anjunadeep · Not sent',
     'Deeper · Not sent',
@@ -325,8 +324,7 @@ test('a ticked label stays ticked when it is merged into its twin', async ({ app
     await device.write(() => planNewLabel(twin, { name: 'deep field' }));
     await device.addLabel('Paper Moon');
   });
-  await app.setOffline(true);
-  await app.setOffline(false);
+  await app.reconnect();
   await app.see('Paper Moon');
   await app.until(async () => (await serverRows('labels')).some((row) => row.mergedInto), true);
   // Or the next sync would move a pitch that was saved to the wrong one.
@@ -346,8 +344,7 @@ test('a picked version that is gone is not replaced by the current one', async (
   await app.tick('Deep Field');
   await app.choose('v1');
   await elsewhere((device) => device.write(deleteVersion(ids.v1)));
-  await app.setOffline(true);
-  await app.setOffline(false);
+  await app.reconnect();
   await app.see('Choose a version of Night Drive.');
   await app.seeDisabled('Save');
   await app.choose('v2');

@@ -225,8 +225,7 @@ test('a sheet acts on its own pitch and keeps its note while a sync moves the li
   await app.tap('Pending, mark response');
   await app.fill('Note', 'Not for us');
   await account.elsewhere((device) => device.logPitch(account.ids.v2, account.ids.salt));
-  await app.setOffline(true);
-  await app.setOffline(false);
+  await app.reconnect();
   await app.until(() => app.isBehind('Salt Cellar'), true);
   await app.seeValue('Note', 'Not for us');
   await app.tap('Rejected');
@@ -238,8 +237,7 @@ test('an open sheet gives the link that another device has just set', async ({ a
   await app.tap('More actions');
   const demoUrl = 'https://example.org/reset';
   await elsewhere((device) => device.write(editVersion(ids.v1, { demoUrl })));
-  await app.setOffline(true);
-  await app.setOffline(false);
+  await app.reconnect();
   await app.see(/example\.org/);
   await app.tap('Copy link of v1');
   await app.until(app.clipboard, demoUrl);

@@ -94,8 +94,7 @@ test('an open sheet postpones from the dates that another device has just set', 
   await elsewhere(async (device) => {
     for (const id of await pendingIds(device)) await device.write(postponePitch(id, '2027-03-01'));
   });
-  await app.setOffline(true);
-  await app.setOffline(false);
+  await app.reconnect();
   await app.until(() => app.isBehind('Nothing to follow up today'), true);
   await app.tap(/^\+3 days.* 4 Mar/);
   await app.see('Follow up 4 Mar · 3 pitches');

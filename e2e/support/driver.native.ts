@@ -12,7 +12,7 @@ import { noonOf } from '@/domain/days';
 import { closeAccount } from '@/hooks/account';
 import { localQueries } from '@/hooks/reads';
 import { useAccountStore } from '@/store/account';
-import { useConfirmStore } from '@/store/confirm';
+import { withdrawQuestion } from '@/store/confirm';
 
 import { NOW, seededAccount } from './account';
 import { SYNCED_TODAY, withSteps } from './steps';
@@ -52,7 +52,7 @@ afterEach(async () => {
   await act(async () => phone.setKeyboard(0));
   await act(() => closeAccount({ keepUnsent: false }));
   await cleanup();
-  await act(() => useConfirmStore.getState().open?.answer(false));
+  await act(withdrawQuestion);
   localQueries.clear();
   jest.useRealTimers();
   rmSync(phone.folder, { recursive: true });

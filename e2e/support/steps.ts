@@ -31,6 +31,11 @@ export function withSteps(driver, expect) {
       await app.tap('More actions');
       await app.tap(name);
     },
+    /** Starts a sync without touching the screen. */
+    async reconnect() {
+      await driver.setOffline(true);
+      await driver.setOffline(false);
+    },
     async setDate(chip, title, day, where) {
       await app.tap(chip, where);
       await driver.pickDate(title, day);
