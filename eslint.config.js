@@ -6,6 +6,7 @@ const globals = require('globals');
 const layers = [
   ['app'],
   ['components'],
+  ['account'],
   ['hooks'],
   ['store'],
   ['sync'],

@@ -8,8 +8,8 @@ import { ExpoRoot } from 'expo-router';
 import { createElement } from 'react';
 import { Linking, Platform } from 'react-native';
 
+import { closeAccount } from '@/account/open';
 import { noonOf } from '@/domain/days';
-import { closeAccount } from '@/hooks/account';
 import { localQueries } from '@/hooks/reads';
 import { useAccountStore } from '@/store/account';
 import { withdrawQuestion } from '@/store/confirm';

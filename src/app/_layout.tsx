@@ -8,13 +8,13 @@ import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { startApp } from '@/account/open';
 import { AppFrame } from '@/components/account/AppFrame';
 import { Failure, Interruption } from '@/components/account/Interruption';
 import { SyncBanner } from '@/components/account/SyncBanner';
 import { PitchSheetHost } from '@/components/pitches/PitchSheetHost';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { NoticeHost } from '@/components/ui/NoticeHost';
-import { startApp } from '@/hooks/account';
 import { useDeviceEvents } from '@/hooks/lifecycle';
 import { localQueries } from '@/hooks/reads';
 import { t } from '@/i18n';

@@ -1,11 +1,11 @@
 /** Sign-in, before the tabs. */
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 
+import { signIn } from '@/account/session';
 import { Hint } from '@/components/ui/blocks';
 import { PillButton } from '@/components/ui/buttons';
 import { Screen } from '@/components/ui/Screen';
 import { Words } from '@/components/ui/Words';
-import { signIn } from '@/hooks/session';
 import { t } from '@/i18n';
 import { useAccountStore } from '@/store/account';
 import { space } from '@/theme/tokens';

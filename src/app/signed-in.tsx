@@ -2,8 +2,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
+import { finishSignIn } from '@/account/session';
 import { Interruption } from '@/components/account/Interruption';
-import { finishSignIn } from '@/hooks/session';
 import { t } from '@/i18n';
 import { useAccountStore } from '@/store/account';
 

@@ -6,12 +6,13 @@ import { buildBackup, restoredProfile, restoredRow } from '@/domain/backupRows';
 import { phrase, Refusal, type Phrase } from '@/domain/phrase';
 import type { AnyRow, RowOf, TableName, TableRow } from '@/domain/rows';
 
-import { storeOutgoing, type LocalCopy } from './localCopy';
+import type { LocalCopy } from './localCopy';
 import { readProfile } from './reads/profile';
 import { isVisible, pitchIsShown } from './reads/visibility';
 import { loadLookup, loadRows } from './storedRows';
 import { readSyncState } from './syncState';
 import type { Db } from './tables';
+import { storeAndSend, type Transaction } from './transaction';
 import { mergeTwinLabels } from './twinLabels';
 
 /** Bounds the size of one statement, and lets the screen draw between them. */
@@ -72,18 +73,18 @@ export async function exportBackup(
 }
 
 async function restoreRows(
-  db: Db,
+  transaction: Transaction,
   table: TableName,
   saved: AnyRow[],
   author: { userId: string; now: string },
 ) {
   const stored = await loadLookup(
-    db,
+    transaction.db,
     saved.map(({ id }) => ({ table, id })),
   );
   const rows = saved.flatMap((row) => restoredRow(table, row, stored(table, row.id), author) ?? []);
-  await storeOutgoing(
-    db,
+  await storeAndSend(
+    transaction,
     rows.map((row) => ({ table, row }) as TableRow),
   );
   return rows.length;
@@ -95,12 +96,13 @@ export const restoreBackup = (
   backup: Backup,
   onProgress?: OnProgress,
 ): Promise<number> =>
-  copy.db.transaction().execute(async (trx) => {
+  copy.transact(async (transaction) => {
+    const trx = transaction.db;
     // Before then, a row that looks missing may only be on its way.
     await refuseBeforeFirstPull(trx, phrase('Wait for the first sync to finish, then restore.'));
     const author = { userId: copy.userId, now: copy.now().toISOString() };
     const profile = restoredProfile(backup.profile, await readProfile(trx), author.now);
-    if (profile) await storeOutgoing(trx, [{ table: 'profile', row: profile }]);
+    if (profile) await storeAndSend(transaction, [{ table: 'profile', row: profile }]);
 
     const total = BACKUP_LISTS.reduce((sum, table) => sum + backup[table].length, 0);
     let done = 0;
@@ -108,11 +110,11 @@ export const restoreBackup = (
     for (const table of BACKUP_LISTS) {
       for (let start = 0; start < backup[table].length; start += ROWS_PER_STEP) {
         const saved = backup[table].slice(start, start + ROWS_PER_STEP);
-        written += await restoreRows(trx, table, saved, author);
+        written += await restoreRows(transaction, table, saved, author);
         done += saved.length;
         onProgress?.(done / total);
       }
     }
-    if (written > 0) await mergeTwinLabels(trx);
+    if (written > 0) await mergeTwinLabels(transaction);
     return written;
   });

@@ -9,14 +9,14 @@ import type { TableRow } from '@/domain/rows';
 
 import { sqliteDialect, type SqliteFile } from './dialect';
 import { migrate } from './migrations';
-import { enqueueRows } from './outbox';
-import { loadLookup, storeRows } from './storedRows';
+import { loadLookup } from './storedRows';
 import { decodeColumns, type Db, type LocalTables } from './tables';
+import { createFeed, storeAndSend, type Feed, type Transaction } from './transaction';
 
 /** Reads what a rule needs and returns its plan. It runs inside the write's transaction. */
 export type Action = (context: { db: Db; today: Day; newId: () => string }) => Plan | Promise<Plan>;
 
-export interface LocalCopy {
+export interface LocalCopy extends Feed {
   db: Db;
   userId: string;
   /** The time by the clock that stamps this copy's edits. */
@@ -33,12 +33,6 @@ interface Options {
   newId: () => string;
 }
 
-/** Stores stamped rows with their outbox items. Call it inside a transaction. */
-export async function storeOutgoing(db: Db, rows: TableRow[]): Promise<void> {
-  await storeRows(db, rows);
-  await enqueueRows(db, rows);
-}
-
 export async function openLocalCopy({ file, userId, clock, newId }: Options): Promise<LocalCopy> {
   const db = new Kysely<LocalTables>({ dialect: sqliteDialect(file), plugins: [decodeColumns] });
   try {
@@ -51,8 +45,11 @@ export async function openLocalCopy({ file, userId, clock, newId }: Options): Pr
     throw error;
   }
 
+  const feed = createFeed(db);
+
   const write = (action: Action) =>
-    db.transaction().execute(async (trx) => {
+    feed.transact(async (transaction) => {
+      const trx = transaction.db;
       const now = clock();
       const plan = await action({ db: trx, today: dayOf(now), newId });
       const stored = await loadLookup(
@@ -60,7 +57,7 @@ export async function openLocalCopy({ file, userId, clock, newId }: Options): Pr
         plan.rows.filter((change) => 'set' in change),
       );
       const { rows, receipt } = applyPlan(plan, stored, { userId, now: now.toISOString(), newId });
-      await storeOutgoing(trx, rows);
+      await storeAndSend(transaction, rows);
       return receipt;
     });
 
@@ -71,7 +68,7 @@ export async function openLocalCopy({ file, userId, clock, newId }: Options): Pr
       .execute(async () => {})
       .finally(() => db.destroy());
 
-  return { db, userId, now: clock, write, close };
+  return { ...feed, db, userId, now: clock, write, close };
 }
 
 export const undo =
@@ -83,9 +80,12 @@ export const undo =
  * Merges in rows from the server, with no new stamps or outbox items, and says how many changed
  * anything. Call it inside a transaction.
  */
-export async function mergeIncoming(db: Db, incoming: TableRow[]): Promise<number> {
+export async function mergeIncoming(
+  transaction: Transaction,
+  incoming: TableRow[],
+): Promise<number> {
   const stored = await loadLookup(
-    db,
+    transaction.db,
     incoming.map(({ table, row }) => ({ table, id: row.id })),
   );
   const changed = incoming.flatMap((change) => {
@@ -94,6 +94,6 @@ export async function mergeIncoming(db: Db, incoming: TableRow[]): Promise<numbe
     const row = mergeRows(change.table, local, change.row);
     return sameRow(change.table, local, row) ? [] : [{ table: change.table, row } as TableRow];
   });
-  await storeRows(db, changed);
+  await transaction.store(changed);
   return changed.length;
 }

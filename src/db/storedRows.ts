@@ -110,13 +110,17 @@ async function storeTable<T extends TableName>(db: Db, table: T, rows: RowOf<T>[
   );
 }
 
-/** Stores rows as they are. Call it inside a transaction. */
-export async function storeRows(db: Db, changes: TableRow[]): Promise<void> {
+/** Stores rows as they are, and answers the tables that this changed. */
+export async function storeRows(db: Db, changes: TableRow[]): Promise<Set<TableName>> {
+  const changed = new Set(changes.map(({ table }) => table));
   for (const table of TABLES) {
     const rows = changes.filter((change) => change.table === table).map(({ row }) => row);
     if (rows.length > 0) await storeTable(db, table, rows);
   }
-  if (changes.some(({ table }) => PARENT_TABLES.includes(table))) {
-    await sql`update submissions set shown = 1 where not shown and ${canShow}`.execute(db);
+  if (PARENT_TABLES.some((table) => changed.has(table))) {
+    const { rows } = await sql`update submissions set shown = 1 where not shown and ${canShow}
+      returning 1`.execute(db);
+    if (rows.length > 0) changed.add('submissions');
   }
+  return changed;
 }

@@ -4,11 +4,11 @@ import { sql } from 'kysely';
 import { followMerge, mergeLabels } from '@/domain/labelMerge';
 import type { TableRow } from '@/domain/rows';
 
-import { storeOutgoing } from './localCopy';
 import { pitchIsShown } from './reads/visibility';
 import { readVisibleIds } from './reads/visibleIds';
 import { listOf, loadRows } from './storedRows';
 import type { Db } from './tables';
+import { storeAndSend, type Transaction } from './transaction';
 
 /** Spares most accounts from loading every label after every pull. */
 async function mayHaveTwins(db: Db) {
@@ -18,7 +18,8 @@ async function mayHaveTwins(db: Db) {
 }
 
 /** Says how many rows it wrote. Call it inside a transaction. */
-export async function mergeTwinLabels(db: Db): Promise<number> {
+export async function mergeTwinLabels(transaction: Transaction): Promise<number> {
+  const { db } = transaction;
   if (!(await mayHaveTwins(db))) return 0;
   const visibleIds = new Set(await readVisibleIds(db, 'labels'));
   const { changed, moves } = mergeLabels(await loadRows(db, 'labels'), visibleIds);
@@ -37,6 +38,6 @@ export async function mergeTwinLabels(db: Db): Promise<number> {
     ...changed.map((row): TableRow => ({ table: 'labels', row })),
     ...pitches.map((pitch): TableRow => ({ table: 'submissions', row: followMerge(pitch, moves) })),
   ];
-  await storeOutgoing(db, rows);
+  await storeAndSend(transaction, rows);
   return rows.length;
 }

@@ -68,7 +68,7 @@ export async function startSync(options: SyncOptions): Promise<SyncLoop> {
       onSettled: (count) => report({ waiting: Math.max(0, status.waiting - count) }),
     });
     await pullChanges({
-      db,
+      copy,
       api,
       signal,
       clock,

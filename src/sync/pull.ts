@@ -1,15 +1,14 @@
 /** The second phase of a sync: merges in the server's changes, page by page. */
 import type { Api } from '@/api/client';
-import { mergeIncoming } from '@/db/localCopy';
+import { mergeIncoming, type LocalCopy } from '@/db/localCopy';
 import { readSyncState, saveSyncState } from '@/db/syncState';
-import type { Db } from '@/db/tables';
 import { mergeTwinLabels } from '@/db/twinLabels';
 import type { PullPage } from '@/domain/protocol';
 
 import { nextTurn } from './timing';
 
 interface PullOptions {
-  db: Db;
+  copy: LocalCopy;
   api: Api;
   signal: AbortSignal;
   clock(): Date;
@@ -18,13 +17,14 @@ interface PullOptions {
   onChange(): void;
 }
 
-const storePage = (db: Db, { changes, cursor }: PullPage, finishedAt: string | null) =>
-  db.transaction().execute(async (trx) => {
+const storePage = (copy: LocalCopy, { changes, cursor }: PullPage, finishedAt: string | null) =>
+  copy.transact(async (transaction) => {
+    const trx = transaction.db;
     let written = 0;
     if (changes.length > 0) {
-      written += await mergeIncoming(trx, changes);
+      written += await mergeIncoming(transaction, changes);
       // A pull that brings anything ends on a page with rows, also when it was resumed.
-      if (finishedAt) written += await mergeTwinLabels(trx);
+      if (finishedAt) written += await mergeTwinLabels(transaction);
       await saveSyncState(trx, 'cursor', cursor);
     }
     if (finishedAt) await saveSyncState(trx, 'lastSyncAt', finishedAt);
@@ -46,9 +46,9 @@ function pacedChanges(onChange: () => void) {
 }
 
 export async function pullChanges(options: PullOptions): Promise<void> {
-  const { db, api, signal, clock, onPage } = options;
+  const { copy, api, signal, clock, onPage } = options;
   const changes = pacedChanges(options.onChange);
-  let request: Promise<PullPage> | null = api.pull(await readSyncState(db, 'cursor'), signal);
+  let request: Promise<PullPage> | null = api.pull(await readSyncState(copy.db, 'cursor'), signal);
   try {
     while (request) {
       const page: PullPage = await request;
@@ -59,7 +59,7 @@ export async function pullChanges(options: PullOptions): Promise<void> {
         await nextTurn();
       }
       const finishedAt = request ? null : clock().toISOString();
-      if (await storePage(db, page, finishedAt)) changes.add();
+      if (await storePage(copy, page, finishedAt)) changes.add();
       onPage({ received: page.changes.length, finishedAt });
     }
   } finally {

@@ -18,7 +18,7 @@ function phoneWithIds(digit) {
 async function meet() {
   for (const phone of [first, second, first, second]) await phone.sync();
   expect(await second.contents()).toEqual(await first.contents());
-  expect(await first.db.transaction().execute(mergeTwinLabels)).toBe(0);
+  expect(await first.transact(mergeTwinLabels)).toBe(0);
 }
 
 /** `first` merges the two labels, and `second` has not heard of it. */

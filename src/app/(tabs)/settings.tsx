@@ -1,6 +1,8 @@
 /** Settings: follow-ups, sync, the backup and the account. */
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { restoreFromFile, shareBackup } from '@/account/backup';
+import { deleteAccount, signOut } from '@/account/session';
 import { FollowUpDaysRow } from '@/components/settings/FollowUpDaysRow';
 import { ReminderRows } from '@/components/settings/ReminderRows';
 import { SyncRows } from '@/components/settings/SyncRows';
@@ -8,8 +10,6 @@ import { TaskRow } from '@/components/settings/TaskRow';
 import { Card, SectionTitle } from '@/components/ui/blocks';
 import { TabTitle } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/Screen';
-import { restoreFromFile, shareBackup } from '@/hooks/backup';
-import { deleteAccount, signOut } from '@/hooks/session';
 import { t } from '@/i18n';
 import { useProfileStore } from '@/store/profile';
 import { space } from '@/theme/tokens';

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { signIn } from '@/account/session';
 import { TextButton } from '@/components/ui/buttons';
 import { Icon } from '@/components/ui/Icon';
 import { Words } from '@/components/ui/Words';
-import { signIn } from '@/hooks/session';
 import { t } from '@/i18n';
 import { useAnnouncement } from '@/lib/announcement';
 import { useAccountStore } from '@/store/account';

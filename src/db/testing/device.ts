@@ -19,7 +19,7 @@ export async function openDevice({
 } = {}) {
   const clock = { now };
   const copy = await openLocalCopy({ file, userId: profile.userId, clock: () => clock.now, newId });
-  const receive = (rows) => copy.db.transaction().execute((trx) => mergeIncoming(trx, rows));
+  const receive = (rows) => copy.transact((transaction) => mergeIncoming(transaction, rows));
   await receive([{ table: 'profile', row: profile }]);
 
   const write = (action) => {

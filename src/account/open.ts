@@ -5,6 +5,10 @@ import { createApi } from '@/api/client';
 import { mergeIncoming, openLocalCopy, type LocalCopy } from '@/db/localCopy';
 import { countUnsent } from '@/db/outbox';
 import { sessionSchema, type Session } from '@/domain/session';
+import { loadProfile } from '@/hooks/profile';
+import { localQueries } from '@/hooks/reads';
+import { rescheduleReminders } from '@/hooks/reminders';
+import { afterChange } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { claimDatabase, isSignInPopup } from '@/lib/appWindow';
 import { removeCachedBackups } from '@/lib/backupFile';
@@ -18,11 +22,6 @@ import { closePitchSheet } from '@/store/pitchSheet';
 import { useSyncStatus } from '@/store/syncStatus';
 import { startSync } from '@/sync/loop';
 import type { SyncStatus } from '@/sync/status';
-
-import { loadProfile } from './profile';
-import { localQueries } from './reads';
-import { rescheduleReminders } from './reminders';
-import { afterChange } from './writes';
 
 const SESSION = 'session';
 
@@ -40,9 +39,9 @@ async function openCopy({ userId, profile }: Session): Promise<LocalCopy> {
   const file = await openDatabaseFile(userId);
   const copy = await openLocalCopy({ file, userId, clock: () => new Date(), newId: newRowId });
   try {
-    await copy.db
-      .transaction()
-      .execute((trx) => mergeIncoming(trx, [{ table: 'profile', row: profile }]));
+    await copy.transact((transaction) =>
+      mergeIncoming(transaction, [{ table: 'profile', row: profile }]),
+    );
     await loadProfile(copy.db);
   } catch (error) {
     // A phone counts each opening of a file, and deletes none that is still open.

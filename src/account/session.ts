@@ -2,6 +2,7 @@
 import { ApiError, createApi } from '@/api/client';
 import { countUnsent } from '@/db/outbox';
 import { Refusal } from '@/domain/phrase';
+import { explain } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { serverUrl } from '@/lib/serverUrl';
 import { openSignInPage, proofOf, type SignInResult } from '@/lib/signInPage';
@@ -9,8 +10,7 @@ import { currentAccount, useAccountStore } from '@/store/account';
 import { askToConfirm } from '@/store/confirm';
 import { showNotice } from '@/store/notices';
 
-import { closeAccount, openAccount } from './account';
-import { explain } from './writes';
+import { closeAccount, openAccount } from './open';
 
 const isKind = (error: unknown, kind: ApiError['kind']) =>
   error instanceof ApiError && error.kind === kind;

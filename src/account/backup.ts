@@ -3,14 +3,13 @@ import { exportBackup, restoreBackup } from '@/db/backup';
 import { backupSizeProblem, readBackup } from '@/domain/backup';
 import { dayOf } from '@/domain/days';
 import { refuseIf } from '@/domain/phrase';
+import { afterChange, explain } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { pitchCount } from '@/i18n/terms';
 import { pickBackupFile, shareBackupFile } from '@/lib/backupFile';
 import { currentAccount } from '@/store/account';
 import { askToConfirm } from '@/store/confirm';
 import { showNotice } from '@/store/notices';
-
-import { afterChange, explain } from './writes';
 
 export async function shareBackup(onProgress: (share: number) => void) {
   try {
