@@ -5,6 +5,8 @@ import { join } from 'node:path';
 import { act } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { openSignInPage } from '@/lib/signInPage';
+
 import { completeSignInPage, newAccount } from '../../server/testing/accounts';
 import { callApi } from '../../server/testing/http';
 import { expect, phone, test } from '../support/driver';
@@ -38,6 +40,21 @@ test('a cancelled, foreign or failed sign-in stays on the screen with a message'
   await app.see(/^Could not reach the server/);
   await app.setOffline(false);
   expect(phone.secrets.has('session')).toBe(false);
+});
+
+test('another account page opens with the name filled in, and with a new challenge', async ({
+  app,
+}) => {
+  const signIn = new URL(await leaveSignInPage(app));
+  let page;
+  phone.browser = async (url) => ((page = new URL(url)), { type: 'cancel' });
+  const options = { path: '/auth/change-password', loginHint: 'mia+demos@example.org' };
+  expect(await openSignInPage(options)).toBeNull();
+  expect(signIn.searchParams.has('login_hint')).toBe(false);
+  expect(page.pathname).toBe(options.path);
+  expect(page.searchParams.get('login_hint')).toBe(options.loginHint);
+  expect(page.searchParams.get('code_challenge')).toMatch(/^[\w-]{43}$/);
+  expect(page.search).not.toContain(signIn.searchParams.get('code_challenge'));
 });
 
 test('the deep link finishes a sign-in after the browser was reported closed', async ({ app }) => {

@@ -1,13 +1,12 @@
 /** Opens the backend's sign-in page with PKCE, and reads what comes back. */
-import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from 'expo-crypto';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { AuthRequest } from 'expo-auth-session';
 
 import { phrase, Refusal } from '@/domain/phrase';
 
 import { forgetSecret, keepSecret, readSecret } from './secrets';
 import { redirectUri, serverUrl } from './serverUrl';
 
-/** Stored, because the system may end the app while the browser is in front. */
+/** The request's state and verifier are stored, since the system may end the app behind the browser. */
 const ATTEMPT = 'sign-in-attempt';
 
 export interface SignInResult {
@@ -20,21 +19,29 @@ export const isSignInLink = (url: string) => url.startsWith(redirectUri());
 export const resultIn = (url: string): SignInResult =>
   Object.fromEntries(new URL(url).searchParams);
 
+interface PageOptions {
+  /** Another of the backend's pages that ends in a sign-in. */
+  path?: string;
+  /** The name to fill in. */
+  loginHint?: string;
+}
+
 /** Null when the user cancels. */
-export async function openSignInPage(): Promise<SignInResult | null> {
-  const state = randomUUID();
-  const verifier = randomUUID() + randomUUID();
-  await keepSecret(ATTEMPT, `${state} ${verifier}`);
-  const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, verifier, {
-    encoding: CryptoEncoding.BASE64,
+export async function openSignInPage({
+  path = '/auth/sign-in',
+  loginHint,
+}: PageOptions = {}): Promise<SignInResult | null> {
+  const page = { authorizationEndpoint: `${serverUrl()}${path}` };
+  const request = new AuthRequest({
+    clientId: 'app',
+    redirectUri: redirectUri(),
+    extraParams: loginHint ? { login_hint: loginHint } : {},
   });
-  const query = new URLSearchParams({
-    redirect_uri: redirectUri(),
-    state,
-    code_challenge: digest.replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, ''),
-  });
-  const result = await openAuthSessionAsync(`${serverUrl()}/auth/sign-in?${query}`, redirectUri());
-  return result.type === 'success' ? resultIn(result.url) : null;
+  await request.makeAuthUrlAsync(page);
+  await keepSecret(ATTEMPT, `${request.state} ${request.codeVerifier}`);
+  const result = await request.promptAsync(page);
+  // `proofOf` checks the state, as it must for a result that comes as a link after a restart.
+  return 'params' in result ? result.params : null;
 }
 
 /** The proof to exchange for a session, if the result answers this app's own attempt. */
