@@ -14,6 +14,7 @@ import { securityHeaders } from './http/headers';
 import { loggerOptions } from './http/logging';
 import { webAppRoutes } from './http/webApp';
 import { pageRoutes } from './pages/routes';
+import { relayWakeUps } from './sync/relay';
 import { syncRoutes } from './sync/routes';
 
 export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
@@ -29,6 +30,9 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: 'Not found.' }));
+
+  if (settings.DATABASE_URL) relayWakeUps(app, context, settings.DATABASE_URL);
+  app.addHook('preClose', async () => context.wakeUps.close());
 
   await app.register(helmet, securityHeaders(settings));
   await app.register(compress);

@@ -101,6 +101,17 @@ onBothEngines((newDatabase) => {
     expect(await exitCode).toBe(0);
   });
 
+  test('SIGTERM answers a waiting pull instead of cutting it off', async () => {
+    const server = await start({ ...newDatabase(), MAX_WAITING_PULLS: '1' });
+    const user = await signUp(server.url);
+    const path = `/sync?since=${(await user.pull()).cursor}&wait=25`;
+    const pulls = [user.call('GET', path), user.call('GET', path)];
+    // One is turned away, which shows that the other is waiting.
+    await Promise.race(pulls);
+    expect(await server.kill('SIGTERM')).toBe(0);
+    expect((await Promise.all(pulls)).map(({ status }) => status)).toEqual([200, 200]);
+  });
+
   test('kill -9 during pushes loses no answered batch and leaves no half of one', async () => {
     const env = newDatabase();
     let server = await start(env);

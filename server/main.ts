@@ -9,6 +9,7 @@ import { buildApp } from './app';
 import { openPostgres } from './db/postgres';
 import { openSqlite } from './db/sqlite';
 import { readSettings, type Settings } from './settings';
+import { createWakeUps } from './sync/wakeUps';
 import '../bin/stop-with-npm';
 
 const STOP_GRACE_MS = 5000;
@@ -56,6 +57,7 @@ async function start() {
   const app = await buildApp({
     settings,
     db,
+    wakeUps: createWakeUps(),
     now: Date.now,
     webDir: join(import.meta.dirname, '../web'),
     fontDir: join(import.meta.dirname, 'fonts'),

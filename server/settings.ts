@@ -65,6 +65,7 @@ const environmentSchema = z.object({
   MAX_FAILED_SIGN_INS: limit(10),
   MAX_NEW_ACCOUNTS: limit(30),
   MAX_REQUESTS: limit(1200),
+  MAX_WAITING_PULLS: limit(20),
 });
 
 export type Settings = z.output<typeof environmentSchema>;

@@ -6,6 +6,8 @@ import { newProfile } from '@/domain/rows';
 import type { ServerContext } from '../context';
 import { foldName } from './credentials';
 import { hashPassword, hashRecoveryCode, newRecoveryCode, passwordMatches } from './secrets';
+import { keepDeletedTokens } from './sessions';
+import { lockAccount } from '../db/lockAccount';
 import { storeRows } from '../sync/push';
 
 export interface Credentials {
@@ -40,6 +42,7 @@ export async function createAccount(
     recovery_hash: hashRecoveryCode(recoveryCode),
     last_stamp: 0,
     row_count: 0,
+    checkpoint: '',
   };
   return db.transaction().execute(async (transaction) => {
     const identity = await transaction
@@ -70,7 +73,7 @@ export async function checkPassword(
 
 /** Trades the recovery code for a new password and a new code. Null when it does not match. */
 export async function recoverAccount(
-  { db }: ServerContext,
+  { db, wakeUps }: ServerContext,
   { name, password, recoveryCode: typedCode }: Credentials & { recoveryCode: string },
 ): Promise<NewCredentials | null> {
   const recoveryCode = newRecoveryCode();
@@ -87,10 +90,26 @@ export async function recoverAccount(
     .where('recovery_hash', '=', hashRecoveryCode(typedCode))
     .returning(IDENTITY)
     .executeTakeFirst();
-  return identity ? { identity, recoveryCode } : null;
+  if (!identity) return null;
+  wakeUps.announce(identity.user_id);
+  return { identity, recoveryCode };
 }
 
-/** The account's rows, sessions and grants go with it, by cascade. */
-export async function deleteAccount({ db }: ServerContext, userId: string): Promise<void> {
-  await db.deleteFrom('accounts').where('id', '=', userId).execute();
+export async function findAccountName({ db }: ServerContext, userId: string) {
+  const account = await db
+    .selectFrom('accounts')
+    .select('name')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return account?.name;
+}
+
+/** All else that the account has goes with it, by cascade. */
+export async function deleteAccount({ db, wakeUps }: ServerContext, userId: string): Promise<void> {
+  await db.transaction().execute(async (transaction) => {
+    await lockAccount(transaction, userId);
+    await keepDeletedTokens(transaction, userId);
+    await transaction.deleteFrom('accounts').where('id', '=', userId).execute();
+  });
+  wakeUps.announce(userId);
 }

@@ -1,13 +1,15 @@
-/** The API for starting a session, ending it, and deleting the account. */
+/** The API for starting a session, ending it, and reading or deleting the account. */
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { accountSchema } from '@/domain/protocol';
+
 import type { ServerContext } from '../context';
-import { deleteAccount } from './accounts';
+import { deleteAccount, findAccountName } from './accounts';
 import { redeemGrant } from './grants';
 import { callerOf } from './guard';
 import { sha256 } from './secrets';
-import { endSession, startSession } from './sessions';
+import { endSession, refusalOf, startSession } from './sessions';
 import { HttpError } from '../http/errors';
 import { addressOf, limitRequests } from '../http/limits';
 
@@ -21,8 +23,9 @@ export const sessionExchangeRoute: FastifyPluginAsyncZod<ServerContext> = async 
 
   app.post('/auth/session', { schema: { body: exchangeSchema } }, async ({ body }) => {
     const identity = await redeemGrant(context, 'code', body.code, sha256(body.codeVerifier));
-    if (!identity) throw new HttpError(400, 'The sign-in code is wrong, used or expired.');
-    return startSession(context, identity);
+    const session = identity && (await startSession(context, identity));
+    if (!session) throw new HttpError(400, 'The sign-in code is wrong, used or expired.');
+    return session;
   });
 };
 
@@ -30,6 +33,13 @@ export const accountRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, c
   app.delete('/auth/session', async (request, reply) => {
     await endSession(context, callerOf(request));
     return reply.code(204).send();
+  });
+
+  app.get('/account', async (request) => {
+    const { userId, tokenHash } = callerOf(request);
+    const name = await findAccountName(context, userId);
+    if (name === undefined) throw await refusalOf(context, tokenHash);
+    return accountSchema.parse({ name });
   });
 
   app.delete('/account', async (request, reply) => {

@@ -1,9 +1,14 @@
 /** Codes, tokens, and the end of a session or an account. */
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+
 import { sql } from 'kysely';
 
 import { newProfile } from '@/domain/rows';
 import { sessionSchema } from '@/domain/session';
 
+import { sha256 } from './secrets';
 import { completeSignInPage, exchangeCode, newAccount, newSignInLink } from '../testing/accounts';
 import { minute, newTracks, signUp } from '../testing/client';
 import { onBothEngines, standInsOn } from '../testing/engines';
@@ -56,7 +61,13 @@ onBothEngines((newDatabase) => {
 
   test('401 without a live token, except for /health', async () => {
     const { url } = await start();
-    for (const call of ['GET /sync', 'POST /sync', 'DELETE /account', 'DELETE /auth/session']) {
+    for (const call of [
+      'GET /sync',
+      'POST /sync',
+      'GET /account',
+      'DELETE /account',
+      'DELETE /auth/session',
+    ]) {
       const [method, path] = call.split(' ');
       for (const token of [undefined, 'made-up']) {
         const answer = await callApi(method, url + path, token);
@@ -76,7 +87,7 @@ onBothEngines((newDatabase) => {
     expect((await laptop.call('GET', '/sync')).status).toBe(200);
   });
 
-  test('deleting the account leaves nothing, even with pushes under way', async () => {
+  test('deleting the account leaves only token hashes, even with pushes under way', async () => {
     const { url, db } = await start();
     const account = newAccount();
     const user = await signUp(url, account);
@@ -85,12 +96,59 @@ onBothEngines((newDatabase) => {
 
     const pushes = Array.from({ length: 4 }, () => user.push(newTracks(200)));
     expect((await user.call('DELETE', '/account')).status).toBe(204);
-    for (const { status } of await Promise.all(pushes)) expect([200, 401]).toContain(status);
+    for (const { status, body } of await Promise.all(pushes)) {
+      expect(['200 undefined', '401 account_deleted']).toContain(`${status} ${body.code}`);
+    }
     for (const { name } of await db.introspection.getTables()) {
+      if (name === 'deleted_tokens') continue;
       expect([name, await db.selectFrom(name).selectAll().execute()]).toEqual([name, []]);
     }
     expect((await user.call('GET', '/sync')).status).toBe(401);
     expect(await (await signUp(url, account)).rows()).toEqual([]);
+  });
+
+  test('every token of a deleted account is told so, until it would have expired', async () => {
+    const { url, db } = await start();
+    const account = newAccount();
+    const signIn = () => signUp(url, { ...account, create: false });
+    const outdated = await signUp(url, account);
+    await db.updateTable('accounts').set({ password_version: 2 }).execute();
+    time += DAY;
+    const [phone, signedOut] = [await signIn(), await signIn()];
+    await signedOut.call('DELETE', '/auth/session');
+    const codes = () =>
+      Promise.all(
+        [phone, outdated, signedOut].map(
+          async (user) => (await user.call('GET', '/sync')).body.code,
+        ),
+      );
+    expect(await codes()).toEqual([undefined, undefined, undefined]);
+
+    await phone.call('DELETE', '/account');
+    expect(await codes()).toEqual(['account_deleted', 'account_deleted', undefined]);
+    time += 89 * DAY;
+    expect(await codes()).toEqual(['account_deleted', undefined, undefined]);
+    await signUp(url);
+    expect(await db.selectFrom('deleted_tokens').selectAll().execute()).toEqual([
+      { token_hash: sha256(phone.token), expires_at: time + DAY },
+    ]);
+  });
+
+  test('a push whose account is deleted while it uploads is told so', async () => {
+    const { url } = await start();
+    const user = await signUp(url);
+    const headers = { authorization: `Bearer ${user.token}`, 'content-type': 'application/json' };
+    const push = request(`${url}/sync`, { method: 'POST', headers });
+    push.write('{"items":');
+    await user.pull();
+    await user.call('DELETE', '/account');
+    const [answer] = await once(push.end('[]}'), 'response');
+    expect([answer.statusCode, (await json(answer)).code]).toEqual([401, 'account_deleted']);
+  });
+
+  test('says who is signed in', async () => {
+    const user = await signUp((await start()).url, { ...newAccount(), name: ' Ana@Example.com' });
+    expect((await user.call('GET', '/account')).body).toEqual({ name: 'ana@example.com' });
   });
 
   test('429 past the requests of a minute, for that account only', async () => {
@@ -120,6 +178,15 @@ onBothEngines((newDatabase) => {
 
 describe('on SQLite', () => {
   const start = standInsOn();
+
+  test('a session that cannot be renewed can still read', async () => {
+    let time = Date.now();
+    const { url, db } = await start({ now: () => time });
+    const user = await signUp(url);
+    await sql`pragma query_only = on`.execute(db);
+    time += DAY;
+    expect((await user.pull()).changes).toHaveLength(1);
+  });
 
   test('a sync with nothing to do writes nothing', async () => {
     const { url, db } = await start();

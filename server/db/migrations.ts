@@ -1,5 +1,7 @@
 /** The schema's history, the same on SQLite and PostgreSQL. Add steps; never edit a released one. */
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+import { randomBytes } from 'node:crypto';
+
+import { sql, type ColumnDefinitionBuilder, type Kysely } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 
 import type { Database } from './tables';
@@ -55,7 +57,37 @@ async function createTables({ schema }: Kysely<unknown>) {
     .execute();
 }
 
-const migrations: Record<string, Migration> = { '001-accounts-and-rows': { up: createTables } };
+async function addCheckpoints(db: Kysely<unknown>) {
+  await db.schema
+    .alterTable('accounts')
+    .addColumn('checkpoint', 'text', (column) => column.notNull().defaultTo(''))
+    .execute();
+  await db.schema
+    .createTable('checkpoints')
+    .addColumn('user_id', 'text', owner)
+    .addColumn('position', 'bigint', required)
+    .addColumn('checkpoint', 'text', required)
+    .addPrimaryKeyConstraint('checkpoints_key', ['user_id', 'position'])
+    .execute();
+  // A checkpoint counts only within its account, so all can start from the same one.
+  const first = `1-${randomBytes(16).toString('base64url')}`;
+  await sql`update accounts set checkpoint = ${first}`.execute(db);
+  await sql`insert into checkpoints select id, 1, checkpoint from accounts`.execute(db);
+}
+
+async function addDeletedTokens({ schema }: Kysely<unknown>) {
+  await schema
+    .createTable('deleted_tokens')
+    .addColumn('token_hash', 'text', key)
+    .addColumn('expires_at', 'bigint', required)
+    .execute();
+}
+
+const migrations: Record<string, Migration> = {
+  '001-accounts-and-rows': { up: createTables },
+  '002-checkpoints': { up: addCheckpoints },
+  '003-deleted-tokens': { up: addDeletedTokens },
+};
 
 export async function migrated(db: Database): Promise<Database> {
   const provider = { getMigrations: async () => migrations };

@@ -14,6 +14,18 @@ interface Tables {
     recovery_hash: string;
     last_stamp: number;
     row_count: number;
+    /** The latest in `checkpoints`, kept here so that the session check brings it along. */
+    checkpoint: string;
+  };
+  checkpoints: {
+    user_id: string;
+    position: number;
+    checkpoint: string;
+  };
+  /** All that is left of a deleted account, so that its devices can be told. */
+  deleted_tokens: {
+    token_hash: string;
+    expires_at: number;
   };
   /** One-time secrets on the way from a password to a session. */
   grants: {

@@ -1,13 +1,16 @@
-/** Every refusal of the API as `{message}`. */
+/** Every refusal of the API as `{message}`, some with a `code`. */
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 
 export class HttpError extends Error {
   readonly statusCode: number;
+  /** For a refusal that clients must tell from others of its status. */
+  readonly code: string | undefined;
 
-  constructor(statusCode: number, message: string) {
+  constructor(statusCode: number, message: string, code?: string) {
     super(message);
     this.statusCode = statusCode;
+    this.code = code;
   }
 }
 
@@ -31,7 +34,9 @@ export function statusFor(error: RequestError, request: FastifyRequest): number 
 }
 
 export function answerError(error: RequestError, request: FastifyRequest, reply: FastifyReply) {
-  const answer = (status: number, message: string) => void reply.code(status).send({ message });
+  const code = error instanceof HttpError ? error.code : undefined;
+  const answer = (status: number, message: string) =>
+    void reply.code(status).send({ message, code });
   if (error.code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') return answer(400, 'The body must be JSON.');
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return answer(413, `The body may be at most ${formatBytes(request.routeOptions.bodyLimit)}.`);

@@ -33,7 +33,7 @@ test('every route of the app gets its page, which is revalidated', async () => {
 
 test('missing files, API paths and paths outside the export do not', async () => {
   const { url } = await start({ webDir });
-  const missing = ['/gone.js', '/assets/gone', '/_expo/static', '/auth/x', '/account'];
+  const missing = ['/gone.js', '/assets/gone', '/_expo/static', '/auth/x', '/account/x'];
   const refused = [
     '/assets/',
     '/../private.txt',

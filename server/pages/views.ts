@@ -1,11 +1,13 @@
 /** The three pages: sign in, forgot password, and the recovery code. */
+import { AUTH_PAGES } from '@/domain/session';
+
 import { html, type Markup } from './html';
 import type { Page } from './layout';
 import type { Visit } from './visit';
 import { PASSWORD_LENGTH } from '../auth/credentials';
 
 export const PAGE_PATHS = {
-  signIn: '/auth/sign-in',
+  ...AUTH_PAGES,
   create: '/auth/create-account',
   recover: '/auth/forgot-password',
   proceed: '/auth/continue',

@@ -54,6 +54,39 @@ onBothEngines((newDatabase) => {
     expect((await user.rows()).map(({ id }) => id)).toEqual(idsOf(items));
   });
 
+  test('pages by the limit that a client asks for', async () => {
+    const user = await signUp((await start()).url);
+    await user.push(newTracks(2));
+    const { body } = await user.call('GET', '/sync?limit=2');
+    expect([body.changes.length, body.hasMore]).toEqual([2, true]);
+    const last = await user.call('GET', `/sync?limit=1&since=${body.cursor}`);
+    expect([last.body.changes.length, last.body.hasMore]).toEqual([1, false]);
+    for (const limit of ['0', '1001', '1.5', 'many']) {
+      expect((await user.call('GET', `/sync?limit=${limit}`)).status).toBe(400);
+    }
+  });
+
+  test('a row that is larger than a page gets one to itself', async () => {
+    const { url, db } = await start();
+    const user = await signUp(url);
+    const items = newTracks(3);
+    await user.push(items);
+    const json = JSON.stringify({ ...items[1].payload, extra: 'a'.repeat(PAGE_LIMITS.bytes) });
+    await db
+      .updateTable('synced_rows')
+      .set({ json })
+      .where('row_id', '=', items[1].rowId)
+      .execute();
+    expect((await user.rows()).map(({ id }) => id)).toEqual(idsOf(items));
+  });
+
+  test("answers carry the server's time", async () => {
+    const user = await signUp((await start({ now: () => Date.UTC(2031, 4, 6) })).url);
+    for (const { headers } of [await user.call('GET', '/sync'), await user.push([])]) {
+      expect(headers.date).toBe('Tue, 06 May 2031 00:00:00 GMT');
+    }
+  });
+
   test('sends a row again when it changes between pages', async () => {
     const user = await signUp((await start()).url);
     const items = newTracks(1000);

@@ -1,32 +1,68 @@
 /** One page of an account's changes, put together from the stored text without parsing it. */
 import { PAGE_LIMITS } from '@/domain/protocol';
 
+import { lacksCheckpoint, type Standing } from './checkpoints';
 import type { Caller } from '../auth/sessions';
 import type { Database } from '../db/tables';
 
-const rowsAfter = (db: Database, userId: string, since: number) =>
+export interface PullRequest {
+  since: number;
+  limit: number;
+  /** The checkpoints that the device has seen. */
+  known: string[];
+}
+
+const rowsAfter = (db: Database, userId: string, { since, limit }: PullRequest) =>
   db
     .selectFrom('synced_rows')
     .select(['table_name', 'stamp', 'json'])
     .where('user_id', '=', userId)
     .where('stamp', '>', since)
     .orderBy('stamp')
-    .limit(PAGE_LIMITS.rows + 1)
+    .limit(limit + 1)
     .execute();
 
-/** The JSON text of a `PullPage`. */
-export async function pullPage(db: Database, caller: Caller, since: number): Promise<string> {
-  const rows = since < caller.lastStamp ? await rowsAfter(db, caller.userId, since) : [];
+async function readPage(db: Database, caller: Caller, pull: PullRequest) {
+  const rows = pull.since < caller.lastStamp ? await rowsAfter(db, caller.userId, pull) : [];
   const changes: string[] = [];
-  let cursor = since;
+  let cursor = pull.since;
   let bytes = 0;
   for (const { table_name, stamp, json } of rows) {
     bytes += Buffer.byteLength(json);
-    // No row comes near a page in size, so every page makes progress.
-    if (changes.length === PAGE_LIMITS.rows || bytes > PAGE_LIMITS.bytes) break;
+    if (changes.length === pull.limit || (changes.length > 0 && bytes > PAGE_LIMITS.bytes)) break;
     changes.push(`{"table":"${table_name}","row":${json}}`);
     cursor = stamp;
   }
-  const hasMore = changes.length < rows.length;
-  return `{"changes":[${changes.join(',')}],"cursor":"${new Date(cursor).toISOString()}","hasMore":${hasMore}}`;
+  return { changes, cursor, hasMore: changes.length < rows.length };
+}
+
+async function latestCheckpoint(db: Database, caller: Caller) {
+  const account = await db
+    .selectFrom('accounts')
+    .select('checkpoint')
+    .where('id', '=', caller.userId)
+    .executeTakeFirst();
+  return (account ?? caller).checkpoint;
+}
+
+export async function hasNews(db: Database, caller: Caller, pull: PullRequest): Promise<boolean> {
+  if (pull.since < caller.lastStamp) return true;
+  return lacksCheckpoint(db, { id: caller.userId, checkpoint: caller.checkpoint }, pull.known);
+}
+
+/** `page` is the JSON text of a `PullPage`. */
+export async function pullPage(
+  db: Database,
+  caller: Caller,
+  pull: PullRequest,
+): Promise<Standing & { page: string }> {
+  const { changes, cursor, hasMore } = await readPage(db, caller, pull);
+  // The checkpoint must cover the whole page, and a push may have come in since the session check.
+  const isNewer = changes.length > 0 && cursor > caller.lastStamp;
+  const checkpoint = isNewer ? await latestCheckpoint(db, caller) : caller.checkpoint;
+  return {
+    page: `{"changes":[${changes.join(',')}],"cursor":"${new Date(cursor).toISOString()}","hasMore":${hasMore}}`,
+    checkpoint,
+    lost: await lacksCheckpoint(db, { id: caller.userId, checkpoint }, pull.known),
+  };
 }

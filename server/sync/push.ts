@@ -4,18 +4,14 @@ import type { PushBody, Rejection } from '@/domain/protocol';
 import type { AnyRow, TableName } from '@/domain/rows';
 
 import type { ServerContext } from '../context';
+import { lacksCheckpoint, logCheckpoint, type Standing } from './checkpoints';
 import { readItem, type Change } from './items';
+import { lockAccount, type LockedAccount } from '../db/lockAccount';
 import type { Database } from '../db/tables';
 import { formatCount } from '../http/errors';
 
 /** Keeps a statement under both engines' limits on parameters. */
 const ROWS_PER_STATEMENT = 1000;
-
-interface AccountState {
-  id: string;
-  last_stamp: number;
-  row_count: number;
-}
 
 const keyOf = (table: TableName, id: string) => `${table}/${id}`;
 
@@ -24,15 +20,6 @@ function* batchesOf<T>(list: T[]) {
     yield list.slice(start, start + ROWS_PER_STATEMENT);
   }
 }
-
-/** Holds the account until commit, so its stamps become visible in order and no pull skips one. */
-const lockAccount = (transaction: Database, userId: string) =>
-  transaction
-    .updateTable('accounts')
-    .set(({ ref }) => ({ last_stamp: ref('last_stamp') }))
-    .where('id', '=', userId)
-    .returning(['id', 'last_stamp', 'row_count'])
-    .executeTakeFirst();
 
 async function loadRows(transaction: Database, userId: string, ids: string[]) {
   const rows = new Map<string, AnyRow>();
@@ -50,15 +37,15 @@ async function loadRows(transaction: Database, userId: string, ids: string[]) {
   return rows;
 }
 
-/** Writes distinct rows of a locked account, each under a stamp of its own. */
+/** Writes distinct rows of a locked account, each under a stamp of its own. Answers the checkpoint. */
 export async function storeRows(
   transaction: Database,
-  account: AccountState,
+  account: LockedAccount,
   changes: Change[],
   now: number,
   addedCount = changes.length,
-): Promise<void> {
-  if (changes.length === 0) return;
+): Promise<string> {
+  if (changes.length === 0) return account.checkpoint;
   const firstStamp = Math.max(now, account.last_stamp + 1);
   const records = changes.map(({ table, row }, position) => ({
     user_id: account.id,
@@ -78,14 +65,17 @@ export async function storeRows(
       )
       .execute();
   }
+  const checkpoint = await logCheckpoint(transaction, account);
   await transaction
     .updateTable('accounts')
     .set({
       last_stamp: firstStamp + changes.length - 1,
       row_count: account.row_count + addedCount,
+      checkpoint,
     })
     .where('id', '=', account.id)
     .execute();
+  return checkpoint;
 }
 
 /** Finds the rows that really change, and the new ones for which there is no `room`. */
@@ -110,11 +100,12 @@ function mergeBatch(rows: Map<string, AnyRow>, incoming: Map<number, Change>, ro
 }
 
 /** Answers the items that were not stored, or null when the account is gone. */
-export function pushItems(
-  { db, now, settings }: ServerContext,
+export async function pushItems(
+  { db, now, settings, wakeUps }: ServerContext,
   userId: string,
   items: PushBody['items'],
-): Promise<Rejection[] | null> {
+  known: string[],
+): Promise<(Standing & { rejected: Rejection[] }) | null> {
   const rejected: Rejection[] = [];
   const incoming = new Map<number, Change>();
   items.forEach((item, index) => {
@@ -124,17 +115,22 @@ export function pushItems(
   });
   const ids = Array.from(incoming.values(), ({ row }) => row.id);
 
-  return db.transaction().execute(async (transaction) => {
+  const outcome = await db.transaction().execute(async (transaction) => {
+    // The lock makes stamps visible in order, so that no pull skips one.
     const account = await lockAccount(transaction, userId);
     if (!account) return null;
+    const lost = await lacksCheckpoint(transaction, account, known);
     const stored = await loadRows(transaction, userId, ids);
     const room = settings.MAX_ACCOUNT_ROWS - account.row_count;
     const { changes, addedCount, overflow } = mergeBatch(stored, incoming, room);
-    await storeRows(transaction, account, changes, now(), addedCount);
-
-    const message = `An account holds at most ${formatCount(settings.MAX_ACCOUNT_ROWS)} rows.`;
-    return [...rejected, ...overflow.map((index) => ({ index, message }))].sort(
-      (a, b) => a.index - b.index,
-    );
+    const checkpoint = await storeRows(transaction, account, changes, now(), addedCount);
+    return { checkpoint, lost, overflow, changed: changes.length > 0 };
   });
+  if (!outcome) return null;
+  const { checkpoint, lost, overflow, changed } = outcome;
+  if (changed) wakeUps.announce(userId);
+
+  const message = `An account holds at most ${formatCount(settings.MAX_ACCOUNT_ROWS)} rows.`;
+  rejected.push(...overflow.map((index) => ({ index, message })));
+  return { checkpoint, lost, rejected: rejected.sort((a, b) => a.index - b.index) };
 }

@@ -1,19 +1,46 @@
 /** `GET /sync` and `POST /sync`. */
 import { constants } from 'node:zlib';
 
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
-import { PAGE_LIMITS, pullQuerySchema, pushBodySchema, type PushAnswer } from '@/domain/protocol';
+import {
+  PAGE_LIMITS,
+  pullQuerySchema,
+  pushBodySchema,
+  SYNC_HEADERS,
+  type PushAnswer,
+} from '@/domain/protocol';
 
-import { callerOf, notSignedIn } from '../auth/guard';
+import { callerOf } from '../auth/guard';
+import { refusalOf, sessionChecker } from '../auth/sessions';
 import type { ServerContext } from '../context';
+import type { Standing } from './checkpoints';
 import { pullPage } from './pull';
 import { pushItems } from './push';
+import { waitForNews } from './wait';
 import { formatCount, HttpError } from '../http/errors';
 import { paceLargeBodies } from '../http/pacing';
 
+function knownCheckpoints({ headers }: FastifyRequest): string[] {
+  const list = headers[SYNC_HEADERS.known]?.toString();
+  return list ? list.split(',').map((checkpoint) => checkpoint.trim()) : [];
+}
+
+function tellStanding(reply: FastifyReply, { checkpoint, lost }: Standing) {
+  reply.header(SYNC_HEADERS.latest, checkpoint);
+  if (lost) reply.header(SYNC_HEADERS.lost, 'true');
+}
+
 export const syncRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, context) => {
   const { MAX_PUSH_BYTES, MAX_PUSH_ITEMS } = context.settings;
+  const checkSession = sessionChecker(context, app.log);
+
+  // Devices set their clocks by this header.
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header('date', new Date(context.now()).toUTCString());
+    done();
+  });
 
   const pullOptions = {
     schema: { querystring: pullQuerySchema },
@@ -25,8 +52,15 @@ export const syncRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, cont
   };
 
   app.get('/sync', pullOptions, async (request, reply) => {
-    const since = request.query.since ? Date.parse(request.query.since) : 0;
-    const page = await pullPage(context.db, callerOf(request), since);
+    const { since, limit = PAGE_LIMITS.rows, wait: seconds } = request.query;
+    const pull = { since: since ? Date.parse(since) : 0, limit, known: knownCheckpoints(request) };
+    const caller = callerOf(request);
+    const afterWait =
+      seconds !== undefined &&
+      (await waitForNews(context, checkSession, { caller, pull, seconds, response: reply.raw }));
+    const { page, ...standing } = await pullPage(context.db, afterWait || caller, pull);
+    tellStanding(reply, standing);
+    if (afterWait) reply.header(SYNC_HEADERS.waited, 'true');
     return reply.type('application/json; charset=utf-8').send(page);
   });
 
@@ -43,8 +77,12 @@ export const syncRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, cont
       },
     },
     async (request, reply) => {
-      const rejected = await pushItems(context, callerOf(request).userId, request.body.items);
-      if (!rejected) throw notSignedIn();
+      const { userId, tokenHash } = callerOf(request);
+      const known = knownCheckpoints(request);
+      const outcome = await pushItems(context, userId, request.body.items, known);
+      if (!outcome) throw await refusalOf(context, tokenHash);
+      const { rejected, ...standing } = outcome;
+      tellStanding(reply, standing);
       return reply.code(rejected.length > 0 ? 422 : 200).send({ rejected } satisfies PushAnswer);
     },
   );

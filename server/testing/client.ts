@@ -42,8 +42,8 @@ export const newTracks = (count: number, fields = {}) =>
   Array.from({ length: count }, () => upsert(aTrack(fields)));
 
 export function clientOf(url: string, token: string) {
-  const call = (method: string, path: string, body?: unknown) =>
-    callApi(method, url + path, token, body);
+  const call = (method: string, path: string, body?: unknown, headers = {}) =>
+    callApi(method, url + path, token, body, headers);
 
   async function pull(since?: string) {
     const { body } = await call(

@@ -33,11 +33,18 @@ export function send(url: string, { body, ...options }: RequestOptions = {}): Pr
 }
 
 /** Calls the API at `url`, and parses the answer into `body`. */
-export async function callApi(method: string, url: string, token?: string, body?: unknown) {
+export async function callApi(
+  method: string,
+  url: string,
+  token?: string,
+  body?: unknown,
+  headers: Record<string, string> = {},
+) {
   const answer = await send(url, {
     method,
     body: JSON.stringify(body),
     headers: {
+      ...headers,
       ...(token && { authorization: `Bearer ${token}` }),
       ...(body !== undefined && { 'content-type': 'application/json' }),
     },

@@ -28,6 +28,26 @@ test('answers a 200 that is not JSON', async () => {
   });
 });
 
+test("answers a status with a proxy's page", async () => {
+  const server = await start();
+  server.fail({ page: 413 });
+  expect(await send(`${server.url}/sync`)).toMatchObject({
+    status: 413,
+    headers: { 'content-type': 'text/html' },
+  });
+});
+
+test('a wiped server knows nobody, and a backup brings them back', async () => {
+  const server = await start();
+  const user = await signUp(server.url);
+  await user.push(newTracks(2));
+  const backup = await server.backUp();
+  await server.wipe();
+  expect((await user.call('GET', '/sync')).body).toEqual({ message: 'Sign in to continue.' });
+  await server.restore(backup);
+  expect(await user.rows()).toHaveLength(2);
+});
+
 test('drops the answer after storing', async () => {
   const server = await start();
   const user = await signUp(server.url);

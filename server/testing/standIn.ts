@@ -5,17 +5,20 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 
 import { buildApp } from '../app';
+import { backupsOf, type Backup } from './backups';
+import { RAISED_RATE_LIMITS } from './process';
 import { openPostgres } from '../db/postgres';
 import { openSqlite } from '../db/sqlite';
 import { pathOf } from '../http/logging';
 import { readSettings } from '../settings';
-import { RAISED_RATE_LIMITS } from './process';
+import { createWakeUps } from '../sync/wakeUps';
 
 /**
- * A number answers that status, `timeout` never answers, and `not-json` answers 200 with a hotel's
- * page: none of these reaches the server. `drop-answer` does all the work, then cuts the line.
+ * A number answers that status, `{ page }` answers it with a proxy's own HTML, `timeout` never
+ * answers, and `not-json` answers 200 with a hotel's page: none of these reaches the server.
+ * `drop-answer` does all the work, then cuts the line.
  */
-export type Fault = number | 'timeout' | 'not-json' | 'drop-answer';
+export type Fault = number | { page: number } | 'timeout' | 'not-json' | 'drop-answer';
 
 export interface FaultOptions {
   /** Which requests, such as `POST /sync`. By default every call to /sync and /account. */
@@ -29,6 +32,12 @@ export interface StandInOptions {
   env?: Record<string, string>;
   now?: () => number;
   webDir?: string;
+}
+
+function answerFor(fault: number | { page: number } | 'not-json'): [number, string, string] {
+  if (fault === 'not-json') return [200, 'text/html', '<h1>Hotel Wi-Fi</h1>'];
+  if (typeof fault === 'object') return [fault.page, 'text/html', `<h1>Proxy: ${fault.page}</h1>`];
+  return [fault, 'application/json', `{"message":"The stand-in answered ${fault}."}`];
 }
 
 function withFaults(route: RequestListener) {
@@ -54,10 +63,7 @@ function withFaults(route: RequestListener) {
       };
       return route(request, response);
     }
-    const [status, type, body] =
-      fault === 'not-json'
-        ? [200, 'text/html', '<h1>Hotel Wi-Fi</h1>']
-        : [fault, 'application/json', `{"message":"The stand-in answered ${fault}."}`];
+    const [status, type, body] = answerFor(fault);
     request
       .resume()
       .on('end', () => response.writeHead(status, { 'content-type': type }).end(body));
@@ -81,9 +87,11 @@ export async function startStandIn({ env, now = Date.now, webDir }: StandInOptio
   const { DATABASE_URL } = settings;
   const db = await (DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(':memory:'));
   const dist = join(__dirname, '../../dist');
+  const wakeUps = createWakeUps();
   const app = await buildApp({
     settings,
     db,
+    wakeUps,
     now,
     webDir: webDir ?? join(dist, 'web'),
     fontDir: join(dist, 'server/fonts'),
@@ -91,10 +99,19 @@ export async function startStandIn({ env, now = Date.now, webDir }: StandInOptio
   await app.ready();
   const { listener, ...faults } = withFaults(app.routing);
   await once(listener.listen(0, '127.0.0.1'), 'listening');
+  const backups = backupsOf(db);
+  const restore = (backup: Backup) => backups.restore(backup).then(wakeUps.wakeAll);
   return {
     ...faults,
     url: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     db,
+    backUp: backups.backUp,
+    /** Takes the whole database back to a backup, while the server runs. */
+    restore,
+    /** Loses every account and session, as when the data folder is gone. */
+    wipe: () => restore({}),
+    /** How many pulls are waiting for a change. */
+    waitingPulls: wakeUps.count,
     async stop() {
       listener.close().closeAllConnections();
       await app.close();

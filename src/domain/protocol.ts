@@ -9,6 +9,23 @@ export const PUSH_LIMITS = { items: 1000, bytes: 8 * 1024 * 1024 } as const;
 /** A page of a pull ends at whichever of these comes first. */
 export const PAGE_LIMITS = { rows: 1000, bytes: 1024 * 1024 } as const;
 
+/** A pull that asks to wait for longer waits this long. */
+export const MAX_WAIT_SECONDS = 25;
+
+/** A request that names more checkpoints is told that one is lost. */
+export const MAX_KNOWN_CHECKPOINTS = 20;
+
+export const SYNC_HEADERS = {
+  /** In a request: the checkpoints that the device has seen, separated by commas. */
+  known: 'sync-checkpoints',
+  /** In an answer: the account's latest checkpoint, which covers every row of that call. */
+  latest: 'sync-checkpoint',
+  /** In an answer: `true` when the server lacks one of the known checkpoints. */
+  lost: 'sync-lost',
+  /** In an answer: `true` when the pull's `wait` was honoured, so the next can follow at once. */
+  waited: 'sync-waited',
+} as const;
+
 export const PUSH_OPS = ['upsert', 'delete'] as const;
 
 export interface PushItem {
@@ -39,7 +56,13 @@ export const pushAnswerSchema = z.object({
   rejected: z.array(z.object({ index: z.int().min(0), message: z.string() })),
 });
 
-export const pullQuerySchema = z.object({ since: z.iso.datetime({ offset: true }).optional() });
+const wholeNumber = z.string().regex(/^\d+$/, 'Expected a whole number').transform(Number);
+
+export const pullQuerySchema = z.object({
+  since: z.iso.datetime({ offset: true }).optional(),
+  limit: wholeNumber.pipe(z.number().min(1).max(PAGE_LIMITS.rows)).optional(),
+  wait: wholeNumber.transform((seconds) => Math.min(seconds, MAX_WAIT_SECONDS)).optional(),
+});
 
 const changeIn = <T extends TableName>(table: T) =>
   z.object({ table: z.literal(table), row: rowSchemas[table] });
@@ -60,8 +83,14 @@ export const pullPageSchema = z.object({
   hasMore: z.boolean(),
 });
 
-/** The body of every other refusal. */
-export const errorAnswerSchema = z.object({ message: z.string() });
+/** The answer of `GET /account`. */
+export const accountSchema = z.object({ name: z.string() });
+
+/** The `code` of a 401 whose token belonged to an account that has been deleted. */
+export const ACCOUNT_DELETED = 'account_deleted';
+
+/** The body of every other refusal. A newer server may send a `code` that is not known here. */
+export const errorAnswerSchema = z.object({ message: z.string(), code: z.string().optional() });
 
 export type PushBody = z.output<typeof pushBodySchema>;
 export type PushAnswer = z.output<typeof pushAnswerSchema>;

@@ -5,6 +5,13 @@ import { rowSchemas, timestampSchema } from './rows';
 
 export const APP_REDIRECT_URI = 'pitchtracker://signed-in';
 
+/** The server's pages that the app opens. All take the same link, and return with a code. */
+export const AUTH_PAGES = {
+  signIn: '/auth/sign-in',
+  changePassword: '/auth/change-password',
+  newRecoveryCode: '/auth/new-recovery-code',
+} as const;
+
 /** The answer of `POST /auth/session`. */
 export const sessionSchema = z.object({
   token: z.string().min(1),
