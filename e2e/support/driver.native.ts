@@ -10,9 +10,9 @@ import { Linking, Platform } from 'react-native';
 
 import { closeAccount } from '@/account/open';
 import { noonOf } from '@/domain/days';
-import { localQueries } from '@/hooks/reads';
 import { useAccountStore } from '@/store/account';
 import { withdrawQuestion } from '@/store/confirm';
+import { readCache } from '@/store/readCache';
 
 import { NOW, seededAccount } from './account';
 import { SYNCED_TODAY, withSteps } from './steps';
@@ -53,7 +53,7 @@ afterEach(async () => {
   await act(() => closeAccount({ keepUnsent: false }));
   await cleanup();
   await act(withdrawQuestion);
-  localQueries.clear();
+  readCache.clear();
   jest.useRealTimers();
   rmSync(phone.folder, { recursive: true });
 });
@@ -123,7 +123,7 @@ function phoneApp() {
         await screen.unmount();
         await account?.sync.stop();
         await account?.copy.close();
-        localQueries.clear();
+        readCache.clear();
         phone.latestLink = null;
       },
       async start(seed, now) {

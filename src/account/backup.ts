@@ -3,7 +3,7 @@ import { exportBackup, restoreBackup } from '@/db/backup';
 import { backupSizeProblem, readBackup } from '@/domain/backup';
 import { dayOf } from '@/domain/days';
 import { refuseIf } from '@/domain/phrase';
-import { afterChange, explain } from '@/hooks/writes';
+import { explain } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { pitchCount } from '@/i18n/terms';
 import { pickBackupFile, shareBackupFile } from '@/lib/backupFile';
@@ -11,7 +11,7 @@ import { currentAccount } from '@/store/account';
 import { askToConfirm } from '@/store/confirm';
 import { showNotice } from '@/store/notices';
 
-export async function shareBackup(onProgress: (share: number) => void) {
+export async function shareBackup(onProgress: (progress: number) => void) {
   try {
     const now = new Date();
     const json = await exportBackup(currentAccount().copy, now, onProgress);
@@ -21,7 +21,7 @@ export async function shareBackup(onProgress: (share: number) => void) {
   }
 }
 
-export async function restoreFromFile(onProgress: (share: number) => void) {
+export async function restoreFromFile(onProgress: (progress: number) => void) {
   try {
     const file = await pickBackupFile();
     if (!file) return;
@@ -41,10 +41,7 @@ export async function restoreFromFile(onProgress: (share: number) => void) {
       yes: t('Restore'),
     });
     if (!confirmed) return;
-    const { copy, sync } = currentAccount();
-    const written = await restoreBackup(copy, backup, onProgress);
-    void afterChange();
-    sync.afterWrite();
+    const written = await restoreBackup(currentAccount().copy, backup, onProgress);
     showNotice(
       written > 0 ? t('Backup restored') : t('Everything in this backup is already here.'),
     );

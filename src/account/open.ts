@@ -5,10 +5,6 @@ import { createApi } from '@/api/client';
 import { mergeIncoming, openLocalCopy, type LocalCopy } from '@/db/localCopy';
 import { countUnsent } from '@/db/outbox';
 import { sessionSchema, type Session } from '@/domain/session';
-import { loadProfile } from '@/hooks/profile';
-import { localQueries } from '@/hooks/reads';
-import { rescheduleReminders } from '@/hooks/reminders';
-import { afterChange } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { claimDatabase, isSignInPopup } from '@/lib/appWindow';
 import { removeCachedBackups } from '@/lib/backupFile';
@@ -19,9 +15,12 @@ import { serverUrl } from '@/lib/serverUrl';
 import { useAccountStore } from '@/store/account';
 import { clearNotice, showNotice } from '@/store/notices';
 import { closePitchSheet } from '@/store/pitchSheet';
+import { readCache, readOptions } from '@/store/readCache';
 import { useSyncStatus } from '@/store/syncStatus';
 import { startSync } from '@/sync/loop';
 import type { SyncStatus } from '@/sync/status';
+
+import { keepReadsLive } from './liveReads';
 
 const SESSION = 'session';
 
@@ -42,12 +41,17 @@ async function openCopy({ userId, profile }: Session): Promise<LocalCopy> {
     await copy.transact((transaction) =>
       mergeIncoming(transaction, [{ table: 'profile', row: profile }]),
     );
-    await loadProfile(copy.db);
+    // Due dates depend on it, so it is there before the first screen.
+    await readCache.fetchQuery(readOptions(copy.db, 'profile', []));
   } catch (error) {
     // A phone counts each opening of a file, and deletes none that is still open.
     await copy.close();
     throw error;
   }
+  keepReadsLive(copy);
+  copy.subscribe((changes) => {
+    if (changes.has('outbox')) useAccountStore.getState().account?.sync.afterWrite();
+  });
   return copy;
 }
 
@@ -62,9 +66,8 @@ export async function openAccount(session: Session) {
   await keepSecret(SESSION, JSON.stringify({ ...session, server: serverUrl() }));
   const copy = kept?.copy ?? (await openCopy(session));
   const api = createApi(serverUrl(), token);
-  const sync = await startSync({ copy, api, onStatus: reportStatus, onChange: afterChange });
+  const sync = await startSync({ copy, api, onStatus: reportStatus, onChange: () => {} });
   useAccountStore.setState({ account: { token, copy, sync } });
-  rescheduleReminders();
 }
 
 /** With `keepUnsent`, a copy that holds unsent changes stays for that account's next sign-in. */
@@ -76,9 +79,8 @@ export async function closeAccount({ keepUnsent }: { keepUnsent: boolean }) {
   clearNotice();
   closePitchSheet();
   await account.sync.stop();
-  await localQueries.cancelQueries();
-  localQueries.clear();
-  rescheduleReminders();
+  await readCache.cancelQueries();
+  readCache.clear();
   const keep = keepUnsent && (await countUnsent(account.copy.db)) > 0;
   await account.copy.close();
   if (!keep) await deleteDatabaseFile(account.copy.userId);

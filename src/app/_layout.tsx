@@ -16,10 +16,11 @@ import { PitchSheetHost } from '@/components/pitches/PitchSheetHost';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { NoticeHost } from '@/components/ui/NoticeHost';
 import { useDeviceEvents } from '@/hooks/lifecycle';
-import { localQueries } from '@/hooks/reads';
+import { useReminders } from '@/hooks/reminders';
 import { t } from '@/i18n';
 import { stackPresentation } from '@/lib/stackPresentation';
 import { useAccountStore } from '@/store/account';
+import { readCache } from '@/store/readCache';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -29,9 +30,15 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => SplashScreen.hide(), []);
   return (
     <AppFrame>
-      <Failure error={error} onRetry={() => localQueries.resetQueries().then(retry)} />
+      <Failure error={error} onRetry={() => readCache.resetQueries().then(retry)} />
     </AppFrame>
   );
+}
+
+/** A component of its own, so that its reads do not redraw the routes. */
+function Reminders() {
+  useReminders();
+  return null;
 }
 
 function Routes() {
@@ -57,6 +64,7 @@ function Routes() {
       <NoticeHost />
       <PitchSheetHost />
       <ConfirmHost />
+      <Reminders />
     </>
   );
 }

@@ -21,30 +21,31 @@ export default function QuickLogRoute() {
   const [saved, setSaved] = useState(false);
   const liftGuard = useLeaveGuard(log.unsaved && !saved);
 
-  async function saveAll({ leaving }: { leaving: boolean }) {
+  async function saveAll() {
     const done = t('{{count}} pitches logged', { count });
-    if (!order || !(await save(logPitches(order), done, { leaving }))) return;
-    tickLightly();
-    if (leaving) {
-      setSaved(true);
-      liftGuard();
-      goBack();
-    } else {
-      log.startAnother();
-      again();
-    }
+    const receipt = order && (await save(logPitches(order), done));
+    if (receipt) tickLightly();
+    return !!receipt;
+  }
+
+  async function saveAndClose() {
+    if (!(await saveAll())) return;
+    setSaved(true);
+    liftGuard();
+    goBack();
+  }
+
+  async function saveAndAdd() {
+    if (!(await saveAll())) return;
+    log.startAnother();
+    again();
   }
 
   return (
     <Screen
       header={<CloseBar title={t('Log pitch')} onClose={goBack} />}
       footer={
-        <LogFooter
-          log={log}
-          failure={problem}
-          onSave={() => saveAll({ leaving: true })}
-          onSaveAndAdd={() => saveAll({ leaving: false })}
-        />
+        <LogFooter log={log} failure={problem} onSave={saveAndClose} onSaveAndAdd={saveAndAdd} />
       }
     >
       <LogList log={log} />

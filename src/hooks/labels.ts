@@ -1,36 +1,16 @@
 /** Queries for labels. */
-import {
-  hasLabels,
-  readLabel,
-  readLabelChoices,
-  readLabelChoicesById,
-  readLabels,
-  readLabelsNamed,
-} from '@/db/reads/labels';
-import type { Db } from '@/db/tables';
+import { useList, useRead } from './reads';
 
-import { readAhead, readPageAhead, usePagedRead, useRead } from './reads';
+export const useHasLabels = () => useRead('hasLabels', []);
 
-export const useHasLabels = () => useRead(['has labels'], hasLabels);
+export const useLabels = (search: string) => useList('labels', search);
 
-export const useLabels = (search: string) => usePagedRead('labels', search, readLabels);
-
-export const useLabelChoices = (search: string) =>
-  usePagedRead('label choices', search, readLabelChoices);
-export const readLabelChoicesAhead = () => readPageAhead('label choices', '', readLabelChoices);
+export const useLabelChoices = (search: string) => useList('labelChoices', search);
 
 /** `ids` in the answer says which have been read. */
 export const useLabelChoicesById = (ids: string[]) =>
-  useRead(
-    ['label choices by id', ids],
-    ids.length === 0 ? null : async (db) => ({ ids, labels: await readLabelChoicesById(db, ids) }),
-    true,
-  );
+  useRead('labelChoicesById', ids.length > 0 ? [ids] : null, { keepPrevious: true });
 
-const oneLabel = (id: string) => [['label', id], (db: Db) => readLabel(db, id)] as const;
+export const useLabel = (id: string) => useRead('label', [id]);
 
-export const useLabel = (id: string) => useRead(...oneLabel(id));
-export const readLabelAhead = (id: string) => readAhead(...oneLabel(id));
-
-export const useLabelsNamed = (name: string) =>
-  useRead(['labels named', name], (db) => readLabelsNamed(db, name));
+export const useLabelsNamed = (name: string) => useRead('labelsNamed', [name]);

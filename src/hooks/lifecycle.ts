@@ -1,4 +1,5 @@
-/** Keeps the date, the sync loop and the reminders in step with the device. */
+/** Keeps the date, the sync loop and the queries in step with the device. */
+import { focusManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -7,8 +8,6 @@ import { watchConnection } from '@/lib/network';
 import { watchReminderTaps } from '@/lib/notifications';
 import { useAccountStore } from '@/store/account';
 import { refreshToday } from '@/store/today';
-
-import { rescheduleReminders } from './reminders';
 
 /** One long timer to midnight would miss a sleep or a change of zone. */
 const DATE_CHECK_MS = 5000;
@@ -24,9 +23,8 @@ export function useDeviceEvents() {
     const timer = setInterval(refreshToday, DATE_CHECK_MS);
     const appState = AppState.addEventListener('change', (state) => {
       syncLoop()?.setActive(state === 'active');
-      if (state !== 'active') return;
+      focusManager.setFocused(state === 'active');
       refreshToday();
-      rescheduleReminders();
     });
     // Losing the connection syncs too: the failure is what shows the banner.
     const stopConnection = watchConnection(() => void syncNow());

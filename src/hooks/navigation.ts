@@ -1,11 +1,5 @@
-/** The ways between screens. */
-import { router, type Href } from 'expo-router';
-
-import { readLabelAhead, readLabelChoicesAhead } from './labels';
-import { readPitchAhead, readPitchesAhead } from './pitches';
-import { noteScreenInFront } from './reads';
-import { readRecentTracksAhead, readTrackAhead } from './tracks';
-import { waitForReads } from './waitForReads';
+/** The ways between screens. They `navigate` rather than `push`, so a double tap opens one once. */
+import { router } from 'expo-router';
 
 export type LogStart = {
   trackId?: string;
@@ -13,25 +7,12 @@ export type LogStart = {
   labelId?: string;
 };
 
-async function open(href: Href, ...reads: Promise<void>[]) {
-  await waitForReads(...reads);
-  // Not `push`, so that a double tap opens a screen once.
-  router.navigate(href);
-}
+export const showPitch = (id: string) => router.navigate(`/pitch/${id}`);
+export const showTrack = (id: string) => router.navigate(`/track/${id}`);
+export const showLabel = (id: string) => router.navigate(`/label/${id}`);
 
-export const showPitch = (id: string) => open(`/pitch/${id}`, readPitchAhead(id));
-export const showTrack = (id: string) => open(`/track/${id}`, readTrackAhead(id));
-export const showLabel = (id: string) =>
-  open(`/label/${id}`, readLabelAhead(id), readPitchesAhead({ labelId: id }));
-
-export function showQuickLog(start: LogStart = {}) {
-  noteScreenInFront();
-  return open(
-    { pathname: '/log', params: start },
-    readRecentTracksAhead(),
-    readLabelChoicesAhead(),
-  );
-}
+export const showQuickLog = (start: LogStart = {}) =>
+  router.navigate({ pathname: '/log', params: start });
 
 /** A screen opened by its address has nothing behind it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));

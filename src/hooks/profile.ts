@@ -1,8 +1,12 @@
-/** Keeps the settings in their store equal to the local copy's. */
-import { readProfile } from '@/db/reads/profile';
-import type { Db } from '@/db/tables';
-import { useProfileStore } from '@/store/profile';
+/** The account's settings. */
+import { useQuery } from '@tanstack/react-query';
 
-export async function loadProfile(db: Db) {
-  useProfileStore.setState({ profile: await readProfile(db) });
-}
+import { DEFAULT_FOLLOW_UP_DAYS } from '@/domain/rows';
+import { readOptions } from '@/store/readCache';
+
+import { useDb } from './reads';
+
+/** Not `useRead`, which would redraw every pitch row as its screen is covered and uncovered. */
+export const useProfile = () => useQuery(readOptions(useDb(), 'profile', [])).data;
+
+export const useDefaultDays = () => useProfile()?.defaultFollowUpDays ?? DEFAULT_FOLLOW_UP_DAYS;

@@ -17,11 +17,11 @@ import {
 } from '@/domain/pitchDraft';
 import { say } from '@/i18n';
 import { describeIssue } from '@/i18n/issues';
-import { useDefaultDays } from '@/store/profile';
 import { useToday } from '@/store/today';
 
 import { useHeldLabels } from './heldLabels';
 import type { LogStart } from './navigation';
+import { useDefaultDays } from './profile';
 import { useTrackPicks } from './trackPicks';
 
 export type QuickLog = ReturnType<typeof useQuickLog>;

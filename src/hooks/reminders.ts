@@ -1,51 +1,61 @@
 /** Keeps the scheduled reminders equal to what the local copy says is due. */
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 
-import { countByDueDate } from '@/db/reads/due';
-import { readProfile } from '@/db/reads/profile';
-import { dayOf, plusDays } from '@/domain/days';
+import { plusDays } from '@/domain/days';
 import { planReminders, REMINDER_DAYS } from '@/domain/reminders';
 import { t } from '@/i18n';
 import { mayNotify, replaceNotifications } from '@/lib/notifications';
-import { useAccountStore } from '@/store/account';
+import { useToday } from '@/store/today';
 
-import { localQueries } from './reads';
+import { useProfile } from './profile';
+import { useDb, useRead } from './reads';
 
-const PERMISSION = ['may notify'];
+type Reminders = ReturnType<typeof planReminders>;
 
-async function wantedNotifications() {
-  const permitted = await mayNotify();
-  localQueries.setQueryData(PERMISSION, permitted);
-  const db = useAccountStore.getState().account?.copy.db;
-  if (!db || !permitted) return [];
-  const { reminderEnabled, reminderTime } = await readProfile(db);
-  if (!reminderEnabled) return [];
-  const now = new Date();
-  const fallingDue = await countByDueDate(db, plusDays(dayOf(now), REMINDER_DAYS));
-  return planReminders(fallingDue, reminderTime, now).map(({ at, count }) => ({
-    at,
-    body: t('{{count}} pitches need follow-up today', { count }),
-  }));
+/** It is given in the system's settings, so it is asked again whenever the app returns. */
+export const useNotifyPermission = () =>
+  useQuery({
+    queryKey: ['may notify'],
+    queryFn: mayNotify,
+    refetchOnWindowFocus: 'always',
+    throwOnError: false,
+  });
+
+/** Replacements run one at a time, and one that fails is made good by the next. */
+function useReplaceReminders() {
+  const scheduled = useRef<string>(undefined);
+  async function replace(reminders: Reminders) {
+    if (JSON.stringify(reminders) === scheduled.current) return;
+    scheduled.current = undefined;
+    await replaceNotifications(
+      reminders.map(({ at, count }) => ({
+        at,
+        body: t('{{count}} pitches need follow-up today', { count }),
+      })),
+    );
+    scheduled.current = JSON.stringify(reminders);
+  }
+  return useMutation({
+    mutationFn: replace,
+    scope: { id: 'reminders' },
+    onError: (error) => console.warn(error),
+  }).mutate;
 }
 
-let queue = Promise.resolve();
-let queued = false;
-let scheduled: string | undefined;
+export function useReminders() {
+  const signedIn = !!useDb();
+  const profile = useProfile();
+  const { data: permitted, dataUpdatedAt: returnedAt } = useNotifyPermission();
+  const off = !signedIn || permitted === false || profile?.reminderEnabled === false;
+  const lastDay = plusDays(useToday(), REMINDER_DAYS);
+  const fallingDue = useRead('dueByDay', permitted && !off ? [lastDay] : null);
+  const time = profile?.reminderTime;
+  const replace = useReplaceReminders();
 
-async function rebuild() {
-  queued = false;
-  const wanted = await wantedNotifications();
-  if (JSON.stringify(wanted) === scheduled) return;
-  scheduled = undefined;
-  await replaceNotifications(wanted);
-  scheduled = JSON.stringify(wanted);
+  // The app may return in another time zone, so that plans them anew too.
+  useEffect(() => {
+    if (off) replace([]);
+    else if (fallingDue && time) replace(planReminders(fallingDue, time, new Date()));
+  }, [off, fallingDue, time, returnedAt, replace]);
 }
-
-/** Rebuilds run one at a time, and one that fails is made good by the next. */
-export function rescheduleReminders() {
-  if (queued) return;
-  queued = true;
-  queue = queue.then(rebuild).catch(console.warn);
-}
-
-export const useMayNotify = () => useQuery({ queryKey: PERMISSION, queryFn: mayNotify }).data;

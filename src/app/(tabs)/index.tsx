@@ -6,16 +6,16 @@ import { TabTitle } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/Screen';
 import { TabList } from '@/components/ui/TabList';
 import { isOverdue } from '@/domain/pitchState';
-import { useDueCount, useDuePages } from '@/hooks/pitches';
+import { useDueCount, useDuePitches } from '@/hooks/pitches';
+import { useDefaultDays } from '@/hooks/profile';
 import { dotted, t } from '@/i18n';
 import { longDay } from '@/i18n/dates';
-import { useDefaultDays } from '@/store/profile';
 import { useToday } from '@/store/today';
 
 export default function TodayRoute() {
   const today = useToday();
   const defaultDays = useDefaultDays();
-  const { rows, loadMore } = useDuePages(today);
+  const { rows, loadMore } = useDuePitches(today);
   const count = useDueCount(today);
   const overdue = rows?.map((pitch) => isOverdue(pitch, defaultDays, today)) ?? [];
   const subtitle = dotted(longDay(today), !!count && t('{{count}} to follow up', { count }));

@@ -10,7 +10,7 @@ import type { SearchBoxHandle } from '@/components/ui/inputs';
 import { Screen } from '@/components/ui/Screen';
 import { TabList } from '@/components/ui/TabList';
 import type { PitchFilter } from '@/db/reads/pitches';
-import { usePitchPages, useStatusCounts } from '@/hooks/pitches';
+import { usePitches, useStatusCounts } from '@/hooks/pitches';
 import { t } from '@/i18n';
 
 const NO_PITCHES: EmptyStateProps = {
@@ -28,7 +28,7 @@ const NO_MATCH: EmptyStateProps = {
 export default function PitchesRoute() {
   const search = useRef<SearchBoxHandle>(null);
   const [filter, setFilter] = useState<PitchFilter>({});
-  const { rows, readFor, loadMore } = usePitchPages(filter);
+  const { rows, readFor, loadMore } = usePitches(filter);
   const counts = useStatusCounts(filter);
   const totals = useStatusCounts({});
   const none = totals !== undefined && Object.keys(totals).length === 0;

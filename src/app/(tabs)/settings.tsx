@@ -10,12 +10,12 @@ import { TaskRow } from '@/components/settings/TaskRow';
 import { Card, SectionTitle } from '@/components/ui/blocks';
 import { TabTitle } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/Screen';
+import { useProfile } from '@/hooks/profile';
 import { t } from '@/i18n';
-import { useProfileStore } from '@/store/profile';
 import { space } from '@/theme/tokens';
 
 export default function SettingsRoute() {
-  const { profile } = useProfileStore();
+  const profile = useProfile();
   return (
     <Screen inTabs header={<TabTitle title={t('Settings')} />}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>

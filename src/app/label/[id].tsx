@@ -13,7 +13,7 @@ import { Words } from '@/components/ui/Words';
 import { deleteLabel } from '@/db/actions/labels';
 import { useLabel } from '@/hooks/labels';
 import { goBack, showQuickLog } from '@/hooks/navigation';
-import { usePitchPages } from '@/hooks/pitches';
+import { usePitches } from '@/hooks/pitches';
 import { commit } from '@/hooks/writes';
 import { dotted, t } from '@/i18n';
 import { METHOD_NAMES, pitchCount } from '@/i18n/terms';
@@ -22,7 +22,7 @@ import { askToConfirm } from '@/store/confirm';
 export default function LabelRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const label = useLabel(id);
-  const { rows, loadMore } = usePitchPages({ labelId: id });
+  const { rows, loadMore } = usePitches({ labelId: id });
   const [editing, setEditing] = useState(false);
   if (!label) return <AbsentPage row={label} title={t('This label is not here')} />;
 

@@ -7,8 +7,8 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ThemedPaper } from '@/components/ui/ThemedPaper';
-import { localQueries } from '@/hooks/reads';
 import { useCovered } from '@/lib/FocusScope';
+import { readCache } from '@/store/readCache';
 import { COLUMN_WIDTH, palette } from '@/theme/tokens';
 
 const navigationTheme = {
@@ -30,7 +30,7 @@ const Main = ({ children }: { children: ReactNode }) => (
 export const AppFrame = ({ children }: { children: ReactNode }) => (
   <GestureHandlerRootView style={styles.window}>
     <StatusBar style="light" />
-    <QueryClientProvider client={localQueries}>
+    <QueryClientProvider client={readCache}>
       <ThemeProvider value={navigationTheme}>
         {/* Android draws edge to edge and does not resize, so both phones need the padding. */}
         <KeyboardAvoidingView behavior="padding" style={styles.window}>

@@ -13,8 +13,8 @@ import { nameTaken } from '@/domain/labels';
 import type { Label } from '@/domain/rows';
 import { useSchemaForm } from '@/hooks/forms';
 import { useLabelsNamed } from '@/hooks/labels';
+import { useDefaultDays } from '@/hooks/profile';
 import { say, t } from '@/i18n';
-import { useDefaultDays } from '@/store/profile';
 
 const PREFERENCES = [{ value: null, label: t('No preference') }, ...METHOD_CHOICES];
 
@@ -39,7 +39,7 @@ export function LabelFormSheet({ label, onClose }: { label?: Label; onClose: () 
       title={label ? t('Edit label') : t('Add label')}
       form={form}
       action={(values) => (label ? editLabel(label.id, onlyChanged(values)) : addLabel(values))}
-      undoableAs={label ? t('Label edited') : t('Label added')}
+      undoMessage={label ? t('Label edited') : t('Label added')}
       blocked={!!twin}
       onClose={onClose}
     >

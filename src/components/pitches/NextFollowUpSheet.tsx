@@ -13,11 +13,11 @@ import type { Pitch } from '@/domain/pitchState';
 import { shortened } from '@/domain/text';
 import { useSchemaForm } from '@/hooks/forms';
 import { useLabel } from '@/hooks/labels';
+import { useDefaultDays } from '@/hooks/profile';
 import { useSentTogether } from '@/hooks/sentTogether';
 import { dotted, t } from '@/i18n';
 import { trackAndVersion } from '@/i18n/terms';
 import { closePitchSheet } from '@/store/pitchSheet';
-import { useDefaultDays } from '@/store/profile';
 import { useToday } from '@/store/today';
 
 import { FollowUpField } from './dateFields';
@@ -50,7 +50,7 @@ export function NextFollowUpSheet({ kind, pitch, note }: Props) {
       title={title}
       form={form}
       action={(values) => together.action((id) => action(id, next, values.note))}
-      undoableAs={together.message(done)}
+      undoMessage={together.message(done)}
       blocked={label === undefined}
       carriesInput={note !== ''}
       onClose={closePitchSheet}

@@ -49,7 +49,7 @@ export function PitchFormSheet({ pitch, onClose }: { pitch: Pitch; onClose: () =
         title={t('Edit pitch')}
         form={form}
         action={(values) => editPitch(pitch.id, onlyChanged(values))}
-        undoableAs={t('Pitch edited')}
+        undoMessage={t('Pitch edited')}
         blocked={problems.length > 0}
         onClose={onClose}
       >

@@ -7,11 +7,11 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 import { dueDateOf, isOpen, type Pitch } from '@/domain/pitchState';
 import { showLabel, showTrack } from '@/hooks/navigation';
+import { useDefaultDays } from '@/hooks/profile';
 import { dotted, t } from '@/i18n';
 import { dayInSentence } from '@/i18n/dates';
 import { BY_METHOD } from '@/i18n/terms';
 import { openPitchSheet } from '@/store/pitchSheet';
-import { useDefaultDays } from '@/store/profile';
 import { useToday } from '@/store/today';
 import { space } from '@/theme/tokens';
 

@@ -6,10 +6,10 @@ import { Row } from '@/components/ui/Row';
 import { Words } from '@/components/ui/Words';
 import { hasOldLink, isOverdue, type Pitch } from '@/domain/pitchState';
 import { showPitch } from '@/hooks/navigation';
+import { useDefaultDays } from '@/hooks/profile';
 import { dotted, t } from '@/i18n';
 import { dayAlone } from '@/i18n/dates';
 import { METHOD_NAMES, trackAndVersion } from '@/i18n/terms';
-import { useDefaultDays } from '@/store/profile';
 import { useToday } from '@/store/today';
 
 import { StatusPill } from './StatusPill';

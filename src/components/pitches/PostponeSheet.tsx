@@ -10,12 +10,12 @@ import type { Day } from '@/domain/days';
 import { nextFollowUpProblem } from '@/domain/pitchDates';
 import type { Pitch } from '@/domain/pitchState';
 import { POSTPONE_PRESETS, postponedBy } from '@/domain/responses';
+import { useDefaultDays } from '@/hooks/profile';
 import { useSentTogether } from '@/hooks/sentTogether';
 import { useSave } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { dayInSentence, longDay } from '@/i18n/dates';
 import { closePitchSheet } from '@/store/pitchSheet';
-import { useDefaultDays } from '@/store/profile';
 import { useToday } from '@/store/today';
 
 import { PitchSheetHeader } from './PitchSheetHeader';

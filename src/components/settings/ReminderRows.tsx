@@ -10,7 +10,7 @@ import { MenuRow } from '@/components/ui/MenuSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { editProfile } from '@/db/actions/profile';
 import type { Profile } from '@/domain/rows';
-import { rescheduleReminders, useMayNotify } from '@/hooks/reminders';
+import { useNotifyPermission } from '@/hooks/reminders';
 import { commit } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { clockTime } from '@/i18n/dates';
@@ -38,7 +38,7 @@ function TimeChooser({ time, onDone }: { time: string; onDone: () => void }) {
 }
 
 export function ReminderRows({ profile }: { profile: Profile }) {
-  const permitted = useMayNotify() ?? false;
+  const { data: permitted = false, refetch: recheckPermission } = useNotifyPermission();
   const [denied, setDenied] = useState(false);
   const [choosing, setChoosing] = useState(false);
   if (!remindersAvailable)
@@ -48,7 +48,7 @@ export function ReminderRows({ profile }: { profile: Profile }) {
     // A denial writes nothing, so the account's other devices keep their reminder.
     if (reminderEnabled && !(await askToNotify())) return setDenied(true);
     await commit(editProfile({ reminderEnabled }));
-    rescheduleReminders();
+    await recheckPermission();
   }
 
   const on = profile.reminderEnabled && permitted;

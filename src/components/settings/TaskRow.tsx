@@ -7,22 +7,21 @@ import { dotted, t } from '@/i18n';
 import { showNotice } from '@/store/notices';
 
 interface Props extends Omit<MenuItem, 'onPress' | 'detail'> {
-  run: (onProgress: (share: number) => void) => Promise<void>;
+  run: (onProgress: (progress: number) => void) => Promise<void>;
 }
 
 export function TaskRow({ run, ...row }: Props) {
-  const [share, setShare] = useState(0);
+  const [progress, setProgress] = useState(0);
   const { mutate, isPending } = useMutation({
-    mutationFn: () => run(setShare),
-    networkMode: 'always',
+    mutationFn: () => run(setProgress),
     onError: () => showNotice(t('Something went wrong')),
-    onSettled: () => setShare(0),
+    onSettled: () => setProgress(0),
   });
-  const progress = dotted(t('Working…'), share > 0 && `${Math.round(share * 100)}%`);
+  const working = dotted(t('Working…'), progress > 0 && `${Math.round(progress * 100)}%`);
   return (
     <MenuRow
       {...row}
-      detail={isPending ? progress : undefined}
+      detail={isPending ? working : undefined}
       onPress={() => !isPending && mutate()}
     />
   );

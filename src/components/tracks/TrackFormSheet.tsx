@@ -33,7 +33,7 @@ export function TrackFormSheet({ track, title = '', onAdded, onClose }: Props) {
       title={track ? t('Edit track') : t('Add track')}
       form={form}
       action={(values) => (track ? editTrack(track.id, onlyChanged(values)) : addTrack(values))}
-      undoableAs={track && t('Track edited')}
+      undoMessage={track && t('Track edited')}
       onSaved={(receipt) => onAdded?.(createdId(receipt, 'tracks'))}
       onClose={onClose}
     >

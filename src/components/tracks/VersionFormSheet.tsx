@@ -43,7 +43,7 @@ export function VersionFormSheet({ trackId, siblings, version, onAdded, onClose 
       action={(values) =>
         version ? editVersion(version.id, onlyChanged(values)) : addVersion(trackId, values)
       }
-      undoableAs={version && t('Version edited')}
+      undoMessage={version && t('Version edited')}
       onSaved={(receipt) => onAdded?.(createdId(receipt, 'versions'))}
       onClose={onClose}
     >

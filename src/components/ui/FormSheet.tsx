@@ -17,7 +17,7 @@ interface Props<Typed extends FieldValues, Values> {
   form: UseFormReturn<Typed, unknown, Values>;
   action: (values: Values) => Action;
   /** The message that offers Undo. */
-  undoableAs?: string;
+  undoMessage?: string;
   /** Disables Save for a reason outside the schema. */
   blocked?: boolean;
   /** Its first values were typed in another sheet, so leaving would lose them. */
@@ -28,13 +28,13 @@ interface Props<Typed extends FieldValues, Values> {
 }
 
 export function FormSheet<Typed extends FieldValues, Values>(props: Props<Typed, Values>) {
-  const { title, form, action, undoableAs, blocked, onSaved, onClose, children } = props;
+  const { title, form, action, undoMessage, blocked, onSaved, onClose, children } = props;
   const { isDirty, isValid } = useFormState({ control: form.control });
   const { save, problem } = useSave();
   const leave = useGuardedClose(isDirty || !!props.carriesInput, onClose);
 
   const submit = form.handleSubmit(async (values) => {
-    const receipt = await save(action(values), undoableAs);
+    const receipt = await save(action(values), undoMessage);
     if (!receipt) return;
     onClose();
     onSaved?.(receipt);

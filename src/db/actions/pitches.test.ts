@@ -212,9 +212,7 @@ test('after any actions the status agrees with the history, and Undo restores wh
         expect(await countByDueDate(device.db, '2099-01-01')).toEqual(
           due ? [{ day: due, count: 1 }] : [],
         );
-        expect(await readDuePage(device.db, day(0), { limit: 10, offset: 0 })).toHaveLength(
-          due && due <= day(0) ? 1 : 0,
-        );
+        expect(await readDuePage(device.db, day(0), 10)).toHaveLength(due && due <= day(0) ? 1 : 0);
       }
     }),
     { seed: 5, numRuns: 60 },

@@ -4,11 +4,10 @@ import { sql } from 'kysely';
 import type { Day } from '@/domain/days';
 
 import type { Db } from '../tables';
-import type { Page } from './page';
 import { withNames } from './pitches';
 import { pitchIsShown } from './visibility';
 
-/** `dueDateOf` in SQL, so that lists stay paged. A test holds the two together. */
+/** `dueDateOf` in SQL, so that lists stay short. A test holds the two together. */
 const dueDate = sql<Day>`coalesce(followUpDate, case when status = 'pending' then
   date(sentDate, (select '+' || defaultFollowUpDays || ' days' from profile)) end)`;
 
@@ -20,14 +19,13 @@ const dueBy = (db: Db, day: Day) =>
     .where(dueDate, '<=', day);
 
 /** Overdue first, then the oldest. */
-export const readDuePage = (db: Db, today: Day, { limit, offset }: Page) =>
+export const readDuePage = (db: Db, today: Day, limit: number) =>
   withNames(dueBy(db, today))
     .orderBy(sql`${dueDate} = ${today}`)
     .orderBy('sentDate')
     .orderBy('createdAt')
     .orderBy('id')
     .limit(limit)
-    .offset(offset)
     .execute();
 
 /** How many pitches fall due on each day up to `lastDay`, earliest first. */

@@ -4,8 +4,8 @@ import { nameKey } from '@/domain/text';
 
 import { listOf } from '../storedRows';
 import type { Db } from '../tables';
+import { FIRST_ROWS } from './firstRows';
 import { pageByName } from './nameSearch';
-import { FIRST_PAGE } from './page';
 import { isVisible, lastPitchOf, pitchCountOf } from './visibility';
 
 const visibleLabels = (db: Db) => db.selectFrom('labels').where(isVisible('labels'));
@@ -23,8 +23,8 @@ const labelChoices = (db: Db) =>
 export const hasLabels = async (db: Db) => !!(await listedLabels(db).limit(1).executeTakeFirst());
 
 /** Favourites first, then by name. */
-export const readLabels = (db: Db, search = '', page = FIRST_PAGE) =>
-  pageByName(listedLabels(db), search, page)
+export const readLabels = (db: Db, search = '', limit = FIRST_ROWS) =>
+  pageByName(listedLabels(db), search, limit)
     .select(pitchCountOf('labels').as('pitchCount'))
     .orderBy('favorite', 'desc')
     .orderBy('searchText')
@@ -32,8 +32,8 @@ export const readLabels = (db: Db, search = '', page = FIRST_PAGE) =>
     .execute();
 
 /** Favourites first, then those used last. */
-export const readLabelChoices = (db: Db, search = '', page = FIRST_PAGE) =>
-  pageByName(labelChoices(db).where(isVisible('labels')), search, page)
+export const readLabelChoices = (db: Db, search = '', limit = FIRST_ROWS) =>
+  pageByName(labelChoices(db).where(isVisible('labels')), search, limit)
     .orderBy('favorite', 'desc')
     .orderBy(lastPitchOf('labels', 'createdAt'), 'desc')
     .orderBy('searchText')

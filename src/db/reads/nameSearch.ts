@@ -1,10 +1,9 @@
-/** Searching and paging a list of tracks or labels. */
+/** Searching a list of tracks or labels. */
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 
 import { searchWords, squeezed } from '@/domain/text';
 
 import type { LocalTables } from '../tables';
-import type { Page } from './page';
 
 /**
  * Rows with every word of the search, or with its letters under other spacing and punctuation
@@ -14,9 +13,9 @@ import type { Page } from './page';
 export function pageByName<Table extends 'tracks' | 'labels', Row>(
   query: SelectQueryBuilder<LocalTables, Table, Row>,
   search: string,
-  { limit, offset }: Page,
+  limit: number,
 ) {
-  const page = query.limit(limit).offset(offset);
+  const page = query.limit(limit);
   const words = searchWords(search);
   if (words.length === 0) return page;
   const letters = squeezed(words.join(' '));

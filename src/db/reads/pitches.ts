@@ -69,15 +69,8 @@ export const withNames = (query: PitchQuery) =>
 const newestFirst = (query: PitchQuery) =>
   withNames(query).orderBy('sentDate', 'desc').orderBy('createdAt', 'desc').orderBy('id', 'desc');
 
-export function readPitchPage(db: Db, filter: PitchFilter, limit: number, after?: Pitch) {
-  const query = newestFirst(matching(db, filter)).limit(limit);
-  if (!after) return query.execute();
-  return query
-    .where(
-      sql<SqlBool>`(sentDate, createdAt, id) < (${after.sentDate}, ${after.createdAt}, ${after.id})`,
-    )
-    .execute();
-}
+export const readPitchPage = (db: Db, filter: PitchFilter, limit: number) =>
+  newestFirst(matching(db, filter)).limit(limit).execute();
 
 /** How many pitches of each status match the rest of the filter. */
 export async function countByStatus(db: Db, filter: Omit<PitchFilter, 'status'>) {

@@ -5,8 +5,9 @@ import { linkKey } from '@/domain/links/services';
 
 import { listOf } from '../storedRows';
 import type { Db } from '../tables';
+import { FIRST_ROWS } from './firstRows';
 import { pageByName } from './nameSearch';
-import { FIRST_PAGE } from './page';
+import { readPitchesOfTracks } from './pitches';
 import { isAccepted, isVisible, lastPitchOf, pitchCountOf } from './visibility';
 
 export type TrackChoice = Awaited<ReturnType<typeof readTrackChoices>>[number];
@@ -46,16 +47,16 @@ export function readTrackKinds(db: Db) {
 }
 
 /** Newest first. */
-export const readTracks = (db: Db, { search = '', archived = false } = {}, page = FIRST_PAGE) =>
-  pageByName(listedTracks(db).where(isArchived(archived)), search, page)
+export const readTracks = (db: Db, { search = '', archived = false } = {}, limit = FIRST_ROWS) =>
+  pageByName(listedTracks(db).where(isArchived(archived)), search, limit)
     .select(pitchCountOf('tracks').as('pitchCount'))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .execute();
 
 /** Those that are not archived, with the ones pitched or worked on last first. */
-export const readTrackChoices = (db: Db, search = '', page = FIRST_PAGE) =>
-  pageByName(trackChoices(db).where(isArchived(false)), search, page)
+export const readTrackChoices = (db: Db, search = '', limit = FIRST_ROWS) =>
+  pageByName(trackChoices(db).where(isArchived(false)), search, limit)
     .orderBy(sql`max(updatedAt, coalesce(${lastPitchOf('tracks', 'createdAt')}, ''))`, 'desc')
     .orderBy('searchText')
     .orderBy('id')
@@ -64,7 +65,7 @@ export const readTrackChoices = (db: Db, search = '', page = FIRST_PAGE) =>
 export const readTrackChoicesById = (db: Db, ids: string[]) =>
   trackChoices(db).where('id', 'in', listOf(ids)).execute();
 
-export const readTrack = async (db: Db, id: string) =>
+const readTrack = async (db: Db, id: string) =>
   (await visibleTracks(db).selectAll().where('id', '=', id).executeTakeFirst()) ?? null;
 
 /** Newest first. */
@@ -89,3 +90,20 @@ export const readVersionsWithLink = (db: Db, url: string) =>
     .where(isVisible('tracks'))
     .orderBy('versions.createdAt', 'desc')
     .execute();
+
+const readVersionsAndPitches = async (db: Db, trackIds: string[]) => ({
+  versions: await readVersions(db, trackIds),
+  pitches: await readPitchesOfTracks(db, trackIds),
+});
+
+export async function readTrackDetail(db: Db, id: string) {
+  const track = await readTrack(db, id);
+  return track && { track, ...(await readVersionsAndPitches(db, [id])) };
+}
+
+/** Some tracks with their versions and pitches. `trackIds` in the answer says which were read. */
+export const readTrackWork = async (db: Db, trackIds: string[]) => ({
+  trackIds,
+  tracks: await readTrackChoicesById(db, trackIds),
+  ...(await readVersionsAndPitches(db, trackIds)),
+});

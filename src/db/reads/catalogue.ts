@@ -1,0 +1,76 @@
+/** Every read that a screen makes, with the tables whose changes make it read again. */
+import type { TableName } from '@/domain/rows';
+
+import type { Db } from '../tables';
+import { countByDueDate, readDuePage } from './due';
+import {
+  hasLabels,
+  readLabel,
+  readLabelChoices,
+  readLabelChoicesById,
+  readLabels,
+  readLabelsNamed,
+} from './labels';
+import { countByStatus, readPitchDetail, readPitchPage, readSentTogether } from './pitches';
+import { readProfile } from './profile';
+import {
+  readTrackChoices,
+  readTrackChoicesById,
+  readTrackDetail,
+  readTrackKinds,
+  readTracks,
+  readTrackWork,
+  readVersions,
+  readVersionsWithLink,
+} from './tracks';
+
+const from = <Read>(tables: TableName[], read: Read) => ({ tables, read });
+
+// Pitches are in nearly all of them, because a deleted row stays visible while a pitch needs it.
+const LABELS: TableName[] = ['labels', 'submissions'];
+const TRACKS: TableName[] = ['tracks', 'versions', 'submissions'];
+const PITCHES: TableName[] = ['submissions', 'tracks', 'versions', 'labels'];
+
+const catalogue = {
+  profile: from(['profile'], readProfile),
+
+  hasLabels: from(LABELS, hasLabels),
+  labels: from(LABELS, readLabels),
+  label: from(LABELS, readLabel),
+  labelsNamed: from(LABELS, readLabelsNamed),
+  labelChoices: from(LABELS, readLabelChoices),
+  labelChoicesById: from(LABELS, async (db: Db, ids: string[]) => ({
+    ids,
+    labels: await readLabelChoicesById(db, ids),
+  })),
+
+  trackKinds: from(['tracks', 'submissions'], readTrackKinds),
+  tracks: from(TRACKS, readTracks),
+  track: from(PITCHES, readTrackDetail),
+  trackChoices: from(TRACKS, readTrackChoices),
+  trackChoicesById: from(TRACKS, readTrackChoicesById),
+  trackWork: from(PITCHES, readTrackWork),
+  versions: from(['versions', 'submissions'], readVersions),
+  versionsWithLink: from(TRACKS, readVersionsWithLink),
+
+  pitches: from([...PITCHES, 'events'], readPitchPage),
+  statusCounts: from([...PITCHES, 'events'], countByStatus),
+  pitch: from([...PITCHES, 'events'], readPitchDetail),
+  sentTogether: from(PITCHES, readSentTogether),
+  due: from([...PITCHES, 'profile'], readDuePage),
+  dueByDay: from(['submissions', 'profile'], countByDueDate),
+};
+
+export type ReadName = keyof typeof catalogue;
+type ReadOf<Name extends ReadName> = (typeof catalogue)[Name]['read'];
+export type ArgumentsOf<Name extends ReadName> =
+  Parameters<ReadOf<Name>> extends [Db, ...infer Rest] ? Rest : never;
+export type AnswerOf<Name extends ReadName> = Awaited<ReturnType<ReadOf<Name>>>;
+
+/** Typed by name, so that a caller which is generic in the name can call its read. */
+export const READS = catalogue as {
+  [Name in ReadName]: {
+    tables: TableName[];
+    read: (db: Db, ...args: ArgumentsOf<Name>) => Promise<AnswerOf<Name>>;
+  };
+};
