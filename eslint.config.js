@@ -8,6 +8,7 @@ const layers = [
   ['components'],
   ['account'],
   ['hooks'],
+  ['commands'],
   ['store'],
   ['sync'],
   ['api', 'db'],

@@ -1,9 +1,9 @@
 /** Exporting and restoring the JSON backup. */
+import { explain } from '@/commands/writes';
 import { exportBackup, restoreBackup } from '@/db/backup';
 import { backupSizeProblem, readBackup } from '@/domain/backup';
 import { dayOf } from '@/domain/days';
 import { refuseIf } from '@/domain/phrase';
-import { explain } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { pitchCount } from '@/i18n/terms';
 import { pickBackupFile, shareBackupFile } from '@/lib/backupFile';

@@ -1,8 +1,8 @@
 /** Signing in, signing out and deleting the account. */
 import { ApiError, createApi } from '@/api/client';
+import { explain } from '@/commands/writes';
 import { countUnsent } from '@/db/outbox';
 import { Refusal } from '@/domain/phrase';
-import { explain } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { serverUrl } from '@/lib/serverUrl';
 import { openSignInPage, proofOf, type SignInResult } from '@/lib/signInPage';

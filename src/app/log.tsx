@@ -2,28 +2,28 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { goBack, type LogStart } from '@/commands/navigation';
 import { LogFooter } from '@/components/log/LogFooter';
 import { LogList } from '@/components/log/LogList';
 import { CloseBar } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/Screen';
 import { logPitches } from '@/db/actions/logPitches';
 import { useLeaveGuard } from '@/hooks/forms';
-import { goBack, type LogStart } from '@/hooks/navigation';
 import { useQuickLog } from '@/hooks/quickLog';
-import { useSave } from '@/hooks/writes';
+import { useSave } from '@/hooks/save';
 import { t } from '@/i18n';
 import { tickLightly } from '@/lib/haptics';
 
 export default function QuickLogRoute() {
   const log = useQuickLog(useLocalSearchParams<LogStart>());
-  const { order, count } = log;
-  const { save, again, problem } = useSave();
+  const { toLog, count } = log;
+  const { save, allowAnother, problem } = useSave();
   const [saved, setSaved] = useState(false);
   const liftGuard = useLeaveGuard(log.unsaved && !saved);
 
   async function saveAll() {
     const done = t('{{count}} pitches logged', { count });
-    const receipt = order && (await save(logPitches(order), done));
+    const receipt = toLog && (await save(logPitches(toLog), done));
     if (receipt) tickLightly();
     return !!receipt;
   }
@@ -38,7 +38,7 @@ export default function QuickLogRoute() {
   async function saveAndAdd() {
     if (!(await saveAll())) return;
     log.startAnother();
-    again();
+    allowAnother();
   }
 
   return (

@@ -4,18 +4,13 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { syncLoop, syncNow } from '@/commands/sync';
 import { watchConnection } from '@/lib/network';
 import { watchReminderTaps } from '@/lib/notifications';
-import { useAccountStore } from '@/store/account';
 import { refreshToday } from '@/store/today';
 
 /** One long timer to midnight would miss a sleep or a change of zone. */
 const DATE_CHECK_MS = 5000;
-
-const syncLoop = () => useAccountStore.getState().account?.sync;
-
-export const syncNow = async () => syncLoop()?.syncNow();
-export const retryFailedChanges = async () => syncLoop()?.retryFailed();
 
 export function useDeviceEvents() {
   useEffect(() => {

@@ -1,7 +1,8 @@
 /** The state of Quick log, and what follows from it: the versions, recipients and problems. */
 import { useState } from 'react';
 
-import type { PitchOrder } from '@/db/actions/logPitches';
+import type { LogStart } from '@/commands/navigation';
+import type { PitchesToLog } from '@/db/actions/logPitches';
 import { noteInput } from '@/domain/forms';
 import { pitchCountProblem } from '@/domain/newPitches';
 import { followUpProblem, replyDateProblem, sentDateProblem } from '@/domain/pitchDates';
@@ -20,7 +21,6 @@ import { describeIssue } from '@/i18n/issues';
 import { useToday } from '@/store/today';
 
 import { useHeldLabels } from './heldLabels';
-import type { LogStart } from './navigation';
 import { useDefaultDays } from './profile';
 import { useTrackPicks } from './trackPicks';
 
@@ -64,7 +64,7 @@ export function useQuickLog(start: LogStart) {
     (misdated?.problem && `${misdated.name}: ${say(misdated.problem)}`) ??
     note.error?.issues[0]?.message;
 
-  const order: PitchOrder | null =
+  const toLog: PitchesToLog | null =
     count > 0 && allRead && versionIds.length === picks.length && !problem
       ? { versionIds, labels: recipients, sentDate, outcome, note: note.data ?? null }
       : null;
@@ -95,7 +95,7 @@ export function useQuickLog(start: LogStart) {
     count,
     problem,
     /** Null until the form can be saved. */
-    order,
+    toLog,
     unsaved: JSON.stringify(draft) !== JSON.stringify(untouched),
     change,
     setTerms,

@@ -1,6 +1,7 @@
 /** Labels: the saved ones, favourites first. */
 import { useState } from 'react';
 
+import { showLabel } from '@/commands/navigation';
 import { FavouriteStar } from '@/components/labels/FavouriteStar';
 import { LabelFormSheet } from '@/components/labels/LabelFormSheet';
 import { LabelCircle } from '@/components/ui/Artwork';
@@ -11,7 +12,6 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { TabList } from '@/components/ui/TabList';
 import { useHasLabels, useLabels } from '@/hooks/labels';
-import { showLabel } from '@/hooks/navigation';
 import { dotted, t } from '@/i18n';
 import { METHOD_NAMES, pitchCount } from '@/i18n/terms';
 

@@ -1,6 +1,7 @@
 /** Tracks: the catalogue. */
 import { useState } from 'react';
 
+import { showTrack } from '@/commands/navigation';
 import { TrackFormSheet } from '@/components/tracks/TrackFormSheet';
 import { TrackArtwork } from '@/components/ui/Artwork';
 import { PillButton } from '@/components/ui/buttons';
@@ -10,7 +11,6 @@ import { SearchBox } from '@/components/ui/inputs';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { TabList } from '@/components/ui/TabList';
-import { showTrack } from '@/hooks/navigation';
 import { useTrackKinds, useTracks } from '@/hooks/tracks';
 import { dotted, t } from '@/i18n';
 import { pitchCount, trackAndVersion } from '@/i18n/terms';

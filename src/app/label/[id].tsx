@@ -2,6 +2,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { goBack, showQuickLog } from '@/commands/navigation';
+import { commit } from '@/commands/writes';
 import { LabelFormSheet } from '@/components/labels/LabelFormSheet';
 import { LinkCard } from '@/components/links/LinkCard';
 import { PitchRow } from '@/components/pitches/PitchRow';
@@ -12,9 +14,7 @@ import { AbsentPage, HeroPage } from '@/components/ui/HeroPage';
 import { Words } from '@/components/ui/Words';
 import { deleteLabel } from '@/db/actions/labels';
 import { useLabel } from '@/hooks/labels';
-import { goBack, showQuickLog } from '@/hooks/navigation';
 import { usePitches } from '@/hooks/pitches';
-import { commit } from '@/hooks/writes';
 import { dotted, t } from '@/i18n';
 import { METHOD_NAMES, pitchCount } from '@/i18n/terms';
 import { askToConfirm } from '@/store/confirm';

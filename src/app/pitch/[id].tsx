@@ -2,6 +2,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { goBack } from '@/commands/navigation';
+import { commit } from '@/commands/writes';
 import { LinkCard } from '@/components/links/LinkCard';
 import { Holders } from '@/components/pitches/Holders';
 import { OldLinkNotice } from '@/components/pitches/OldLinkNotice';
@@ -13,9 +15,7 @@ import { Fact, Hint, SectionTitle } from '@/components/ui/blocks';
 import { AbsentPage, HeroPage } from '@/components/ui/HeroPage';
 import { deletePitch } from '@/db/actions/pitches';
 import { linkAsSent } from '@/domain/pitchState';
-import { goBack } from '@/hooks/navigation';
 import { usePitchDetail } from '@/hooks/pitches';
-import { commit } from '@/hooks/writes';
 import { dotted, t } from '@/i18n';
 import { askToConfirm } from '@/store/confirm';
 

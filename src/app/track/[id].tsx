@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { showQuickLog } from '@/commands/navigation';
 import { PitchRow } from '@/components/pitches/PitchRow';
 import { confirmTrackDelete, setArchived } from '@/components/tracks/trackActions';
 import { TrackFormSheet } from '@/components/tracks/TrackFormSheet';
@@ -14,7 +15,6 @@ import { Hero } from '@/components/ui/Hero';
 import { AbsentPage, HeroPage } from '@/components/ui/HeroPage';
 import { Words } from '@/components/ui/Words';
 import { groupByLabel } from '@/domain/pitchState';
-import { showQuickLog } from '@/hooks/navigation';
 import { useTrackDetail } from '@/hooks/tracks';
 import { dotted, t } from '@/i18n';
 import { pitchCount } from '@/i18n/terms';

@@ -1,8 +1,8 @@
 /** A whole screen that says why the app cannot go on. */
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { explain } from '@/commands/writes';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
-import { explain } from '@/hooks/writes';
 import { t } from '@/i18n';
 
 export const Interruption = (props: EmptyStateProps) => (

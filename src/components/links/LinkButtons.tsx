@@ -1,7 +1,7 @@
 /** Copy and Open, which sit beside every link. */
+import { copyLink, openLink } from '@/commands/links';
 import { IconButton } from '@/components/ui/buttons';
 import { describeLink } from '@/domain/links/services';
-import { copyLink, openLink } from '@/hooks/links';
 import { t } from '@/i18n';
 
 export function linkTitle(url: string): string {

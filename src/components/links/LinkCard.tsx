@@ -1,10 +1,10 @@
 /** A link with its service, its address, and a hint where it expires. */
+import { openLink } from '@/commands/links';
 import { Card, Hint } from '@/components/ui/blocks';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { describeLink } from '@/domain/links/services';
 import { shortened } from '@/domain/text';
-import { openLink } from '@/hooks/links';
 import { say } from '@/i18n';
 
 import { LinkButtons, linkTitle } from './LinkButtons';

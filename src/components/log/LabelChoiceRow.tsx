@@ -1,6 +1,7 @@
 /** A label in Quick log. Once ticked it shows its own method and follow-up date. */
 import { StyleSheet, View } from 'react-native';
 
+import { openLink } from '@/commands/links';
 import { FavouriteStar } from '@/components/labels/FavouriteStar';
 import { FollowUpField } from '@/components/pitches/dateFields';
 import { MethodChip } from '@/components/pitches/MethodChip';
@@ -13,7 +14,6 @@ import { Row } from '@/components/ui/Row';
 import { Words } from '@/components/ui/Words';
 import { followUpProblem } from '@/domain/pitchDates';
 import type { LabelChoice } from '@/domain/pitchDraft';
-import { openLink } from '@/hooks/links';
 import type { QuickLog } from '@/hooks/quickLog';
 import { dotted, say, t } from '@/i18n';
 import { useToday } from '@/store/today';

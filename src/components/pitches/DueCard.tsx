@@ -1,13 +1,13 @@
 /** A pitch on Today, with what can be done about it. */
 import { useWindowDimensions } from 'react-native';
 
+import { showPitch } from '@/commands/navigation';
 import { Card } from '@/components/ui/blocks';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { useLargeText } from '@/components/ui/largeText';
 import { Row } from '@/components/ui/Row';
 import { daysBetween } from '@/domain/days';
 import type { Pitch } from '@/domain/pitchState';
-import { showPitch } from '@/hooks/navigation';
 import { dotted, t } from '@/i18n';
 import { STATUS_NAMES, trackAndVersion } from '@/i18n/terms';
 import { openPitchSheet } from '@/store/pitchSheet';

@@ -1,13 +1,13 @@
 /** On an accepted pitch: the other labels that are still deciding on the track. */
 import { View } from 'react-native';
 
+import { commit } from '@/commands/writes';
 import { LabelCircle } from '@/components/ui/Artwork';
 import { Card, Fact, SectionTitle } from '@/components/ui/blocks';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { markResponse } from '@/db/actions/pitches';
 import type { PitchDetail } from '@/db/reads/pitches';
 import type { Pitch } from '@/domain/pitchState';
-import { commit } from '@/hooks/writes';
 import { t } from '@/i18n';
 
 import { PitchRow } from './PitchRow';

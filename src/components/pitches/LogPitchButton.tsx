@@ -1,6 +1,6 @@
 /** The floating way into Quick log. */
+import { showQuickLog } from '@/commands/navigation';
 import { PillButton } from '@/components/ui/buttons';
-import { showQuickLog } from '@/hooks/navigation';
 import { t } from '@/i18n';
 
 export const logPitchAction = { label: t('Log pitch'), onPress: () => showQuickLog() };

@@ -1,11 +1,11 @@
 /** For a label that asked for another edit: adds or picks a version, then opens Quick log. */
 import { useState } from 'react';
 
+import { showQuickLog } from '@/commands/navigation';
 import { VersionFormSheet } from '@/components/tracks/VersionFormSheet';
 import { Chip } from '@/components/ui/Chip';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import type { Pitch } from '@/domain/pitchState';
-import { showQuickLog } from '@/hooks/navigation';
 import { useVersions } from '@/hooks/tracks';
 import { t } from '@/i18n';
 

@@ -1,11 +1,11 @@
 /** Warns that labels hold a link which the version no longer has. */
+import { copyLink } from '@/commands/links';
+import { commit } from '@/commands/writes';
 import { Card, Hint } from '@/components/ui/blocks';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { Words } from '@/components/ui/Words';
 import { markResent } from '@/db/actions/pitches';
 import { hasOldLink, type Pitch } from '@/domain/pitchState';
-import { copyLink } from '@/hooks/links';
-import { commit } from '@/hooks/writes';
 import { t } from '@/i18n';
 
 interface Props {

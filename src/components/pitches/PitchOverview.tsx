@@ -1,12 +1,12 @@
 /** The top of a pitch's screen: who has what, how it stands, and what can be done next. */
 import { StyleSheet, View } from 'react-native';
 
+import { showLabel, showTrack } from '@/commands/navigation';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { useLargeText } from '@/components/ui/largeText';
 import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 import { dueDateOf, isOpen, type Pitch } from '@/domain/pitchState';
-import { showLabel, showTrack } from '@/hooks/navigation';
 import { useDefaultDays } from '@/hooks/profile';
 import { dotted, t } from '@/i18n';
 import { dayInSentence } from '@/i18n/dates';

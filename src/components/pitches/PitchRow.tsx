@@ -1,11 +1,11 @@
 /** A pitch in a list. It opens the pitch, and its pill marks a response. */
 import type { ReactNode } from 'react';
 
+import { showPitch } from '@/commands/navigation';
 import { TrackArtwork } from '@/components/ui/Artwork';
 import { Row } from '@/components/ui/Row';
 import { Words } from '@/components/ui/Words';
 import { hasOldLink, isOverdue, type Pitch } from '@/domain/pitchState';
-import { showPitch } from '@/hooks/navigation';
 import { useDefaultDays } from '@/hooks/profile';
 import { dotted, t } from '@/i18n';
 import { dayAlone } from '@/i18n/dates';

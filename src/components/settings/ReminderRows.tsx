@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { Linking } from 'react-native';
 
+import { commit } from '@/commands/writes';
 import { Column, Hint } from '@/components/ui/blocks';
 import { PillButton } from '@/components/ui/buttons';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
@@ -11,7 +12,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { editProfile } from '@/db/actions/profile';
 import type { Profile } from '@/domain/rows';
 import { useNotifyPermission } from '@/hooks/reminders';
-import { commit } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { clockTime } from '@/i18n/dates';
 import { MomentInput } from '@/lib/MomentInput';

@@ -1,8 +1,8 @@
 /** The last sync, what is waiting, and what the server refused. */
+import { retryFailedChanges, syncNow } from '@/commands/sync';
 import { Hint } from '@/components/ui/blocks';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { MenuRow } from '@/components/ui/MenuSheet';
-import { retryFailedChanges, syncNow } from '@/hooks/lifecycle';
 import { dotted, t } from '@/i18n';
 import { dateAndTime } from '@/i18n/dates';
 import { useSyncStatus } from '@/store/syncStatus';

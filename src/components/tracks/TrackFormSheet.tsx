@@ -1,13 +1,13 @@
 /** Adds or edits a track. */
 import { StyleSheet, View } from 'react-native';
 
+import { createdId } from '@/commands/writes';
 import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { addTrack, editTrack } from '@/db/actions/tracks';
 import { trackForm } from '@/domain/forms';
 import type { Track } from '@/domain/rows';
 import { useSchemaForm } from '@/hooks/forms';
-import { createdId } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { space } from '@/theme/tokens';
 

@@ -1,4 +1,5 @@
 /** Adds or edits a version and its demo link. */
+import { createdId } from '@/commands/writes';
 import { LinkField } from '@/components/links/LinkField';
 import { Hint } from '@/components/ui/blocks';
 import { FormField, FormSwitch } from '@/components/ui/FormField';
@@ -9,7 +10,6 @@ import type { Version } from '@/domain/rows';
 import { nextVersionLabel } from '@/domain/tracks';
 import { useSchemaForm } from '@/hooks/forms';
 import { useVersionsWithLink } from '@/hooks/tracks';
-import { createdId } from '@/hooks/writes';
 import { dotted, t } from '@/i18n';
 
 interface Props {

@@ -1,6 +1,8 @@
 /** A version on its track's screen. The star makes it current; a tap selects it. */
 import { StyleSheet, View } from 'react-native';
 
+import { showQuickLog } from '@/commands/navigation';
+import { commit } from '@/commands/writes';
 import { LinkButtons, linkTitle } from '@/components/links/LinkButtons';
 import { ExpiryHint } from '@/components/links/LinkCard';
 import { Fact } from '@/components/ui/blocks';
@@ -10,8 +12,6 @@ import { Row } from '@/components/ui/Row';
 import { editVersion } from '@/db/actions/tracks';
 import type { CountedVersion } from '@/db/reads/tracks';
 import type { Track } from '@/domain/rows';
-import { showQuickLog } from '@/hooks/navigation';
-import { commit } from '@/hooks/writes';
 import { dotted, t } from '@/i18n';
 import { pitchCount } from '@/i18n/terms';
 import { corner, palette, space, TOUCH_SIZE } from '@/theme/tokens';

@@ -1,9 +1,9 @@
 /** Archiving and deleting, with the questions that they ask first. */
+import { goBack } from '@/commands/navigation';
+import { commit } from '@/commands/writes';
 import { deleteTrack, deleteVersion, editTrack } from '@/db/actions/tracks';
 import type { CountedVersion } from '@/db/reads/tracks';
 import type { Track } from '@/domain/rows';
-import { goBack } from '@/hooks/navigation';
-import { commit } from '@/hooks/writes';
 import { t } from '@/i18n';
 import { pitchCount } from '@/i18n/terms';
 import { askToConfirm } from '@/store/confirm';

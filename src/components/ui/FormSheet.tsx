@@ -5,7 +5,7 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import type { Action } from '@/db/localCopy';
 import type { Receipt } from '@/domain/applyPlan';
 import { useGuardedClose } from '@/hooks/forms';
-import { useSave } from '@/hooks/writes';
+import { useSave } from '@/hooks/save';
 import { t } from '@/i18n';
 
 import { Column, Hint } from './blocks';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack } from '@/hooks/navigation';
+import { goBack } from '@/commands/navigation';
 import { t } from '@/i18n';
 import { coloursOf } from '@/theme/artwork';
 import { palette, space, TOUCH_SIZE } from '@/theme/tokens';

@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { syncNow } from '@/hooks/lifecycle';
+import { syncNow } from '@/commands/sync';
 import { t } from '@/i18n';
 import { useSyncStatus } from '@/store/syncStatus';
 import { palette } from '@/theme/tokens';

@@ -7,14 +7,14 @@ import type { Action } from '../localCopy';
 import { readLabelsNamed } from '../reads/labels';
 import { loadRows } from '../storedRows';
 
-export interface PitchOrder extends Sending {
+export interface PitchesToLog extends Sending {
   versionIds: string[];
   /** A label that is not stored is created from its name. */
   labels: (Recipient & { name: string })[];
 }
 
 export const logPitches =
-  ({ versionIds, labels, ...sending }: PitchOrder): Action =>
+  ({ versionIds, labels, ...sending }: PitchesToLog): Action =>
   async ({ db, today, newId }) => {
     const versions = await loadRows(db, 'versions', versionIds);
     const tracks = await loadRows(
