@@ -7,7 +7,9 @@ const node = {
   testMatch: ['<rootDir>/{server,scripts,src/{api,db,domain,i18n,sync,theme}}/**/*.test.ts'],
   moduleNameMapper: alias,
   transform: { '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', isServer: true } }] },
-  transformIgnorePatterns: ['/node_modules/(?!(kysely|env-paths|is-safe-filename|expo-linking)/)'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(kysely|env-paths|is-safe-filename|p-limit|yocto-queue|expo-linking)/)',
+  ],
 };
 
 const untranspiled = [

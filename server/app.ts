@@ -12,6 +12,7 @@ import type { ServerContext } from './context';
 import { answerError, HttpError } from './http/errors';
 import { securityHeaders } from './http/headers';
 import { loggerOptions } from './http/logging';
+import { warnOfUntrustedProxy } from './http/proxyWarning';
 import { webAppRoutes } from './http/webApp';
 import { pageRoutes } from './pages/routes';
 import { relayWakeUps } from './sync/relay';
@@ -31,12 +32,13 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: 'Not found.' }));
 
+  if (settings.TRUST_PROXY.length === 0) warnOfUntrustedProxy(app);
   if (settings.DATABASE_URL) relayWakeUps(app, context, settings.DATABASE_URL);
   app.addHook('preClose', async () => context.wakeUps.close());
 
   await app.register(helmet, securityHeaders(settings));
   await app.register(compress);
-  await app.register(rateLimit, { global: false, cache: 50_000 });
+  await app.register(rateLimit, { global: false });
   await app.register(fastifyStatic, { serve: false, acceptRanges: false, dotfiles: 'ignore' });
 
   await app.register(webAppRoutes, context);

@@ -53,6 +53,23 @@ describe('starting', () => {
     }
   });
 
+  test("names TRUST_PROXY once when a proxy's headers come without it", async () => {
+    async function warnings(env, headers) {
+      const server = await start(env);
+      await send(`${server.url}/health`, { headers });
+      await send(newSignInLink(server.url).url, { headers });
+      await server.kill();
+      return server
+        .output()
+        .split('\n')
+        .filter((line) => line.includes('TRUST_PROXY')).length;
+    }
+    const forwarded = { 'x-forwarded-for': '192.0.2.7' };
+    expect(await warnings({}, forwarded)).toBe(1);
+    expect(await warnings({}, {})).toBe(0);
+    expect(await warnings({ TRUST_PROXY: 'loopback' }, forwarded)).toBe(0);
+  });
+
   test('no secret reaches the log or the disk', async () => {
     const server = await start({ LOG_LEVEL: 'info' });
     const account = newAccount();

@@ -62,6 +62,8 @@ const environmentSchema = z.object({
   MAX_PUSH_ITEMS: limit(PUSH_LIMITS.items),
   MAX_PUSH_BYTES: limit(PUSH_LIMITS.bytes),
   MAX_ACCOUNT_ROWS: limit(500_000),
+  MAX_ACCOUNT_BYTES: limit(512 * 1024 * 1024),
+  MAX_ACCOUNTS: limit(1000),
   MAX_FAILED_SIGN_INS: limit(10),
   MAX_NEW_ACCOUNTS: limit(30),
   MAX_REQUESTS: limit(1200),

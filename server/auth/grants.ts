@@ -12,24 +12,41 @@ const LIFETIME_MS = {
 
 type GrantKind = keyof typeof LIFETIME_MS;
 
-export async function issueGrant(
-  { db, now }: ServerContext,
+interface Grant {
+  secret: string;
+  codeChallenge: string;
+  salt?: string;
+}
+
+/** Replaces an earlier grant with the same secret. */
+export async function storeGrant(
+  { db, now }: Pick<ServerContext, 'db' | 'now'>,
   kind: GrantKind,
+  identity: Identity,
+  { secret, codeChallenge, salt }: Grant,
+): Promise<void> {
+  const grant = {
+    ...identity,
+    kind,
+    code_challenge: codeChallenge,
+    recovery_salt: salt ?? null,
+    expires_at: now() + LIFETIME_MS[kind],
+  };
+  await db
+    .insertInto('grants')
+    .values({ ...grant, secret_hash: sha256(secret) })
+    .onConflict((conflict) => conflict.column('secret_hash').doUpdateSet(grant))
+    .execute();
+}
+
+export async function issueCode(
+  context: ServerContext,
   identity: Identity,
   codeChallenge: string,
 ): Promise<string> {
   const secret = newSecret();
-  await db.deleteFrom('grants').where('expires_at', '<=', now()).execute();
-  await db
-    .insertInto('grants')
-    .values({
-      ...identity,
-      kind,
-      secret_hash: sha256(secret),
-      code_challenge: codeChallenge,
-      expires_at: now() + LIFETIME_MS[kind],
-    })
-    .execute();
+  await context.db.deleteFrom('grants').where('expires_at', '<=', context.now()).execute();
+  await storeGrant(context, 'code', identity, { secret, codeChallenge });
   return secret;
 }
 

@@ -11,7 +11,7 @@ import { callerOf } from './guard';
 import { sha256 } from './secrets';
 import { endSession, refusalOf, startSession } from './sessions';
 import { HttpError } from '../http/errors';
-import { addressOf, limitRequests } from '../http/limits';
+import { addressOf, requestCounter } from '../http/limits';
 
 const exchangeSchema = z.object({
   code: z.string().min(1),
@@ -19,13 +19,15 @@ const exchangeSchema = z.object({
 });
 
 export const sessionExchangeRoute: FastifyPluginAsyncZod<ServerContext> = async (app, context) => {
-  limitRequests(app, context.settings.MAX_REQUESTS, addressOf);
+  const countRequest = requestCounter(app, context.settings.MAX_REQUESTS, addressOf);
 
-  app.post('/auth/session', { schema: { body: exchangeSchema } }, async ({ body }) => {
+  app.post('/auth/session', { schema: { body: exchangeSchema } }, async ({ body }, reply) => {
     const identity = await redeemGrant(context, 'code', body.code, sha256(body.codeVerifier));
     const session = identity && (await startSession(context, identity));
-    if (!session) throw new HttpError(400, 'The sign-in code is wrong, used or expired.');
-    return session;
+    if (session) return session;
+    // Only failures count, so that strangers at one address cannot hold up a right code.
+    await countRequest(reply);
+    throw new HttpError(400, 'The sign-in code is wrong, used or expired.');
   });
 };
 

@@ -1,8 +1,8 @@
 /** Makes and hashes secrets. Random ones need only SHA-256; passwords get argon2id. */
-import { argon2, hash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
+import { argon2, createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 
-import { createTurns } from '../turns';
+import pLimit from 'p-limit';
 
 /**
  * Above OWASP's 19 MiB, because glibc keeps smaller blocks than 32 MiB, one in every thread.
@@ -19,10 +19,19 @@ export const newSecret = () => randomBytes(32).toString('base64url');
 /** Also PKCE's S256. */
 export const sha256 = (secret: string) => hash('sha256', secret, 'base64url');
 
-export function newRecoveryCode(): string {
-  const character = () => RECOVERY_ALPHABET[randomInt(RECOVERY_ALPHABET.length)];
-  const group = () => Array.from({ length: 4 }, character).join('');
-  return Array.from({ length: 5 }, group).join('-');
+const hmac = (secret: string, input: string) => createHmac('sha256', secret).update(input).digest();
+
+export const deriveSecret = (secret: string, input: string) =>
+  hmac(secret, input).toString('base64url');
+
+/** Five groups of four characters, which is 100 bits. */
+export function deriveRecoveryCode(secret: string, salt: string): string {
+  const bytes = hmac(secret, salt).subarray(0, 20);
+  const characters = Array.from(
+    bytes,
+    (byte) => RECOVERY_ALPHABET[byte % RECOVERY_ALPHABET.length],
+  );
+  return characters.join('').replace(/.{4}(?!$)/g, '$&-');
 }
 
 /** The same for a code in any case, with any spacing, or with O, I and L read for 0 and 1. */
@@ -37,17 +46,12 @@ export const hashRecoveryCode = (typed: string) =>
   );
 
 /** One hash at a time bounds their memory, and leaves threads free to serve files. */
-const waitForTurn = createTurns(1);
+const inTurn = pLimit(1);
 
-async function derive(password: string, nonce: Buffer, cost: typeof COST) {
+function derive(password: string, nonce: Buffer, cost: typeof COST) {
   // Keyboards differ in how they compose the same letters.
   const message = password.normalize('NFKC');
-  const endTurn = await waitForTurn();
-  try {
-    return await promisify(argon2)('argon2id', { ...cost, message, nonce, tagLength: 32 });
-  } finally {
-    endTurn();
-  }
+  return inTurn(() => promisify(argon2)('argon2id', { ...cost, message, nonce, tagLength: 32 }));
 }
 
 export async function hashPassword(password: string): Promise<string> {

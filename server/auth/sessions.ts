@@ -22,6 +22,7 @@ export interface Caller {
   tokenHash: string;
   lastStamp: number;
   checkpoint: string;
+  byteCount: number;
 }
 
 /** Answers the caller with that token, or throws the 401. */
@@ -79,7 +80,7 @@ export function sessionChecker(context: ServerContext, log: FastifyBaseLogger): 
     const sessions = await db
       .selectFrom('sessions')
       .innerJoin('accounts', 'accounts.id', 'sessions.user_id')
-      .select(['token_hash', 'user_id', 'expires_at', 'last_stamp', 'checkpoint'])
+      .select(['token_hash', 'user_id', 'expires_at', 'last_stamp', 'checkpoint', 'byte_count'])
       .where('token_hash', 'in', tokenHashes)
       .whereRef('sessions.password_version', '=', 'accounts.password_version')
       .execute();
@@ -102,7 +103,7 @@ export function sessionChecker(context: ServerContext, log: FastifyBaseLogger): 
         .catch((err: Error) => log.warn({ err }, 'could not renew a session'));
     }
     const { user_id: userId, last_stamp: lastStamp, checkpoint } = session;
-    return { userId, tokenHash, lastStamp, checkpoint };
+    return { userId, tokenHash, lastStamp, checkpoint, byteCount: session.byte_count };
   };
 }
 

@@ -83,10 +83,41 @@ async function addDeletedTokens({ schema }: Kysely<unknown>) {
     .execute();
 }
 
+async function countBytes(db: Kysely<unknown>) {
+  await db.schema
+    .alterTable('accounts')
+    .addColumn('byte_count', 'bigint', (column) => column.notNull().defaultTo(0))
+    .execute();
+  await sql`update accounts set byte_count = (
+    select coalesce(sum(octet_length("json")), 0) from synced_rows where user_id = accounts.id
+  )`.execute(db);
+}
+
+async function addKnownBrowsers({ schema }: Kysely<unknown>) {
+  await schema
+    .createTable('known_browsers')
+    .addColumn('secret_hash', 'text', required)
+    .addColumn('user_id', 'text', owner)
+    .addColumn('signed_in_at', 'bigint', required)
+    .addPrimaryKeyConstraint('known_browsers_key', ['secret_hash', 'user_id'])
+    .execute();
+  await schema
+    .createIndex('known_browsers_by_user')
+    .on('known_browsers')
+    .column('user_id')
+    .execute();
+}
+
+const addRecoverySalts = ({ schema }: Kysely<unknown>) =>
+  schema.alterTable('grants').addColumn('recovery_salt', 'text').execute();
+
 const migrations: Record<string, Migration> = {
   '001-accounts-and-rows': { up: createTables },
   '002-checkpoints': { up: addCheckpoints },
   '003-deleted-tokens': { up: addDeletedTokens },
+  '004-account-bytes': { up: countBytes },
+  '005-known-browsers': { up: addKnownBrowsers },
+  '006-recovery-salts': { up: addRecoverySalts },
 };
 
 export async function migrated(db: Database): Promise<Database> {

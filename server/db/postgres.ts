@@ -1,9 +1,11 @@
 /** Kysely over PostgreSQL, which several server processes can share. */
 import { Kysely, PostgresDialect } from 'kysely';
-import { Pool, TypeOverrides, types } from 'pg';
+import { Pool, TypeOverrides, types, type PoolConfig } from 'pg';
 
 import { migrated } from './migrations';
 import type { Database } from './tables';
+
+const QUERY_TIMEOUT_MS = 30_000;
 
 export const connectionOptions = (connectionString: string) => ({
   connectionString,
@@ -13,13 +15,24 @@ export const connectionOptions = (connectionString: string) => ({
   keepAliveInitialDelayMillis: 30_000,
 });
 
-export function openPostgres(connectionString: string): Promise<Database> {
-  // Our only 64-bit values are times, which a number holds exactly.
-  const timesAsNumbers = new TypeOverrides();
-  timesAsNumbers.setTypeParser(types.builtins.INT8, Number);
-  const pool = new Pool({ ...connectionOptions(connectionString), types: timesAsNumbers });
+function openPool(config: PoolConfig): Database {
+  // Our only 64-bit values are times and counts, which a number holds exactly.
+  const asNumbers = new TypeOverrides();
+  asNumbers.setTypeParser(types.builtins.INT8, Number);
+  const pool = new Pool({ ...config, types: asNumbers });
   // Unheard, a lost connection would end the process. Its query fails, and the pool opens another.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return migrated(new Kysely({ dialect: new PostgresDialect({ pool }) }));
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
+
+export async function openPostgres(
+  url: string,
+  queryTimeoutMs = QUERY_TIMEOUT_MS,
+): Promise<Database> {
+  // Migrations take as long as the data needs, so they get a pool with no timeout.
+  const upgraded = await migrated(openPool(connectionOptions(url)));
+  await upgraded.destroy();
+  // Only in pipeline mode does a timeout close the connection. Otherwise it is reused, still stuck.
+  return openPool({ ...connectionOptions(url), query_timeout: queryTimeoutMs, pipeline: true });
 }

@@ -14,6 +14,8 @@ interface Tables {
     recovery_hash: string;
     last_stamp: number;
     row_count: number;
+    /** Of the rows' JSON text. */
+    byte_count: number;
     /** The latest in `checkpoints`, kept here so that the session check brings it along. */
     checkpoint: string;
   };
@@ -34,7 +36,14 @@ interface Tables {
     user_id: string;
     password_version: number;
     code_challenge: string;
+    /** With the ticket itself, which is not stored, it gives the new recovery code. */
+    recovery_salt: string | null;
     expires_at: number;
+  };
+  known_browsers: {
+    secret_hash: string;
+    user_id: string;
+    signed_in_at: number;
   };
   sessions: {
     token_hash: string;

@@ -18,7 +18,7 @@ export type RequestError = Error & { statusCode?: number; code?: string };
 
 export const formatCount = (count: number) => count.toLocaleString('en');
 
-function formatBytes(bytes: number) {
+export function formatBytes(bytes: number) {
   const megabytes = bytes / 1024 / 1024;
   return Number.isInteger(megabytes) ? `${megabytes} MB` : `${formatCount(bytes)} bytes`;
 }

@@ -1,8 +1,11 @@
 /** Counts attempts per key and time window, in this process's memory. */
-import { normalizeIP } from '@fastify/rate-limit';
+import { normalizeIP, type RateLimitOptions } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { formatCount, HttpError } from './errors';
+
+/** Past this many keys, each allowance forgets the one that it saw longest ago. */
+const KEPT_KEYS = 50_000;
 
 export interface Allowance {
   /** Uses one attempt. When none was left it sets Retry-After and answers false. */
@@ -20,7 +23,13 @@ export function createAllowance(
   app: FastifyInstance,
   { max, minutes, keyOf }: { max: number; minutes: number; keyOf: KeyOf },
 ): Allowance {
-  const count = app.createRateLimit({ max, timeWindow: minutes * 60_000, keyGenerator: keyOf });
+  const options: RateLimitOptions = {
+    max,
+    timeWindow: minutes * 60_000,
+    keyGenerator: keyOf,
+    cache: KEPT_KEYS,
+  };
+  const count = app.createRateLimit(options);
   return {
     async take(reply) {
       const state = await count(reply.request);
@@ -33,11 +42,17 @@ export function createAllowance(
   };
 }
 
-/** Refuses the requests in `scope` past `max` a minute for one key. */
-export function limitRequests(scope: FastifyInstance, max: number, keyOf: KeyOf) {
-  const allowance = createAllowance(scope, { max, minutes: 1, keyOf });
-  scope.addHook('onRequest', async (_request, reply) => {
+/** Makes a function that counts a request, and throws past `max` a minute for one key. */
+export function requestCounter(app: FastifyInstance, max: number, keyOf: KeyOf) {
+  const allowance = createAllowance(app, { max, minutes: 1, keyOf });
+  return async (reply: FastifyReply) => {
     if (await allowance.take(reply)) return;
     throw new HttpError(429, `The limit is ${formatCount(max)} requests a minute.`);
-  });
+  };
+}
+
+/** Counts every request in `scope`. */
+export function limitRequests(scope: FastifyInstance, max: number, keyOf: KeyOf) {
+  const countRequest = requestCounter(scope, max, keyOf);
+  scope.addHook('onRequest', (_request, reply) => countRequest(reply));
 }

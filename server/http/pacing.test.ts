@@ -10,9 +10,7 @@ function arrivals(lengths: (number | undefined)[]) {
   const pace = paceLargeBodies();
   const requests = lengths.map((length) => {
     const request = { raw: new EventEmitter(), admitted: false };
-    void pace({ headers: { 'content-length': length } }, request).then(
-      () => (request.admitted = true),
-    );
+    pace({ headers: { 'content-length': length } }, request, () => (request.admitted = true));
     return request;
   });
   async function admittedAfter(ms: number) {

@@ -106,11 +106,25 @@ onBothEngines((newDatabase) => {
     const _csrf = /name="_csrf" value="([^"]+)"/.exec(page.text)[1];
     const refused = await openPage(
       newSignInLink(url).url.replace('/sign-in', '/create-account'),
-      { cookie: page.headers['set-cookie'][0].split(';')[0] },
+      { cookie: page.headers['set-cookie'].map((line) => line.split(';')[0]).join('; ') },
       new URLSearchParams({ _csrf, name: 'ana', password }).toString(),
     );
     expect([refused.status, refused.problems]).toEqual([403, []]);
     expect((await submit(url, 'Sign in', { name: 'ana', password })).status).toBe(400);
+  });
+
+  test('a full server refuses new accounts, even sent together, and signs in the others', async () => {
+    const { url } = await start({ env: { MAX_ACCOUNTS: '2' } });
+    const account = newAccount();
+    const first = await signUp(url, account);
+    const pages = await Promise.all(
+      [1, 2, 3].map(() => submit(url, 'Create account', newAccount())),
+    );
+    expect(pages.map(({ status }) => status).sort()).toEqual([200, 403, 403]);
+    expect(pages.flatMap(({ problems }) => problems)[0]).toContain('limit on accounts is 2');
+    expect((await submit(url, 'Sign in', account)).status).toBe(303);
+    await first.call('DELETE', '/account');
+    expect((await submit(url, 'Create account', newAccount())).status).toBe(200);
   });
 
   test('429 after failed sign-ins, per name and address, counting parallel ones', async () => {

@@ -4,7 +4,11 @@ import { join } from 'node:path';
 
 import spanish from '@/i18n/locales/server.es.json';
 
-import { chooseLanguage } from './language';
+import { newSignInLink } from '../testing/accounts';
+import { standInsOn } from '../testing/engines';
+import { send } from '../testing/http';
+
+const start = standInsOn();
 
 test('the Spanish file holds exactly the phrases in use', () => {
   const phrases = readdirSync(__dirname)
@@ -30,6 +34,9 @@ test.each([
   ['en-GB,es;q=0.9', 'en'],
   ['fr, en;q=0.5, es ; q=0.8', 'es'],
   ['es;q=0', 'en'],
-])('Accept-Language %s gets %s', (header, language) => {
-  expect(chooseLanguage(header)).toBe(language);
+  ['fr', 'en'],
+])('Accept-Language %s gets %s', async (header, language) => {
+  const headers = header ? { 'accept-language': header } : {};
+  const { text } = await send(newSignInLink((await start()).url).url, { headers });
+  expect(text).toContain(`<html lang="${language}">`);
 });

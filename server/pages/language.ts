@@ -3,7 +3,7 @@ import { createInstance } from 'i18next';
 
 import spanish from '@/i18n/locales/server.es.json';
 
-const LANGUAGES = ['en', 'es'];
+export const LANGUAGES = ['en', 'es'];
 
 export type Translate = (english: keyof typeof spanish, values?: Record<string, number>) => string;
 
@@ -15,21 +15,6 @@ void i18n.init({
   nsSeparator: false,
   initAsync: false,
 });
-
-/** The best of our languages for an Accept-Language header. */
-export function chooseLanguage(header = ''): string {
-  const wishes = header.split(',').map((entry) => ({
-    language: entry
-      .trim()
-      .toLowerCase()
-      .replace(/[-;\s].*/, ''),
-    weight: Number(/;\s*q=([\d.]+)/i.exec(entry)?.[1] ?? 1),
-  }));
-  const [best] = wishes
-    .filter(({ language, weight }) => weight > 0 && LANGUAGES.includes(language))
-    .sort((a, b) => b.weight - a.weight);
-  return best?.language ?? 'en';
-}
 
 export const translatorFor =
   (language: string): Translate =>

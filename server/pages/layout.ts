@@ -7,8 +7,8 @@ import { html, Markup } from './html';
 import { STYLE } from './style';
 import type { Reader, SignInLink } from './visit';
 
-// The pages work without this. It stops a double tap, whose second request would replace the only
-// answer that shows the recovery code, and it turns on the Copy button.
+// The pages work without this. It stops a double tap, whose second request would be refused
+// because the first went through, and it turns on the Copy button.
 const SCRIPT = `
 addEventListener('submit', (event) => {
   const form = event.target;

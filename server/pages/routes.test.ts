@@ -44,7 +44,9 @@ test('a deployment returns only to its public address and the extra ones', async
   const { url } = await start({ env: { PUBLIC_URL: origin, EXTRA_REDIRECT_URIS: extra } });
   const page = await open(url, { redirect_uri: `${origin}/signed-in` });
   expect(page.status).toBe(200);
-  expect(page.headers['set-cookie'][0]).toMatch(/^__Host-.*HttpOnly; Secure/);
+  expect(page.headers['set-cookie']).toEqual(
+    Array(2).fill(expect.stringMatching(/^__Host-.*HttpOnly; Secure/)),
+  );
   const link = newSignInLink(url, { redirect_uri: extra }).url;
   expect(await completeSignInPage(link, newAccount())).toContain(`${extra}?code=`);
   expect((await open(url, { redirect_uri: `${url}/signed-in` })).status).toBe(400);
@@ -59,7 +61,14 @@ test('a form without its own cookie and token is refused, and can be sent again'
 
   const body = new URLSearchParams({ ...account, _csrf }).toString();
   const post = (path) => openPage(newSignInLink(url).url.replace('sign-in', path), {}, body);
-  for (const path of ['sign-in', 'create-account', 'forgot-password', 'continue']) {
+  for (const path of [
+    'sign-in',
+    'create-account',
+    'forgot-password',
+    'continue',
+    'change-password',
+    'new-recovery-code',
+  ]) {
     expect((await post(path)).status).toBe(403);
   }
   expect(await db.selectFrom('accounts').selectAll().execute()).toEqual([]);

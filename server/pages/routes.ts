@@ -1,17 +1,21 @@
-/** The sign-in pages that the app opens in a browser. */
+/** The account pages that the app opens in a browser. */
+import accepts from '@fastify/accepts';
 import cookie from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
 import formbody from '@fastify/formbody';
 import type { FastifyPluginAsync, FastifyReply, FastifyRequest } from 'fastify';
 
+import { findHeldCode } from '../auth/heldCodes';
 import type { ServerContext } from '../context';
+import { browserOf, pageCookie, recognizeBrowsers } from './browserCookie';
+import { PAGE_PATHS, type PageName } from './fields';
+import { formHandlers, showRecoveryCode, type Handler } from './forms';
+import { sendPage } from './layout';
+import { FormRefusal, type Problems } from './refusal';
+import { formPageAt } from './views';
+import { readerOf, visitOf, type Visit } from './visit';
 import { statusFor, type RequestError } from '../http/errors';
 import { addressOf, limitRequests } from '../http/limits';
-import { servesHttps } from '../settings';
-import { formHandlers } from './forms';
-import { sendPage } from './layout';
-import { forgotPasswordPage, PAGE_PATHS, signInPage } from './views';
-import { readerOf, visitOf, type Visit } from './visit';
 
 function refuseLink(reply: FastifyReply) {
   const reader = readerOf(reply);
@@ -21,30 +25,35 @@ function refuseLink(reply: FastifyReply) {
   });
 }
 
+/** The form that the visitor is on, for showing it or showing it again. */
+function showForm(visit: Visit, status = 200, problems: Problems = {}) {
+  const page = formPageAt(visit.reply.request.routeOptions.url);
+  return sendPage(visit, status, page(visit, problems));
+}
+
+/** A browser that has signed in counts with its account, as strangers may share its address. */
+function visitorOf(request: FastifyRequest) {
+  const [account] = browserOf(request).accounts;
+  return account === undefined ? addressOf(request) : `account ${account}`;
+}
+
 export const pageRoutes: FastifyPluginAsync<ServerContext> = async (app, context) => {
   const { settings } = context;
-  const secure = servesHttps(settings);
+  const csrfCookie = pageCookie('csrf', settings);
+  await app.register(accepts);
   await app.register(formbody);
   await app.register(cookie);
   await app.register(csrfProtection, {
-    cookieKey: secure ? '__Host-pitchtracker-csrf' : 'pitchtracker-csrf',
-    cookieOpts: { path: '/', httpOnly: true, sameSite: 'lax', secure },
+    cookieKey: csrfCookie.name,
+    cookieOpts: csrfCookie.options,
   });
-  limitRequests(app, settings.MAX_REQUESTS, addressOf);
+  recognizeBrowsers(app, context);
+  limitRequests(app, settings.MAX_REQUESTS, visitorOf);
 
-  const withVisit =
-    (handle: (visit: Visit) => unknown) =>
-    async (_request: FastifyRequest, reply: FastifyReply) => {
-      const visit = visitOf(reply, settings);
-      return visit ? handle(visit) : refuseLink(reply);
-    };
-
-  /** The form that the visitor is on, for showing it or showing it again. */
-  function showForm(visit: Visit, status = 200, problem?: string) {
-    const isRecovery = visit.reply.request.routeOptions.url === PAGE_PATHS.recover;
-    const page = isRecovery ? forgotPasswordPage : signInPage;
-    return sendPage(visit, status, page(visit, { form: problem }));
-  }
+  const withVisit = (handle: Handler) => async (_request: FastifyRequest, reply: FastifyReply) => {
+    const visit = visitOf(reply, settings);
+    return visit ? handle(visit) : refuseLink(reply);
+  };
 
   function explain(status: number, { t }: Visit) {
     if (status === 403) return t('This page had expired. Check that cookies are on and try again.');
@@ -56,19 +65,20 @@ export const pageRoutes: FastifyPluginAsync<ServerContext> = async (app, context
 
   app.setErrorHandler((error: RequestError, request, reply) => {
     const status = statusFor(error, request);
-    return withVisit((visit) => showForm(visit, status, explain(status, visit)))(request, reply);
+    const problems = (visit: Visit) =>
+      error instanceof FormRefusal ? error.problems : { form: explain(status, visit) };
+    return withVisit((visit) => showForm(visit, status, problems(visit)))(request, reply);
   });
 
-  app.get(PAGE_PATHS.signIn, withVisit(showForm));
-  app.get(PAGE_PATHS.recover, withVisit(showForm));
-  // Reached when a browser restores the tab after a form was sent.
-  app.get(PAGE_PATHS.create, withVisit(showForm));
-  app.get(PAGE_PATHS.proceed, withVisit(showForm));
+  /** A restored tab asks for the address that its form was sent to, so every address has this. */
+  async function showCodeOrForm(visit: Visit) {
+    const held = await findHeldCode(context, visit.ticket);
+    return held ? showRecoveryCode(visit, held.recoveryCode) : showForm(visit);
+  }
 
   const forms = formHandlers(app, context);
-  const checked = { preHandler: app.csrfProtection };
-  app.post(PAGE_PATHS.signIn, checked, withVisit(forms.signIn));
-  app.post(PAGE_PATHS.create, checked, withVisit(forms.create));
-  app.post(PAGE_PATHS.recover, checked, withVisit(forms.recover));
-  app.post(PAGE_PATHS.proceed, checked, withVisit(forms.proceed));
+  for (const page of Object.keys(PAGE_PATHS) as PageName[]) {
+    app.get(PAGE_PATHS[page], withVisit(showCodeOrForm));
+    app.post(PAGE_PATHS[page], { preHandler: app.csrfProtection }, withVisit(forms[page]));
+  }
 };

@@ -1,82 +1,32 @@
-/** The three pages: sign in, forgot password, and the recovery code. */
-import { AUTH_PAGES } from '@/domain/session';
-
-import { html, type Markup } from './html';
+/** The pages: four forms, and the recovery code. */
+import {
+  addressOf,
+  currentPasswordField,
+  field,
+  form,
+  nameField,
+  newPasswordField,
+  PAGE_PATHS,
+  passwordField,
+} from './fields';
+import { html } from './html';
 import type { Page } from './layout';
+import type { Problems } from './refusal';
 import type { Visit } from './visit';
-import { PASSWORD_LENGTH } from '../auth/credentials';
 
-export const PAGE_PATHS = {
-  ...AUTH_PAGES,
-  create: '/auth/create-account',
-  recover: '/auth/forgot-password',
-  proceed: '/auth/continue',
-} as const;
+const forgotPasswordLink = (visit: Visit) =>
+  html`<a href="${addressOf(visit, 'recover')}">${visit.t('Forgot password')}</a>`;
 
-/** What to say beside each field, and above the whole form. */
-export type Problems = Partial<Record<'name' | 'password' | 'recoveryCode' | 'form', string>>;
-
-interface Field {
-  name: Exclude<keyof Problems, 'form'>;
-  label: string;
-  autocomplete: string;
-  hint?: string;
-}
-
-const addressOf = ({ link }: Visit, page: keyof typeof PAGE_PATHS) =>
-  `${PAGE_PATHS[page]}?${new URLSearchParams(link)}`;
-
-function field(visit: Visit, problems: Problems, { name, label, autocomplete, hint }: Field) {
-  const problem = problems[name];
-  const note = problem ?? hint;
-  const isPassword = name === 'password';
-  return html`<div class="field">
-    <label for="${name}">${label}</label>
-    <input
-      id="${name}"
-      name="${name}"
-      type="${isPassword ? 'password' : 'text'}"
-      value="${!isPassword && visit.form[name]}"
-      autocomplete="${autocomplete}"
-      autocapitalize="none"
-      autocorrect="off"
-      spellcheck="false"
-      required
-      ${name === 'name' && html`inputmode="email"`}
-      ${note && html`aria-describedby="${name}-note"`}
-      ${problem && html`aria-invalid="true" autofocus`}
-    />
-    ${note && html`<p id="${name}-note" class="${problem ? 'problem' : 'hint'}">${note}</p>`}
-  </div>`;
-}
-
-const nameField = (visit: Visit, problems: Problems) =>
-  field(visit, problems, {
-    name: 'name',
-    label: visit.t('Email or username'),
-    autocomplete: 'username',
-  });
-
-const passwordField = (visit: Visit, problems: Problems, label: string, autocomplete: string) =>
-  field(visit, problems, {
-    name: 'password',
-    label,
-    autocomplete,
-    hint: visit.t('At least {{min}} characters.', PASSWORD_LENGTH),
-  });
-
-const form = (visit: Visit, page: keyof typeof PAGE_PATHS, fields: Markup, actions: Markup) =>
-  html`<form method="post" action="${addressOf(visit, page)}">
-    <input type="hidden" name="_csrf" value="${visit.reply.generateCsrf()}" />
-    ${fields}
-    <div class="actions">${actions}</div>
-  </form>`;
-
-export function signInPage(visit: Visit, problems: Problems = {}): Page {
+function signInPage(visit: Visit, problems: Problems): Page {
   const { t, signUpsOpen } = visit;
   const createButton = html`<button formaction="${addressOf(visit, 'create')}">
     ${t('Create account')}
   </button>`;
+  const password = passwordField(visit, problems, {
+    name: 'password',
+    label: t('Password'),
+    autocomplete: 'current-password',
+  });
   return {
     title: t('Sign in'),
     lead: signUpsOpen
@@ -86,16 +36,14 @@ export function signInPage(visit: Visit, problems: Problems = {}): Page {
     content: form(
       visit,
       'signIn',
-      html`${nameField(visit, problems)}
-      ${passwordField(visit, problems, t('Password'), 'current-password')}`,
-      html`<button class="main">${t('Sign in')}</button>
-        ${signUpsOpen && createButton}
-        <a href="${addressOf(visit, 'recover')}">${t('Forgot password')}</a>`,
+      html`${nameField(visit, problems)} ${password}`,
+      html`<button class="main">${t('Sign in')}</button> ${signUpsOpen && createButton}
+        ${forgotPasswordLink(visit)}`,
     ),
   };
 }
 
-export function forgotPasswordPage(visit: Visit, problems: Problems = {}): Page {
+function forgotPasswordPage(visit: Visit, problems: Problems): Page {
   const { t } = visit;
   const codeField = field(visit, problems, {
     name: 'recoveryCode',
@@ -110,22 +58,62 @@ export function forgotPasswordPage(visit: Visit, problems: Problems = {}): Page 
       visit,
       'recover',
       html`${nameField(visit, problems)} ${codeField}
-      ${passwordField(visit, problems, t('New password'), 'new-password')}`,
+      ${newPasswordField(visit, problems, 'password')}`,
       html`<button class="main">${t('Set new password')}</button>
         <a href="${addressOf(visit, 'signIn')}">${t('Back to sign in')}</a>`,
     ),
   };
 }
 
-export function recoveryCodePage(visit: Visit, recoveryCode: string, ticket: string): Page {
+function changePasswordPage(visit: Visit, problems: Problems): Page {
+  const { t } = visit;
+  return {
+    title: t('Change password'),
+    lead: t('Your other devices will be signed out. Your recovery code stays the same.'),
+    problem: problems.form,
+    content: form(
+      visit,
+      'changePassword',
+      html`${nameField(visit, problems)} ${currentPasswordField(visit, problems)}
+      ${newPasswordField(visit, problems, 'newPassword')}`,
+      html`<button class="main">${t('Change password')}</button> ${forgotPasswordLink(visit)}`,
+    ),
+  };
+}
+
+function newRecoveryCodePage(visit: Visit, problems: Problems): Page {
+  const { t } = visit;
+  return {
+    title: t('New recovery code'),
+    lead: t('Your old code will stop working. Your devices stay signed in.'),
+    problem: problems.form,
+    content: form(
+      visit,
+      'newRecoveryCode',
+      html`${nameField(visit, problems)} ${currentPasswordField(visit, problems)}`,
+      html`<button class="main">${t('Get new code')}</button> ${forgotPasswordLink(visit)}`,
+    ),
+  };
+}
+
+export function formPageAt(path: string | undefined) {
+  if (path === PAGE_PATHS.recover) return forgotPasswordPage;
+  if (path === PAGE_PATHS.changePassword) return changePasswordPage;
+  if (path === PAGE_PATHS.newRecoveryCode) return newRecoveryCodePage;
+  return signInPage;
+}
+
+export function recoveryCodePage(visit: Visit, recoveryCode: string): Page {
   const { t } = visit;
   return {
     title: t('Save your recovery code'),
-    lead: t('It is the only way back in if you forget your password, and it is shown only once.'),
+    lead: t(
+      'It is the only way back in if you forget your password, and it is not shown again after Continue.',
+    ),
     content: form(
       visit,
       'proceed',
-      html`<input type="hidden" name="ticket" value="${ticket}" />
+      html`<input type="hidden" name="ticket" value="${visit.ticket.secret}" />
         <code id="recovery-code" translate="no">${recoveryCode}</code>`,
       html`<button type="button" id="copy" data-done="${t('Copied')}" aria-live="polite" hidden>
           ${t('Copy code')}

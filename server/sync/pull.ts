@@ -2,6 +2,7 @@
 import { PAGE_LIMITS } from '@/domain/protocol';
 
 import { lacksCheckpoint, type Standing } from './checkpoints';
+import { rowsPerRead } from './storedRows';
 import type { Caller } from '../auth/sessions';
 import type { Database } from '../db/tables';
 
@@ -12,28 +13,34 @@ export interface PullRequest {
   known: string[];
 }
 
-const rowsAfter = (db: Database, userId: string, { since, limit }: PullRequest) =>
+const rowsAfter = (db: Database, userId: string, since: number, count: number) =>
   db
     .selectFrom('synced_rows')
     .select(['table_name', 'stamp', 'json'])
     .where('user_id', '=', userId)
     .where('stamp', '>', since)
     .orderBy('stamp')
-    .limit(limit + 1)
+    .limit(count)
     .execute();
 
-async function readPage(db: Database, caller: Caller, pull: PullRequest) {
-  const rows = pull.since < caller.lastStamp ? await rowsAfter(db, caller.userId, pull) : [];
+async function readPage(db: Database, caller: Caller, { since, limit }: PullRequest) {
   const changes: string[] = [];
-  let cursor = pull.since;
+  let cursor = since;
   let bytes = 0;
-  for (const { table_name, stamp, json } of rows) {
-    bytes += Buffer.byteLength(json);
-    if (changes.length === pull.limit || (changes.length > 0 && bytes > PAGE_LIMITS.bytes)) break;
-    changes.push(`{"table":"${table_name}","row":${json}}`);
-    cursor = stamp;
+  // One row past the page shows whether there is more.
+  const count = rowsPerRead(limit + 1, caller.byteCount);
+  for (let mayHaveRows = since < caller.lastStamp; mayHaveRows;) {
+    const rows = await rowsAfter(db, caller.userId, cursor, count);
+    for (const { table_name, stamp, json } of rows) {
+      bytes += Buffer.byteLength(json);
+      const isFull = changes.length === limit || (changes.length > 0 && bytes > PAGE_LIMITS.bytes);
+      if (isFull) return { changes, cursor, hasMore: true };
+      changes.push(`{"table":"${table_name}","row":${json}}`);
+      cursor = stamp;
+    }
+    mayHaveRows = rows.length === count;
   }
-  return { changes, cursor, hasMore: changes.length < rows.length };
+  return { changes, cursor, hasMore: false };
 }
 
 async function latestCheckpoint(db: Database, caller: Caller) {

@@ -19,7 +19,11 @@ export const newAccount = (): TestAccount => ({
 });
 
 /** A sign-in link as the app makes it. `query` replaces its parts. */
-export function newSignInLink(baseUrl: string, query: Record<string, string> = {}) {
+export function newSignInLink(
+  baseUrl: string,
+  query: Record<string, string> = {},
+  path = '/auth/sign-in',
+) {
   const codeVerifier = randomBytes(32).toString('base64url');
   const parts = new URLSearchParams({
     redirect_uri: 'pitchtracker://signed-in',
@@ -27,7 +31,7 @@ export function newSignInLink(baseUrl: string, query: Record<string, string> = {
     code_challenge: createHash('sha256').update(codeVerifier).digest('base64url'),
     ...query,
   });
-  return { url: `${baseUrl}/auth/sign-in?${parts}`, codeVerifier };
+  return { url: `${baseUrl}${path}?${parts}`, codeVerifier };
 }
 
 /** Fills in the pages at `signInUrl`, and answers where they redirect to. */

@@ -2,15 +2,26 @@
 import { send, type Answer } from './http';
 
 export interface OpenPage extends Answer {
+  url: string;
   /** The messages that the page shows as problems. */
   problems: string[];
   recoveryCode?: string;
   press(button: string, fields?: Record<string, string>): Promise<OpenPage>;
   follow(link: string): Promise<OpenPage>;
+  /** Opens another address with this page's cookies. */
+  visit(url: string): Promise<OpenPage>;
 }
 
 const unescape = (text: string) =>
   text.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(Number(code)));
+
+function withCookies(headers: Record<string, string>, setCookie: string[] = []) {
+  const cookies = [...(headers.cookie?.split('; ') ?? []), ...setCookie].map(
+    (line) => line.split(';')[0],
+  );
+  const latest = new Map(cookies.map((cookie) => [cookie.split('=')[0], cookie]));
+  return { ...headers, cookie: [...latest.values()].join('; ') };
+}
 
 export async function openPage(
   url: string,
@@ -22,8 +33,7 @@ export async function openPage(
     url,
     body === undefined ? { headers } : { method: 'POST', headers: { ...headers, ...post }, body },
   );
-  const cookie = answer.headers['set-cookie']?.map((line) => line.split(';')[0]).join('; ');
-  const nextHeaders = cookie ? { ...headers, cookie } : headers;
+  const nextHeaders = withCookies(headers, answer.headers['set-cookie']);
   const all = (pattern: RegExp) => Array.from(answer.text.matchAll(pattern));
   const problems = all(/class="problem"[^>]*>([^<]*)</g).map((match) => unescape(match[1]));
 
@@ -39,8 +49,10 @@ export async function openPage(
 
   return {
     ...answer,
+    url,
     problems,
     recoveryCode: /id="recovery-code"[^>]*>([^<]*)</.exec(answer.text)?.[1],
+    visit: (address) => openPage(address, nextHeaders),
     follow: (link) => openPage(addressIn(attributesOf('a', link), 'href')!, nextHeaders),
     press(button, fields = {}) {
       const action =

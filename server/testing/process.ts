@@ -14,6 +14,7 @@ const startArguments = (): string[] =>
 
 export const RAISED_RATE_LIMITS = {
   MAX_FAILED_SIGN_INS: '1000000',
+  MAX_ACCOUNTS: '1000000',
   MAX_NEW_ACCOUNTS: '1000000',
   MAX_REQUESTS: '1000000000',
 };

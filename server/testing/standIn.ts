@@ -32,6 +32,8 @@ export interface StandInOptions {
   env?: Record<string, string>;
   now?: () => number;
   webDir?: string;
+  /** A database file to open in place of the one in memory. */
+  sqliteFile?: string;
 }
 
 function answerFor(fault: number | { page: number } | 'not-json'): [number, string, string] {
@@ -82,10 +84,11 @@ function withFaults(route: RequestListener) {
   };
 }
 
-export async function startStandIn({ env, now = Date.now, webDir }: StandInOptions = {}) {
+export async function startStandIn(options: StandInOptions = {}) {
+  const { env, now = Date.now, webDir, sqliteFile = ':memory:' } = options;
   const settings = readSettings({ LOG_LEVEL: 'silent', ...RAISED_RATE_LIMITS, ...env });
   const { DATABASE_URL } = settings;
-  const db = await (DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(':memory:'));
+  const db = await (DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(sqliteFile));
   const dist = join(__dirname, '../../dist');
   const wakeUps = createWakeUps();
   const app = await buildApp({
