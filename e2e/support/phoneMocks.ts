@@ -8,6 +8,7 @@ const mockPhone = (globalThis.phone = {
       secrets: new Map(),
       files: new Map(),
       document: null,
+      freeBytes: Infinity,
       clipboard: '',
       haptics: 0,
       permission: 'granted',
@@ -217,22 +218,37 @@ jest.mock('expo-file-system', () => ({
       },
     };
   },
+  FileMode: { ReadOnly: 'r', WriteOnly: 'w' },
   File: function File(...parts) {
     const uri = parts.join('/');
-    async function bytes() {
-      if (uri.startsWith('expo-go/')) throw new Error('Missing READ permission');
-      return uri.startsWith('content://') ? mockPhone.document : mockPhone.files.get(uri);
+    const { files, folders } = mockPhone;
+    function create(content = Buffer.alloc(0)) {
+      if (!folders.has(parts.slice(0, -1).join('/'))) throw new Error('No such folder');
+      files.set(uri, content);
+    }
+    function open() {
+      // Another app's document may be a stream, and Expo Go keeps its own folders to itself.
+      if (!uri.startsWith('cache/') || !files.has(uri)) throw new Error(`Cannot open ${uri}`);
+      return {
+        offset: 0,
+        async readBytes(length) {
+          return files.get(uri).subarray(this.offset, (this.offset += length));
+        },
+        async writeBytes(bytes) {
+          if (files.get(uri).length + bytes.length > mockPhone.freeBytes) throw new Error('ENOSPC');
+          files.set(uri, Buffer.concat([files.get(uri), bytes]));
+        },
+        close() {},
+      };
     }
     return {
       uri,
-      size: mockPhone.files.get(uri)?.length ?? 0,
-      async write(content) {
-        if (!mockPhone.folders.has(parts.slice(0, -1).join('/'))) throw new Error('No such folder');
-        mockPhone.files.set(uri, Buffer.from(content));
+      get size() {
+        return files.get(uri)?.length ?? 0;
       },
-      bytes,
-      text: async () =>
-        new TextDecoder('utf-8', { fatal: process.env.EXPO_OS === 'ios' }).decode(await bytes()),
+      create,
+      open,
+      copy: async (target) => target.create(mockPhone.document),
     };
   },
 }));

@@ -1,7 +1,7 @@
 import { editPitch, markResponse } from '@/db/actions/pitches';
 import { deleteTrack } from '@/db/actions/tracks';
-import { exportBackup, restoreBackup } from '@/db/backup';
 import { readPitchPage } from '@/db/reads/pitches';
+import { exportText, restoreText } from '@/db/testing/backups';
 import { openNodeFile } from '@/db/testing/nodeFile';
 import { BACKUP_LISTS, readBackup } from '@/domain/backup';
 
@@ -118,13 +118,14 @@ test("another account's loop sees none of the rows", async () => {
 
 test('a backup restored into another account reaches its other devices', async () => {
   await sharePitch();
-  const backup = readBackup(await exportBackup(studio, new Date()));
+  const text = await exportText(studio);
+  const backup = readBackup(text);
   const session = await createSession(account.server.url);
   const restorer = await account.syncedPhone({}, session);
-  await restoreBackup(restorer, backup);
+  await restoreText(restorer, text);
   await restorer.sync();
 
-  const copy = readBackup(await exportBackup(await account.syncedPhone({}, session), new Date()));
+  const copy = readBackup(await exportText(await account.syncedPhone({}, session)));
   for (const list of BACKUP_LISTS) {
     expect(copy[list]).toEqual(backup[list].map((row) => ({ ...row, userId: session.userId })));
   }

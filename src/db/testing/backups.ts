@@ -1,11 +1,33 @@
-/** A small account with something of every kind, for tests of the backup. */
+/** Backups as strings, and a small account with something of every kind. */
+import { checkBackup } from '@/domain/backupCheck';
 import { newProfile } from '@/domain/rows';
 
 import { markResponse, postponePitch } from '../actions/pitches';
 import { editProfile } from '../actions/profile';
 import { editTrack } from '../actions/tracks';
+import { exportBackup } from '../backupExport';
+import { restoreBackup } from '../backupRestore';
 import { saveSyncState } from '../syncState';
 import { openDevice } from './device';
+
+/** A file of this text or these bytes, which gives at most `pieceBytes` to each read. */
+export function fileOf(content, pieceBytes = Infinity) {
+  const bytes = Buffer.from(content);
+  return {
+    size: bytes.length,
+    read: async (offset, length) => bytes.subarray(offset, offset + Math.min(length, pieceBytes)),
+  };
+}
+
+export async function exportText(copy, options = {}) {
+  let text = '';
+  await exportBackup(copy, (piece) => void (text += piece), { now: new Date(), ...options });
+  return text;
+}
+
+/** Answers how many rows were written. */
+export const restoreText = async (copy, text, onProgress = undefined) =>
+  restoreBackup(copy, await checkBackup(fileOf(text)), onProgress);
 
 /** An empty account whose first pull is complete. */
 export async function openPulledDevice(userId = 'producer') {
