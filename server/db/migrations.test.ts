@@ -6,8 +6,8 @@ import { DatabaseSync } from 'node:sqlite';
 
 import { Client } from 'pg';
 
+import { stampEdit } from '@/domain/edits';
 import { SYNC_HEADERS } from '@/domain/protocol';
-import { stampEdit } from '@/domain/stamps';
 
 import { createSession, newSignInLink } from '../testing/accounts';
 import { openPage } from '../testing/browser';

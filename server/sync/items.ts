@@ -1,10 +1,10 @@
 /** Turns a pushed item into a row of the caller's, or says why it cannot be one. */
 import { z } from 'zod';
 
+import { stampEdit } from '@/domain/edits';
 import { mergeRows } from '@/domain/merge';
 import { PUSH_OPS, type PushBody } from '@/domain/protocol';
 import { rowSchemas, TABLES, type AnyRow, type TableName } from '@/domain/rows';
-import { stampEdit } from '@/domain/stamps';
 
 import { describeIssue } from '../http/errors';
 
@@ -18,6 +18,14 @@ const compiledRows = Object.fromEntries(
   TABLES.map((table) => [table, z.compile(rowSchemas[table])]),
 ) as typeof rowSchemas;
 
+const FIELD_NAME = /^[a-z]\w{0,39}$/i;
+
+/** What a newer app has added to a row. It is stored and merged unread, for the apps that know it. */
+const unknownFields = (table: TableName, payload: object) =>
+  Object.entries(payload).filter(
+    ([name]) => !(name in rowSchemas[table].shape) && FIELD_NAME.test(name),
+  );
+
 export function readItem(
   item: PushBody['items'][number],
   userId: string,
@@ -26,14 +34,15 @@ export function readItem(
   if (action.error) return { message: describeIssue(action.error) };
   const { table, op } = action.data;
 
-  const { data: row, error } = compiledRows[table].safeParse({ ...item.payload, userId });
+  const { data: known, error } = compiledRows[table].safeParse({ ...item.payload, userId });
   if (error) return { message: describeIssue(error) };
+  const row = { ...known, ...Object.fromEntries(unknownFields(table, item.payload)) };
   if (row.id !== item.rowId) return { message: 'rowId: Expected the id of the payload' };
   if (table === 'profile' && row.id !== userId) return { message: 'id: Expected your own profile' };
 
   if (op === 'delete' && !row.deleted) {
     return { table, row: stampEdit(table, row, { deleted: true }, row.updatedAt) };
   }
-  // Merging a row with itself drops the times of unknown fields, which bounds its size.
+  // Merging a row with itself drops the times of fields that it lacks.
   return { table, row: row.fieldUpdatedAt ? mergeRows(table, row, row) : row };
 }

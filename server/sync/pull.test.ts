@@ -1,6 +1,6 @@
 /** What a pull sends, and that its pages skip nothing. */
+import { stampEdit } from '@/domain/edits';
 import { PAGE_LIMITS } from '@/domain/protocol';
-import { stampEdit } from '@/domain/stamps';
 
 import { createSession, newAccount } from '../testing/accounts';
 import { aPitch, aTrack, minute, newTracks, signUp, upsert } from '../testing/client';
@@ -83,7 +83,7 @@ onBothEngines((newDatabase) => {
   test("answers carry the server's time", async () => {
     const user = await signUp((await start({ now: () => Date.UTC(2031, 4, 6) })).url);
     for (const { headers } of [await user.call('GET', '/sync'), await user.push([])]) {
-      expect(headers.date).toBe('Tue, 06 May 2031 00:00:00 GMT');
+      expect(headers['sync-time']).toBe(String(Date.UTC(2031, 4, 6)));
     }
   });
 

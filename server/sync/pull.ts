@@ -57,7 +57,7 @@ export async function hasNews(db: Database, caller: Caller, pull: PullRequest): 
   return lacksCheckpoint(db, { id: caller.userId, checkpoint: caller.checkpoint }, pull.known);
 }
 
-/** `page` is the JSON text of a `PullPage`. */
+/** `page` is the JSON text of a page. */
 export async function pullPage(
   db: Database,
   caller: Caller,

@@ -1,9 +1,9 @@
 /** What a push stores, merges and refuses. */
 import * as fc from 'fast-check';
 
+import { stampEdit } from '@/domain/edits';
 import { mergeRows } from '@/domain/merge';
 import { STATUSES } from '@/domain/rows';
-import { stampEdit } from '@/domain/stamps';
 
 import { aPitch, aTrack, minute, newTracks, signUp, upsert } from '../testing/client';
 import { onBothEngines, standInsOn } from '../testing/engines';
@@ -73,12 +73,36 @@ onBothEngines((newDatabase) => {
     expect(await user.rows()).toMatchObject([{ id: track.id, deleted: true, bpm: 122 }]);
   });
 
-  test('fills in what was left out and drops what it does not know', async () => {
+  const storedRows = async (user) =>
+    (await user.call('GET', '/sync')).body.changes.slice(1).map(({ row }) => row);
+
+  test('fills in what was left out, and drops the time of a field that is not there', async () => {
     const user = await newUser();
     const { userId, deleted, genre, ...payload } = aTrack();
-    const padded = { ...payload, extra: 1, fieldUpdatedAt: { extra: minute(0) } };
-    await user.push([upsert(padded)]);
-    expect(await user.rows()).toEqual([{ ...payload, userId: user.userId, deleted, genre }]);
+    await user.push([upsert({ ...payload, fieldUpdatedAt: { extra: minute(0) } })]);
+    expect(await storedRows(user)).toEqual([{ ...payload, userId: user.userId, deleted, genre }]);
+  });
+
+  test("keeps and merges a newer app's field, through an older app's edits", async () => {
+    const user = await newUser();
+    const track = aTrack();
+    const withMood = (mood, at) => stampEdit('tracks', { ...track, mood }, { mood }, minute(at));
+    await user.push([upsert(withMood(['dark'], 2)), upsert(withMood(['bright'], 1))]);
+    await user.push([upsert(stampEdit('tracks', track, { bpm: 122 }, minute(3)))]);
+    await user.push([upsert({ ...track, title: 'Whole', updatedAt: minute(4) })]);
+    expect(await storedRows(user)).toMatchObject([{ title: 'Whole', bpm: null, mood: ['dark'] }]);
+
+    await user.push([upsert(withMood(null, 5))]);
+    expect(await storedRows(user)).toMatchObject([{ title: 'Whole', mood: null }]);
+  });
+
+  test('refuses a row that unknown fields make too large, at once or bit by bit', async () => {
+    const user = await newUser();
+    const track = aTrack();
+    const items = ['a', 'b', 'c'].map((name) => upsert({ ...track, [name]: 'x'.repeat(100_000) }));
+    expect((await user.push(items)).body.rejected).toEqual([
+      { index: 2, message: 'A row may be at most 262,144 bytes.' },
+    ]);
   });
 
   test('422 lists the bad items and stores the others', async () => {

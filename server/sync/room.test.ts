@@ -1,5 +1,5 @@
 /** The limits on an account's bytes, and on the bytes that one request reads. */
-import { stampEdit } from '@/domain/stamps';
+import { stampEdit } from '@/domain/edits';
 
 import { aTrack, minute, newTracks, signUp, upsert } from '../testing/client';
 import { onBothEngines, standInsOn } from '../testing/engines';

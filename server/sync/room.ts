@@ -10,6 +10,9 @@ const LIMIT_FOR_DELETES = 1.1;
 /** More than the field times and empty fields of any real row. */
 const BOOKKEEPING_BYTES = 2048;
 
+/** Far above any real row. It bounds the fields that the server stores without knowing them. */
+const MAX_ROW_BYTES = 256 * 1024;
+
 export interface SizedRow {
   row: AnyRow;
   /** Of its JSON text. */
@@ -17,7 +20,9 @@ export interface SizedRow {
 }
 
 function contentBytes({ row: { fieldUpdatedAt, deleted, ...fields } }: SizedRow) {
-  const filled = Object.entries(fields).filter(([, value]) => value !== null);
+  const filled = Object.entries(fields).filter(
+    ([name, value]) => value !== null && name !== 'textEdits',
+  );
   return Buffer.byteLength(JSON.stringify(Object.fromEntries(filled)));
 }
 
@@ -34,6 +39,7 @@ export function roomIn(account: LockedAccount, { MAX_ACCOUNT_ROWS, MAX_ACCOUNT_B
     used,
     /** Counts the row in, or answers why it does not fit. */
     take(after: SizedRow, before?: SizedRow): string | null {
+      if (after.bytes > MAX_ROW_BYTES) return `A row may be at most ${formatBytes(MAX_ROW_BYTES)}.`;
       if (!before && used.row_count >= MAX_ACCOUNT_ROWS) {
         return `An account holds at most ${formatCount(MAX_ACCOUNT_ROWS)} rows.`;
       }

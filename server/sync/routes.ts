@@ -38,7 +38,7 @@ export const syncRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, cont
 
   // Devices set their clocks by this header.
   app.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.header('date', new Date(context.now()).toUTCString());
+    reply.header(SYNC_HEADERS.time, context.now());
     done();
   });
 

@@ -88,7 +88,7 @@ onBothEngines((newDatabase) => {
     time += LONGEST_WAIT_MS;
     runOutOfTime();
     expect(await answer).toMatchObject({
-      headers: { ...waited, date: 'Tue, 01 Jan 2030 00:00:25 GMT' },
+      headers: { ...waited, 'sync-time': String(time) },
       body: { changes: [], cursor, hasMore: false },
     });
   });

@@ -2,7 +2,8 @@
 import { z } from 'zod';
 
 import { createApi } from '@/api/client';
-import { mergeIncoming, openLocalCopy, type LocalCopy } from '@/db/localCopy';
+import { ensureProfile } from '@/db/incoming';
+import { openLocalCopy, type LocalCopy } from '@/db/localCopy';
 import { countUnsent } from '@/db/outbox';
 import { sessionSchema, type Session } from '@/domain/session';
 import { t } from '@/i18n';
@@ -39,7 +40,7 @@ async function openCopy({ userId, profile }: Session): Promise<LocalCopy> {
   const copy = await openLocalCopy({ file, userId, clock: () => new Date(), newId: newRowId });
   try {
     await copy.transact((transaction) =>
-      mergeIncoming(transaction, [{ table: 'profile', row: profile }]),
+      ensureProfile(transaction, profile),
     );
     // Due dates depend on it, so it is there before the first screen.
     await readCache.fetchQuery(readOptions(copy.db, 'profile', []));
@@ -49,9 +50,6 @@ async function openCopy({ userId, profile }: Session): Promise<LocalCopy> {
     throw error;
   }
   keepReadsLive(copy);
-  copy.subscribe((changes) => {
-    if (changes.has('outbox')) useAccountStore.getState().account?.sync.afterWrite();
-  });
   return copy;
 }
 
@@ -66,7 +64,7 @@ export async function openAccount(session: Session) {
   await keepSecret(SESSION, JSON.stringify({ ...session, server: serverUrl() }));
   const copy = kept?.copy ?? (await openCopy(session));
   const api = createApi(serverUrl(), token);
-  const sync = await startSync({ copy, api, onStatus: reportStatus, onChange: () => {} });
+  const sync = await startSync({ copy, api, onStatus: reportStatus });
   useAccountStore.setState({ account: { token, copy, sync } });
 }
 

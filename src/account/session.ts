@@ -1,5 +1,6 @@
 /** Signing in, signing out and deleting the account. */
-import { ApiError, createApi } from '@/api/client';
+import { createApi } from '@/api/client';
+import { failedAs } from '@/api/errors';
 import { explain } from '@/commands/writes';
 import { countUnsent } from '@/db/outbox';
 import { Refusal } from '@/domain/phrase';
@@ -12,11 +13,8 @@ import { showNotice } from '@/store/notices';
 
 import { closeAccount, openAccount } from './open';
 
-const isKind = (error: unknown, kind: ApiError['kind']) =>
-  error instanceof ApiError && error.kind === kind;
-
 const signInFailure = (error: unknown) =>
-  isKind(error, 'unreachable')
+  failedAs(error, 'unreachable')
     ? t('Could not reach the server. Check your connection and try again.')
     : explain(error, t('Could not sign in. Try again.'));
 
@@ -88,7 +86,7 @@ export async function deleteAccount() {
     await createApi(serverUrl(), currentAccount().token).deleteAccount();
   } catch (error) {
     return showNotice(
-      isKind(error, 'unauthorized')
+      failedAs(error, 'unauthorized')
         ? t('Sign in again to delete your account. Nothing was deleted.')
         : t('Deleting your account needs a connection. Nothing was deleted.'),
     );

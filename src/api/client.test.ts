@@ -20,7 +20,7 @@ test('a sign-in code becomes a session, once', async () => {
   const code = new URL(await completeSignInPage(url, newAccount())).searchParams.get('code');
   const { token, profile } = await createApi(server.url).createSession({ code, codeVerifier });
 
-  const { changes } = await createApi(server.url, token).pull(null);
+  const { changes } = (await createApi(server.url, token).pull()).body;
   expect(changes).toEqual([{ table: 'profile', row: profile }]);
   await expect(createApi(server.url).createSession({ code, codeVerifier })).rejects.toMatchObject({
     kind: 'refused',
@@ -28,9 +28,12 @@ test('a sign-in code becomes a session, once', async () => {
   });
 });
 
-test.each(['endSession', 'deleteAccount'])('after %s the token is refused', async (call) => {
+test.each([
+  ['endSession', 'unauthorized'],
+  ['deleteAccount', 'accountDeleted'],
+])('after %s the token is refused as %s', async (call, kind) => {
   await api[call]();
-  await failsAs(api.pull(null), 'unauthorized');
+  await failsAs(api.pull(), kind);
 });
 
 test.each([
@@ -38,7 +41,7 @@ test.each([
   ['DELETE /auth/session', () => api.endSession()],
   ['DELETE /account', () => api.deleteAccount()],
   ['POST /sync', () => api.push([])],
-  ['GET /sync', () => api.pull(null)],
+  ['GET /sync', () => api.pull()],
 ])("a Wi-Fi portal's 200 to %s is no success, as a page or as JSON", async (on, call) => {
   for (const fault of ['not-json', 200]) {
     server.fail(fault, { on });

@@ -46,11 +46,12 @@ describe('export', () => {
     expect(countsOf(json)).toEqual([2, 2, 2, 3, 5]);
   });
 
-  test('leaves out what is deleted, and what is hidden with it', async () => {
+  test('leaves out what is deleted, but not a track that a live version keeps', async () => {
     const spare = await device.addVersion(track, 'v2');
     await device.write(deleteTrack(track));
-    await writeRows(setRow('versions', spare, { deleted: false }));
     expect(countsOf(await exported())).toEqual([1, 1, 2, 1, 1]);
+    await writeRows(setRow('versions', spare, { deleted: false }));
+    expect(countsOf(await exported())).toEqual([2, 2, 2, 1, 1]);
   });
 
   test('leaves out a pitch whose label has not arrived', async () => {

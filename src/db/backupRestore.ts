@@ -10,7 +10,7 @@ import { readProfile } from './reads/profile';
 import { loadLookup } from './storedRows';
 import { readSyncState } from './syncState';
 import { storeAndSend, type Transaction } from './transaction';
-import { mergeTwinLabels } from './twinLabels';
+import { repairCopy } from './repairs';
 
 async function restoreBatch(
   transaction: Transaction,
@@ -40,7 +40,7 @@ export const restoreBackup = (
     // Until the first sync ends, a row that looks missing may only be on its way.
     if (!(await readSyncState(transaction.db, 'lastSyncAt')))
       throw new Refusal(phrase('Wait for the first sync to finish, then restore.'));
-    const author = { userId: copy.userId, now: copy.now().toISOString() };
+    const author = { userId: copy.userId, now: copy.serverClock.now() };
     const profile = restoredProfile(backup.profile, await readProfile(transaction.db), author.now);
     if (profile) await storeAndSend(transaction, [{ table: 'profile', row: profile }]);
 
@@ -52,6 +52,6 @@ export const restoreBackup = (
       done += rows.length;
       onProgress?.(done / total);
     });
-    if (written > 0) await mergeTwinLabels(transaction);
+    if (written > 0) await repairCopy(transaction);
     return written;
   });

@@ -4,8 +4,10 @@ import { join } from 'node:path';
 
 import { sql } from 'kysely';
 
-import { stampEdit } from '@/domain/stamps';
+import { stampEdit } from '@/domain/edits';
+import { setRow } from '@/domain/plan';
 
+import { inTurn } from './actions/compose';
 import { deleteLabel, editLabel } from './actions/labels';
 import { logPitches } from './actions/logPitches';
 import { deletePitch, editPitch, markResponse } from './actions/pitches';
@@ -79,6 +81,50 @@ test('writes that overlap each see the one before', async () => {
     'interested',
     'rejected',
   ]);
+});
+
+test('joined actions each see the one before, and one Undo takes all of them back', async () => {
+  const before = await readPitchDetail(device.db, pitch);
+  const interested = markResponse(pitch, { status: 'interested', note: null, onDate: null });
+  const receipt = await device.write(
+    inTurn([interested, editPitch(pitch, { method: 'other' }), accept()]),
+  );
+  const after = await readPitchDetail(device.db, pitch);
+  expect(after.pitch).toMatchObject({ status: 'accepted', method: 'other' });
+  expect(after.history.map(({ kind, status }) => status ?? kind)).toEqual([
+    'accepted',
+    'edited',
+    'interested',
+    'sent',
+  ]);
+
+  await device.write(undo(receipt));
+  const { updatedAt, fieldUpdatedAt, ...values } = before.pitch;
+  expect(await readPitchDetail(device.db, pitch)).toMatchObject({
+    pitch: values,
+    history: before.history,
+  });
+});
+
+test('joined actions store nothing when a later one is refused', async () => {
+  const joined = inTurn([accept(), deleteLabel(label)]);
+  await expect(device.write(joined)).rejects.toThrow('has pitches');
+  expect(await stored('submissions', pitch)).toMatchObject({ status: 'pending' });
+});
+
+test('two changes to one row in one plan both hold', async () => {
+  const rows = [setRow('tracks', track, { bpm: 124 }), setRow('tracks', track, { genre: 'Dub' })];
+  await device.write(() => ({ rows }));
+  expect(await stored('tracks', track)).toMatchObject({ bpm: 124, genre: 'Dub' });
+});
+
+test('the feed announces what a commit changed, and nothing of one that failed', async () => {
+  const heard = [];
+  device.subscribe((changes) => heard.push([...changes].sort()));
+  await device.write(accept());
+  await device.write(inTurn([editTrack(track, { bpm: 124 }), deleteLabel(label)])).catch(() => {});
+  await editElsewhere('labels', label, { favorite: true });
+  expect(heard).toEqual([['events', 'outbox', 'submissions'], ['labels']]);
 });
 
 test('what was stored is there after the file is opened again', async () => {

@@ -81,6 +81,19 @@ const migrations: Record<string, Migration> = {
           where shown and searchText is not null`).up(db);
     },
   },
+
+  '003_healing': statements(`
+    alter table tracks add column textEdits text;
+    alter table versions add column textEdits text;
+    alter table labels add column textEdits text;
+    alter table submissions add column textEdits text;
+
+    create index deletedPitches on submissions (id) where deleted;
+    create index eventsThatCover on events (submissionId)
+      where (deleted and type <> 'created') or field = 'respondedAt';
+
+    create table unconfirmed (
+      "table" text not null, rowId text not null, primary key ("table", rowId)) without rowid`),
 };
 
 export async function migrate<Tables>(db: Kysely<Tables>, upTo?: string): Promise<void> {

@@ -63,22 +63,21 @@ export const readFailed = (db: Db) =>
     .execute();
 
 /** Clears the items that were sent, and keeps with its reason each one that was refused. */
-export const settleItems = (db: Db, sent: WaitingItem[], rejected: Rejection[]) =>
-  db.transaction().execute(async (trx) => {
-    for (const message of new Set(rejected.map((rejection) => rejection.message))) {
-      const items = rejected.flatMap((one) => (one.message === message && sent[one.index]) || []);
-      await trx
-        .updateTable('outbox')
-        .set({ failure: message })
-        .where('id', 'in', idsOf(items))
-        .execute();
-    }
-    await trx
-      .deleteFrom('outbox')
-      .where('id', 'in', idsOf(sent))
-      .where('failure', 'is', null)
+export async function settleItems(db: Db, sent: WaitingItem[], rejected: Rejection[]) {
+  for (const message of new Set(rejected.map((rejection) => rejection.message))) {
+    const items = rejected.flatMap((one) => (one.message === message && sent[one.index]) || []);
+    await db
+      .updateTable('outbox')
+      .set({ failure: message })
+      .where('id', 'in', idsOf(items))
       .execute();
-  });
+  }
+  await db
+    .deleteFrom('outbox')
+    .where('id', 'in', idsOf(sent))
+    .where('failure', 'is', null)
+    .execute();
+}
 
 export const raiseAttempts = (db: Db, items: WaitingItem[]) =>
   db

@@ -3,58 +3,52 @@
  * one statement whatever its size.
  */
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { z } from 'zod';
 
 import type { RowLookup } from '@/domain/applyPlan';
+import { FIELDS, PARENTS, valueOf, type Field } from '@/domain/fields';
 import { linkKey } from '@/domain/links/services';
-import {
-  rowSchemas,
-  TABLES,
-  type AnyRow,
-  type RowOf,
-  type TableName,
-  type TableRow,
-} from '@/domain/rows';
+import { TABLES, type AnyRow, type RowOf, type TableName, type TableRow } from '@/domain/rows';
 import { lettersOf, nameKey, searchable } from '@/domain/text';
 
 import type { Db } from './tables';
 
-const noteText = ({ note }: { note: string | null }) => note && searchable(note);
+type Derive<T extends TableName> = Record<string, (row: RowOf<T>) => string | null>;
 
-/** Columns that exist only here, to search and compare by. */
-const DERIVED: { [T in TableName]: Record<string, (row: RowOf<T>) => string | null> } = {
-  profile: {},
-  tracks: {
-    searchText: ({ title }) => searchable(title),
-    letters: ({ title }) => lettersOf(title),
-  },
-  versions: {
-    searchText: ({ label }) => searchable(label),
-    linkKey: ({ demoUrl }) => demoUrl && linkKey(demoUrl),
-  },
-  labels: {
-    searchText: ({ name }) => searchable(name),
-    letters: ({ name }) => lettersOf(name),
-    nameKey: ({ name }) => nameKey(name),
-  },
-  submissions: { searchText: noteText },
-  events: { searchText: noteText },
+/** Columns that exist only here, to compare by. */
+const KEYS: { [T in TableName]?: Derive<T> } = {
+  tracks: { letters: ({ title }) => lettersOf(title) },
+  versions: { linkKey: ({ demoUrl }) => demoUrl && linkKey(demoUrl) },
+  labels: { letters: ({ name }) => lettersOf(name), nameKey: ({ name }) => nameKey(name) },
 };
 
-const fieldsOf = (table: TableName) => Object.keys(rowSchemas[table].shape);
+function derivedColumns<T extends TableName>(table: T): Derive<T> {
+  const searched = FIELDS[table].find((field) => field.searched);
+  if (!searched) return { ...KEYS[table] };
+  function searchText(row: RowOf<T>) {
+    const text = searched && valueOf(row, searched.name);
+    return typeof text === 'string' ? searchable(text) : null;
+  }
+  return { ...KEYS[table], searchText };
+}
+
+/** Bounds the size of one statement, and lets the screen draw between them. */
+const ROWS_PER_STEP = 2000;
+
 const quoted = (columns: string[]) => sql.raw(columns.map((name) => `"${name}"`).join(', '));
 
 /** A list of any length for SQL's `in`. */
 export const listOf = (values: readonly string[]) =>
   sql<string>`(select value from json_each(${JSON.stringify(values)}))`;
 
-/** SQL for a row's JSON. SQLite has no booleans, and holds the map of times as text. */
+const JSON_OF: Record<Field['kind'], (column: string) => string> = {
+  boolean: (column) => `json(iif("${column}", 'true', 'false'))`,
+  object: (column) => `json("${column}")`,
+  plain: (column) => `"${column}"`,
+};
+
+/** SQL for a row's JSON. */
 function jsonOf(table: TableName) {
-  const pairs = Object.entries<z.ZodType>(rowSchemas[table].shape).map(([field, schema]) => {
-    const { type } = schema instanceof z.ZodDefault ? (schema.unwrap() as z.ZodType) : schema;
-    if (type === 'boolean') return `'${field}', json(iif("${field}", 'true', 'false'))`;
-    return `'${field}', ${field === 'fieldUpdatedAt' ? `json("${field}")` : `"${field}"`}`;
-  });
+  const pairs = FIELDS[table].map(({ name, kind }) => `'${name}', ${JSON_OF[kind](name)}`);
   return sql.raw(`json_object(${pairs.join(', ')})`);
 }
 
@@ -83,19 +77,38 @@ export async function loadLookup(
   return (table, id) => found.get(`${table} ${id}`);
 }
 
-const PARENT_TABLES: TableName[] = ['tracks', 'versions', 'labels'];
+/** A table's stored rows a step at a time, for work on more than memory should hold. */
+export async function* rowsInSteps(db: Db, table: TableName, which = sql<SqlBool>`true`) {
+  for (let after: string | undefined = ''; after !== undefined;) {
+    const step = sql<SqlBool>`id in (select id from ${sql.table(table)}
+      where id > ${after} and ${which} order by id limit ${ROWS_PER_STEP})`;
+    const rows: AnyRow[] = await loadRows(db, table, step);
+    after =
+      rows.length === ROWS_PER_STEP
+        ? rows
+            .map(({ id }) => id)
+            .sort()
+            .at(-1)
+        : undefined;
+    yield rows.map((row) => ({ table, row }) as TableRow);
+  }
+}
 
 /** A live pitch shows once its parents are all here. */
-const canShow = sql`not deleted
-  and exists (select 1 from tracks where id = submissions.trackId)
-  and exists (select 1 from versions where id = submissions.versionId)
-  and exists (select 1 from labels where id = submissions.labelId)`;
+const canShow = sql.raw(
+  [
+    'not deleted',
+    ...PARENTS.submissions.map(
+      ({ field, table }) => `exists (select 1 from ${table} where id = submissions.${field})`,
+    ),
+  ].join(' and '),
+);
 
 async function storeTable<T extends TableName>(db: Db, table: T, rows: RowOf<T>[]) {
-  const fields = fieldsOf(table);
-  const derived = Object.entries(DERIVED[table]);
+  const fields = FIELDS[table].map(({ name }) => name);
+  const derived = Object.entries(derivedColumns(table));
   const records = rows.map((row) => [
-    ...fields.map((field) => row[field as keyof typeof row]),
+    ...fields.map((field) => valueOf(row, field)),
     ...derived.map(([, derive]) => derive(row)),
   ]);
   const columns = [...fields, ...derived.map(([column]) => column)];
@@ -117,7 +130,7 @@ export async function storeRows(db: Db, changes: TableRow[]): Promise<Set<TableN
     const rows = changes.filter((change) => change.table === table).map(({ row }) => row);
     if (rows.length > 0) await storeTable(db, table, rows);
   }
-  if (PARENT_TABLES.some((table) => changed.has(table))) {
+  if (PARENTS.submissions.some(({ table }) => changed.has(table))) {
     const { rows } = await sql`update submissions set shown = 1 where not shown and ${canShow}
       returning 1`.execute(db);
     if (rows.length > 0) changed.add('submissions');

@@ -1,7 +1,8 @@
 /** The local copy's tables as Kysely sees them, and how a stored record becomes a row again. */
 import type { ColumnType, Generated, Kysely, KyselyPlugin, UnknownRow } from 'kysely';
 
-import type { RowOf, TableName } from '@/domain/rows';
+import { FIELDS, type Field } from '@/domain/fields';
+import { TABLES, type RowOf, type TableName } from '@/domain/rows';
 
 /** Text without case or accents. Like `linkKey` and `nameKey`, it is derived when a row is stored. */
 interface Searched<Text = string> {
@@ -23,33 +24,48 @@ export interface OutboxItem {
   failure: string | null;
 }
 
-export interface LocalTables {
-  profile: RowOf<'profile'>;
-  tracks: RowOf<'tracks'> & Named;
-  versions: RowOf<'versions'> & Searched & { linkKey: string | null };
-  labels: RowOf<'labels'> & Named & { nameKey: string };
-  submissions: RowOf<'submissions'> &
-    Searched<string | null> & {
-      /** Whether it is live and its track, version and label have all arrived. */
-      shown: ColumnType<boolean, never, never>;
-    };
-  events: RowOf<'events'> & Searched<string | null>;
+/** Columns that exist only here, beside a row's own fields. */
+interface LocalColumns {
+  tracks: Named;
+  versions: Searched & { linkKey: string | null };
+  labels: Named & { nameKey: string };
+  submissions: Searched<string | null> & {
+    /** Whether it is live and its track, version and label have all arrived. */
+    shown: ColumnType<boolean, never, never>;
+  };
+  events: Searched<string | null>;
+}
+
+type SyncedTables = {
+  [T in TableName]: RowOf<T> & (T extends keyof LocalColumns ? LocalColumns[T] : unknown);
+};
+
+export interface LocalTables extends SyncedTables {
   outbox: OutboxItem;
+  unconfirmed: { table: TableName; rowId: string };
   syncState: { key: string; value: string };
 }
 
 export type Db = Kysely<LocalTables>;
 
-const FLAGS = ['deleted', 'archived', 'favorite', 'reminderEnabled'];
+const columnsOf = (kind: Field['kind']) => [
+  ...new Set(
+    TABLES.flatMap((table) => FIELDS[table]).flatMap((field) =>
+      field.kind === kind ? field.name : [],
+    ),
+  ),
+];
+
+const BOOLEANS = columnsOf('boolean');
+const OBJECTS = columnsOf('object');
 
 /** SQLite has no booleans or objects, so those columns are converted on the way out. */
 function decodeRecords(records: UnknownRow[]): UnknownRow[] {
-  const columns = Object.keys(records[0] ?? {});
-  const flags = FLAGS.filter((flag) => columns.includes(flag));
+  const isSelected = (column: string) => column in (records[0] ?? {});
+  const [booleans, objects] = [BOOLEANS.filter(isSelected), OBJECTS.filter(isSelected)];
   for (const record of records) {
-    for (const flag of flags) record[flag] = record[flag] === 1;
-    if (typeof record.fieldUpdatedAt === 'string')
-      record.fieldUpdatedAt = JSON.parse(record.fieldUpdatedAt);
+    for (const column of booleans) record[column] = record[column] === 1;
+    for (const column of objects) record[column] = JSON.parse(String(record[column]));
   }
   return records;
 }

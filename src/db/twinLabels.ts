@@ -17,7 +17,7 @@ async function mayHaveTwins(db: Db) {
   return rows.length > 0;
 }
 
-/** Says how many rows it wrote. Call it inside a transaction. */
+/** Says how many rows it wrote. */
 export async function mergeTwinLabels(transaction: Transaction): Promise<number> {
   const { db } = transaction;
   if (!(await mayHaveTwins(db))) return 0;

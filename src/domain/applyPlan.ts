@@ -1,12 +1,24 @@
 /** Turns a plan into stamped rows, and a receipt into the plan that undoes it. */
-import { setRow, type Plan } from './plan';
-import { rowSchemas, type AnyRow, type TableName, type TableRow } from './rows';
-import { editTime, fieldTime, stampEdit, stampNameOf } from './stamps';
+import { stampEdit, withLog } from './edits';
+import { TYPED_FIELDS, valueOf } from './fields';
+import type { Plan, RowEdit } from './plan';
+import { rowSchemas, type AnyRow, type OtherText, type TableName, type TableRow } from './rows';
+import { editTime, fieldTime, latestOf, stampAfter, STEP_MS } from './stamps';
+import { cleanLine } from './text';
+import { withOthers, withReplaced } from './textLog';
 
 export type RowLookup = (table: TableName, id: string) => AnyRow | undefined;
 
-/** Per row that an action wrote: its stamp, and the values that take the action back. */
-export type Receipt = { table: TableName; id: string; stamp: string; earlier: object }[];
+/** One change that an action made: its stamp, and what takes it back. */
+interface ReceiptLine {
+  table: TableName;
+  id: string;
+  stamp: string;
+  earlier: object;
+  dismissed?: OtherText[];
+}
+
+export type Receipt = ReceiptLine[];
 
 interface Author {
   userId: string;
@@ -14,27 +26,50 @@ interface Author {
   newId: () => string;
 }
 
+const keyOf = (table: TableName, id: string) => `${table} ${id}`;
+
 const valuesOf = (row: object, fields: string[]) =>
-  Object.fromEntries(fields.map((field) => [field, row[field as keyof typeof row]]));
+  Object.fromEntries(fields.map((field) => [field, valueOf(row, field)]));
 
+const textIn = (row: object, field: string) => cleanLine(String(valueOf(row, field) ?? ''));
+
+function edited(row: AnyRow, change: RowEdit, stamp: string): AnyRow {
+  const { table, set, seen = {}, dismiss = [], keep = [] } = change;
+  const unseen = TYPED_FIELDS[table].filter(
+    (field) => field in seen && textIn(seen, field) !== textIn(row, field),
+  );
+  let next = Object.keys(set).length > 0 ? stampEdit(table, row, set, stamp, unseen) : row;
+  for (const { field, ...wording } of dismiss) {
+    next = withLog(next, field, (log) => withReplaced(log, [wording]));
+  }
+  for (const { field, ...wording } of keep) {
+    next = withLog(next, field, (log) => withOthers(log, [wording]));
+  }
+  return next;
+}
+
+/** Each change sees the ones before it. */
 export function applyPlan(plan: Plan, stored: RowLookup, { userId, now, newId }: Author) {
-  const rows: TableRow[] = [];
+  const written = new Map<string, TableRow>();
   const receipt: Receipt = [];
-  const pitchStamps = new Map<string, string>();
 
-  function keep(table: TableName, unchecked: object, stamp: string, earlier: object) {
+  function keep(unchecked: object, line: ReceiptLine) {
     // A row that the server would refuse must never reach the local copy.
-    const row = rowSchemas[table].parse(unchecked);
-    rows.push({ table, row } as TableRow);
-    receipt.push({ table, id: row.id, stamp, earlier });
-    if (table === 'submissions') pitchStamps.set(row.id, stamp);
+    const row = rowSchemas[line.table].parse(unchecked);
+    written.set(keyOf(line.table, line.id), { table: line.table, row } as TableRow);
+    receipt.push(line);
   }
 
   function create(table: TableName, id: string, fields: object, stamp: string) {
-    keep(table, { ...fields, id, userId, createdAt: stamp, updatedAt: stamp }, stamp, {
-      deleted: true,
-    });
+    const row = { ...fields, id, userId, createdAt: stamp, updatedAt: stamp };
+    keep(row, { table, id, stamp, earlier: { deleted: true } });
   }
+
+  // A plan's edits share one stamp, by which the rows of one deletion are found again.
+  const sharedStamp = plan.rows.reduce((stamp, { table, id }) => {
+    const row = stored(table, id);
+    return row ? latestOf(stamp, editTime(row, now)) : stamp;
+  }, now);
 
   for (const change of plan.rows) {
     const { table, id } = change;
@@ -42,29 +77,47 @@ export function applyPlan(plan: Plan, stored: RowLookup, { userId, now, newId }:
       create(table, id, change.create, now);
       continue;
     }
-    const row = stored(table, id);
+    const row = written.get(keyOf(table, id))?.row ?? stored(table, id);
     if (!row) throw new Error(`There is no row ${id} in ${table}`);
-    const stamp = editTime(row, now);
+    const stamp = change.at ?? editTime(row, sharedStamp);
     const earlier = valuesOf(row, Object.keys(change.set));
-    keep(table, stampEdit(table, row, change.set, stamp), stamp, earlier);
+    keep(edited(row, change, stamp), { table, id, stamp, earlier, dismissed: change.dismiss });
   }
 
   for (const event of plan.events ?? []) {
-    const at = pitchStamps.get(event.submissionId);
+    const at = written.get(keyOf('submissions', event.submissionId))?.row.updatedAt;
     if (!at) throw new Error(`The plan does not change pitch ${event.submissionId}`);
     create('events', newId(), { ...event, at }, at);
   }
-  return { rows, receipt };
+  return { rows: [...written.values()], receipt };
 }
 
-/** Reverts only the fields that still carry the action's stamp, so a later edit survives. */
+/**
+ * Reverts the fields that still carry the action's stamps, and is stamped just after the action. So
+ * another device's later edit survives, whether or not it has arrived.
+ */
 export function undoPlan(receipt: Receipt, stored: RowLookup): Plan {
-  const rows = receipt.flatMap(({ table, id, stamp, earlier }) => {
+  const linesByRow = new Map<string, [ReceiptLine, ...ReceiptLine[]]>();
+  for (const line of receipt) {
+    const key = keyOf(line.table, line.id);
+    linesByRow.set(key, [line, ...(linesByRow.get(key) ?? [])]);
+  }
+
+  const rows = [...linesByRow.values()].flatMap((newestFirst) => {
+    const [{ table, id, stamp }] = newestFirst;
     const row = stored(table, id);
-    const fields = Object.keys(earlier).filter(
-      (field) => row && fieldTime(row, stampNameOf(table, field)) === stamp,
+    if (!row) return [];
+    const earlier = newestFirst.reduce((all, line) => ({ ...all, ...line.earlier }), {});
+    const fields = Object.keys(earlier).filter((field) =>
+      newestFirst.some((line) => line.stamp === fieldTime(table, row, field)),
     );
-    return fields.length > 0 ? [setRow(table, id, valuesOf(earlier, fields))] : [];
+    const at = stampAfter(stamp, STEP_MS.undo);
+    // A dismissal is final on every device, so its text returns under a new stamp.
+    const keep = newestFirst
+      .flatMap(({ dismissed = [] }) => dismissed)
+      .map((other) => ({ ...other, at: stampAfter(other.at, STEP_MS.repair) }));
+    if (fields.length + keep.length === 0) return [];
+    return [{ table, id, set: valuesOf(earlier, fields), at, keep }];
   });
   return { rows };
 }

@@ -1,17 +1,8 @@
 /** Checks a backup's ids as its records pass, in any order of lists. It keeps only the ids. */
 import { BACKUP_LISTS, type BackupList } from './backup';
+import { PARENTS, valueOf } from './fields';
 import { phrase, type Phrase } from './phrase';
-import { rowSchemas, type AnyRow } from './rows';
-
-const PARENT_LISTS = {
-  trackId: 'tracks',
-  versionId: 'versions',
-  labelId: 'labels',
-  submissionId: 'submissions',
-} as const;
-
-const referencesOf = (list: BackupList) =>
-  Object.entries(PARENT_LISTS).filter(([field]) => field in rowSchemas[list].shape);
+import type { AnyRow } from './rows';
 
 const perList = <Value>(create: () => Value) =>
   Object.fromEntries(BACKUP_LISTS.map((list) => [list, create()])) as Record<BackupList, Value>;
@@ -24,14 +15,13 @@ export function createReferenceCheck() {
   let repeatedAt: string | undefined;
 
   function add(list: BackupList, rows: AnyRow[], firstIndex: number) {
-    const references = referencesOf(list);
     rows.forEach((row, position) => {
       const index = firstIndex + position;
       if (seen[list].has(row.id)) repeatedAt ??= `${list}[${index}]`;
       seen[list].add(row.id);
       awaited[list].delete(row.id);
-      for (const [field, parents] of references) {
-        const id = row[field as keyof typeof row] as string;
+      for (const { field, table: parents } of PARENTS[list]) {
+        const id = String(valueOf(row, field));
         if (seen[parents].has(id) || awaited[parents].has(id)) continue;
         awaited[parents].set(id, `${list}[${index}].${field}`);
       }

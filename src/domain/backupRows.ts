@@ -1,7 +1,8 @@
 /** From a backup's records to the rows that restore them. */
+import { stampEdit } from './edits';
 import { changedValues } from './plan';
 import type { Profile, RowOf, TableName } from './rows';
-import { editTime, stampEdit } from './stamps';
+import { editTime } from './stamps';
 
 /** What to store for a row of the file, or null if the account's own row stays as it is. */
 export function restoredRow<T extends TableName>(

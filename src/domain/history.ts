@@ -15,9 +15,12 @@ export type HistoryEntry = Entry & { id: string; day: Day; note: string | null }
 
 const compare = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 
-/** One action's events share a stamp, so the rest of the key keeps every device's order the same. */
-const orderKey = ({ type, at, field, id }: SubmissionEvent) =>
-  `${type === 'created' ? 0 : 1} ${at} ${field ?? ''} ${id}`;
+/** Events can share a stamp. Among responses the value then decides, as it does in a merge. */
+const orderKey = ({ type, at, field, toValue, id }: SubmissionEvent) =>
+  `${type === 'created' ? 0 : 1} ${at} ${field ?? ''} ${toValue ?? ''} ${id}`;
+
+export const oldestFirst = (events: SubmissionEvent[]) =>
+  [...events].sort((a, b) => compare(orderKey(a), orderKey(b)));
 
 function entryOf(event: SubmissionEvent, day: Day, pitch: Pitch, all: SubmissionEvent[]): Entry {
   const change = { from: event.fromValue, to: event.toValue };
@@ -49,7 +52,7 @@ function entryOf(event: SubmissionEvent, day: Day, pitch: Pitch, all: Submission
 
 /** Newest first. */
 export function historyOf(pitch: Pitch, liveEvents: SubmissionEvent[]): HistoryEntry[] {
-  const events = [...liveEvents].sort((a, b) => compare(orderKey(a), orderKey(b)));
+  const events = oldestFirst(liveEvents);
   return events
     .map((event) => {
       const day = event.onDate ?? dayOf(new Date(event.at));

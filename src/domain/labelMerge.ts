@@ -1,20 +1,16 @@
 /** Two devices can each add the same label. Every device folds them into one in the same way. */
-import { changedValues, type Edits } from './plan';
-import { noteSchema, rowSchemas, type Label, type RowOf, type Submission } from './rows';
-import { fieldTime, justAfter, stampEdit } from './stamps';
+import { repair, stampEdit } from './edits';
+import { handOver } from './labelHandover';
+import { noteSchema, rowSchemas, type Label, type Submission } from './rows';
+import { fieldTime, latestOf, stampAfter, STEP_MS } from './stamps';
 import { cleanLine, nameKey } from './text';
+import { holdsLines } from './textLog';
 
 type Labels = Map<string, Label>;
 
 const MAX_NAME_LENGTH = rowSchemas.labels.shape.name.maxLength ?? Infinity;
 
-/** Each changed field takes its previous time + 1 ms, so a real edit beats it. */
-function amend<T extends 'labels' | 'submissions'>(table: T, row: RowOf<T>, values: Edits<T>) {
-  return Object.entries(changedValues<object>(row, values)).reduce((next, [field, value]) => {
-    const edit = { [field]: value } as Partial<RowOf<T>>;
-    return stampEdit(table, next, edit, justAfter(fieldTime(row, field)));
-  }, row);
-}
+const timeOf = (label: Label, field: keyof Label) => fieldTime('labels', label, field);
 
 /** The end of a chain of merges. They only ever lead to a smaller id, which rules out a circle. */
 function survivorOf(label: Label, labels: Labels): Label {
@@ -24,18 +20,16 @@ function survivorOf(label: Label, labels: Labels): Label {
 
 /** Whether a device that had not heard of the merge has edited the note since. */
 const hasLateNote = (label: Label) =>
-  label.contactNote !== null && fieldTime(label, 'contactNote') >= fieldTime(label, 'mergedInto');
+  label.contactNote !== null && timeOf(label, 'contactNote') >= timeOf(label, 'mergedInto');
 
 /** `mergedInto` is stamped past the note that was handed over, which is how a late one shows. */
 function mergedAway(label: Label, winnerId: string): Label {
-  const [noteTime, mergeTime] = [fieldTime(label, 'contactNote'), fieldTime(label, 'mergedInto')];
-  const at = justAfter(noteTime > mergeTime ? noteTime : mergeTime);
-  const deleted = amend('labels', label, { deleted: true });
-  return stampEdit('labels', deleted, { mergedInto: winnerId }, at);
+  const handed = latestOf(timeOf(label, 'contactNote'), timeOf(label, 'mergedInto'));
+  return stampEdit('labels', label, { mergedInto: winnerId }, stampAfter(handed, STEP_MS.repair));
 }
 
 function joinNotes(kept: string | null, other: string | null) {
-  if (!other || kept?.includes(other)) return kept;
+  if (!other || holdsLines(kept ?? '', other)) return kept;
   return kept ? `${kept}\n\n${other}` : other;
 }
 
@@ -49,23 +43,31 @@ function numberedName(name: string, labels: Labels): string {
   }
 }
 
-/** Folds `other` into `winner`, or sets it apart under a new name if its note would not fit. */
-function fold(winner: Label, other: Label, labels: Labels): void {
-  const contactNote = joinNotes(winner.contactNote, other.contactNote);
-  if (!noteSchema.nullable().safeParse(contactNote).success) {
-    const name = numberedName(other.name, labels);
-    labels.set(other.id, amend('labels', other, { name, deleted: false, mergedInto: null }));
-    return;
-  }
-  const filled = amend('labels', winner, {
-    deleted: false,
-    contactNote,
+/** The winner now stands for both, so an Undo of adding it must not take it away. */
+function filledFrom(winner: Label, other: Label): Label {
+  const at = stampAfter(timeOf(winner, 'deleted'), STEP_MS.outliveUndo);
+  return repair('labels', stampEdit('labels', winner, { deleted: false }, at), {
     preferredMethod: winner.preferredMethod ?? other.preferredMethod,
-    submissionUrl: winner.submissionUrl ?? other.submissionUrl,
     followUpDays: winner.followUpDays ?? other.followUpDays,
     favorite: winner.favorite || other.favorite,
   });
-  labels.set(winner.id, filled).set(other.id, mergedAway(other, winner.id));
+}
+
+/** Folds `other` into `winner`, or sets it apart under a new name if its note would not fit. */
+function fold(winner: Label, other: Label, labels: Labels): void {
+  const isFirstMeeting = !other.mergedInto;
+  const bringsNote = isFirstMeeting || hasLateNote(other);
+  const contactNote = joinNotes(winner.contactNote, bringsNote ? other.contactNote : null);
+  if (!noteSchema.nullable().safeParse(contactNote).success) {
+    const name = numberedName(other.name, labels);
+    labels.set(other.id, repair('labels', other, { name, deleted: false, mergedInto: null }));
+    return;
+  }
+  const filled = isFirstMeeting ? filledFrom(winner, other) : winner;
+  const { kept, gone } = handOver(repair('labels', filled, { contactNote }), other);
+  const tombstone = repair('labels', gone, { deleted: true });
+  labels.set(winner.id, kept);
+  labels.set(other.id, bringsNote ? mergedAway(tombstone, winner.id) : tombstone);
 }
 
 /**
@@ -80,9 +82,7 @@ export function mergeLabels(stored: Label[], visibleIds: Set<string>) {
 
   for (const label of byId.filter(({ mergedInto }) => mergedInto)) {
     const survivor = survivorOf(label, labels);
-    if (survivor === label) continue;
-    if (hasLateNote(label)) fold(survivor, label, labels);
-    else labels.set(label.id, amend('labels', label, { deleted: true }));
+    if (survivor !== label) fold(survivor, label, labels);
   }
 
   for (const label of [...labels.values()]) {
@@ -102,4 +102,4 @@ export function mergeLabels(stored: Label[], visibleIds: Set<string>) {
 }
 
 export const followMerge = (pitch: Submission, moves: Map<string, string>) =>
-  amend('submissions', pitch, { labelId: moves.get(pitch.labelId) });
+  repair('submissions', pitch, { labelId: moves.get(pitch.labelId) });

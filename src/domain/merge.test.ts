@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
+import { stampEdit } from './edits';
 import { mergeRows, sameRow } from './merge';
 import { rowSchemas, STATUSES } from './rows';
-import { editTime, stampEdit } from './stamps';
+import { editTime } from './stamps';
 
 const time = (second) => new Date(Date.UTC(2027, 0, 1, 0, 0, second)).toISOString();
 const id = (n) => `00000000-0000-4000-8000-00000000000${n}`;
@@ -47,11 +48,18 @@ test('without field times the later row is kept whole', () => {
   expect(merge(pitch({ updatedAt: time(4), note: 'earlier' }), later)).toEqual(later);
 });
 
+test('on a tie a value beats null', () => {
+  for (const note of ['a', '"', '']) {
+    expect(merge(pitch(), pitch({ note })).note).toBe(note);
+    expect(merge(pitch({ note }), pitch()).note).toBe(note);
+  }
+});
+
 test('an edit on a slow clock is stamped after the row that it corrects', () => {
   expect(editTime(pitch({ updatedAt: time(9) }), time(1))).toBe('2027-01-01T00:00:09.100Z');
 });
 
-test('the order, grouping and repetition of merges never change the result', () => {
+test('the order, grouping and repetition of merges never change a value', () => {
   const moment = fc.integer({ min: 0, max: 3 }).map(time);
   const copy = fc
     .record({

@@ -1,40 +1,63 @@
-/** Last write wins, field by field. The order or repetition of merges never changes the result. */
-import type { RowOf, TableName } from './rows';
-import { fieldTime, packFieldTimes, STAMP_GROUPS } from './stamps';
+/** Last write wins, field by field. The order or repetition of merges never changes a value. */
+import { logsOf, withLog, wordingOf } from './edits';
+import { valueOf } from './fields';
+import type { AnyRow, RowOf, TableName } from './rows';
+import { groupsOf, groupTime, latestOf, withFieldTimes } from './stamps';
+import { afterMerge } from './textLog';
 
-type Values = Record<string, unknown>;
+/** Any value sorts after null. */
+function sortKey(row: object, field: string) {
+  const value = valueOf(row, field) ?? null;
+  return value === null ? '' : JSON.stringify(value);
+}
 
-function winsTie(row: Values, other: Values, fields: string[]) {
-  const field = fields.find((name) => row[name] !== other[name]);
-  return field !== undefined && JSON.stringify(row[field]) > JSON.stringify(other[field]);
+const differIn = (a: object, b: object, field: string) =>
+  valueOf(a, field) !== valueOf(b, field) && sortKey(a, field) !== sortKey(b, field);
+
+function winsTie(row: object, other: object, fields: string[]) {
+  const field = fields.find((name) => differIn(row, other, name));
+  return field !== undefined && sortKey(row, field) > sortKey(other, field);
+}
+
+function mergeTextLogs<Row extends AnyRow>(table: TableName, merged: Row, copies: Row[]): Row {
+  const fields = new Set(copies.flatMap((copy) => Object.keys(logsOf(copy))));
+  return [...fields].reduce((next, field) => {
+    const winner = wordingOf(table, merged, field);
+    const loser = copies
+      .map((copy) => wordingOf(table, copy, field))
+      .find(({ at, text }) => text !== winner.text && at !== merged.createdAt);
+    const logs = copies.map((copy) => logsOf(copy)[field]);
+    return withLog(next, field, () => afterMerge(logs, winner, loser));
+  }, merged);
 }
 
 export function mergeRows<T extends TableName>(table: T, a: RowOf<T>, b: RowOf<T>): RowOf<T> {
   const merged = {
     ...a,
     createdAt: a.createdAt < b.createdAt ? a.createdAt : b.createdAt,
-    updatedAt: a.updatedAt > b.updatedAt ? a.updatedAt : b.updatedAt,
+    updatedAt: latestOf(a.updatedAt, b.updatedAt),
   };
-  const times = STAMP_GROUPS[table].map(({ name, fields }): [string, string] => {
-    const timeA = fieldTime(a, name);
-    const timeB = fieldTime(b, name);
-    const takeB = timeA === timeB ? winsTie(b, a, fields) : timeB > timeA;
-    if (!takeB) return [name, timeA];
-    for (const field of fields) (merged as Values)[field] = (b as Values)[field];
-    return [name, timeB];
+  const times = groupsOf(table, a, b).map((group): [typeof group, string] => {
+    const timeIn = (row: AnyRow) => (group.name in row ? groupTime(row, group) : '');
+    const [timeA, timeB] = [timeIn(a), timeIn(b)];
+    const takeB = timeA === timeB ? winsTie(b, a, group.fields) : timeB > timeA;
+    if (!takeB) return [group, timeA || merged.createdAt];
+    for (const field of group.fields) Object.assign(merged, { [field]: valueOf(b, field) });
+    return [group, timeB];
   });
-  return { ...merged, fieldUpdatedAt: packFieldTimes(times, merged) };
+  return mergeTextLogs(table, withFieldTimes(merged, times), [a, b]);
 }
 
-/** Whether two copies hold the same values and the same times. */
+/** Whether two copies hold the same values, times and logs. */
 export function sameRow<T extends TableName>(table: T, a: RowOf<T>, b: RowOf<T>): boolean {
   return (
     a.createdAt === b.createdAt &&
     a.updatedAt === b.updatedAt &&
-    STAMP_GROUPS[table].every(
-      ({ name, fields }) =>
-        fieldTime(a, name) === fieldTime(b, name) &&
-        fields.every((field) => (a as Values)[field] === (b as Values)[field]),
+    !differIn(a, b, 'textEdits') &&
+    groupsOf(table, a, b).every(
+      (group) =>
+        groupTime(a, group) === groupTime(b, group) &&
+        !group.fields.some((field) => differIn(a, b, field)),
     )
   );
 }

@@ -1,11 +1,25 @@
 /** What a rule hands to the write path: the rows to change and the events to add. */
-import type { FieldsOf, RowOf, TableName } from './rows';
+import type { FieldsOf, OtherText, RowOf, TableName } from './rows';
 
 export type Edits<T extends TableName> = Partial<FieldsOf<T> & { deleted: boolean }>;
 
-export type RowChange = {
-  [T in TableName]: { table: T; id: string } & ({ create: FieldsOf<T> } | { set: Edits<T> });
-}[TableName];
+type NewRow = { [T in TableName]: { table: T; id: string; create: FieldsOf<T> } }[TableName];
+
+/** `setRow` makes one whose values are checked against its table. */
+export interface RowEdit {
+  table: TableName;
+  id: string;
+  set: object;
+  /** The values that the user had before them. A text that has changed since is kept. */
+  seen?: object;
+  /** Kept texts to drop, and to add. */
+  dismiss?: OtherText[];
+  keep?: OtherText[];
+  /** The stamp, where it is not the present time. */
+  at?: string;
+}
+
+export type RowChange = NewRow | RowEdit;
 
 type EventFields = FieldsOf<'events'>;
 export type NewEvent = Pick<EventFields, 'submissionId' | 'type' | 'onDate'> &
@@ -19,8 +33,11 @@ export interface Plan {
 
 export const NO_CHANGE: Plan = { rows: [] };
 
-export const setRow = <T extends TableName>(table: T, id: string, set: Edits<T>) =>
-  ({ table, id, set }) as RowChange;
+export const setRow = <T extends TableName>(table: T, id: string, set: Edits<T>): RowEdit => ({
+  table,
+  id,
+  set,
+});
 
 export const joinPlans = (plans: Plan[]): Plan => ({
   rows: plans.flatMap(({ rows }) => rows),

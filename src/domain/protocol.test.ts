@@ -1,18 +1,17 @@
 /** The wire schemas tell our answers from anything else that arrives with a 200. */
-import { changeSchema, pullPageSchema, pushAnswerSchema, pushBodySchema } from './protocol';
-import { newProfile, TABLES } from './rows';
+import { pullPageSchema, pushAnswerSchema, pushBodySchema } from './protocol';
+import { newProfile } from './rows';
 
 const at = '2026-01-01T00:00:00.000Z';
 const row = newProfile('someone', at);
 
-test('a change can be of every table', () => {
-  expect(changeSchema.options.map(({ shape }) => shape.table.value)).toEqual(TABLES);
-});
-
-test('a pulled row must fit its own table', () => {
-  const page = (table) => ({ changes: [{ table, row }], cursor: at, hasMore: false });
-  expect(pullPageSchema.parse(page('profile'))).toEqual(page('profile'));
-  expect(pullPageSchema.safeParse(page('tracks')).success).toBe(false);
+test('a pull keeps the rows that fit their table, and says when it skipped any', () => {
+  const page = (...changes) => ({ changes, cursor: at, hasMore: false });
+  const known = { table: 'profile', row };
+  expect(pullPageSchema.parse(page(known))).toEqual(page(known));
+  for (const unknown of [{ table: 'tracks', row }, { table: 'gigs', row }, null, 7]) {
+    expect(pullPageSchema.parse(page(unknown, known))).toEqual({ ...page(known), skipped: true });
+  }
 });
 
 test.each(['<h1>Hotel Wi-Fi</h1>', {}, { ok: true }, null])('%j is not an answer', (body) => {

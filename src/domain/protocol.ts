@@ -1,7 +1,14 @@
 /** What the app and the server agree on for moving rows. `docs/api.md` describes it in words. */
 import { z } from 'zod';
 
-import { rowSchemas, timestampSchema, type AnyRow, type TableName, type TableRow } from './rows';
+import {
+  rowSchemas,
+  TABLES,
+  timestampSchema,
+  type AnyRow,
+  type TableName,
+  type TableRow,
+} from './rows';
 
 /** The most that a server takes in one push unless it is set otherwise. More gets 413. */
 export const PUSH_LIMITS = { items: 1000, bytes: 8 * 1024 * 1024 } as const;
@@ -24,6 +31,8 @@ export const SYNC_HEADERS = {
   lost: 'sync-lost',
   /** In an answer: `true` when the pull's `wait` was honoured, so the next can follow at once. */
   waited: 'sync-waited',
+  /** In an answer: the server's time, in milliseconds since 1970. */
+  time: 'sync-time',
 } as const;
 
 export const PUSH_OPS = ['upsert', 'delete'] as const;
@@ -64,24 +73,26 @@ export const pullQuerySchema = z.object({
   wait: wholeNumber.transform((seconds) => Math.min(seconds, MAX_WAIT_SECONDS)).optional(),
 });
 
-const changeIn = <T extends TableName>(table: T) =>
-  z.object({ table: z.literal(table), row: rowSchemas[table] });
+const changeSchemas = new Map<unknown, z.ZodType>(
+  TABLES.map((table) => [
+    table,
+    z.compile(z.object({ table: z.string(), row: rowSchemas[table] })),
+  ]),
+);
 
-export const changeSchema = z.discriminatedUnion('table', [
-  changeIn('profile'),
-  changeIn('tracks'),
-  changeIn('versions'),
-  changeIn('labels'),
-  changeIn('submissions'),
-  changeIn('events'),
-]) satisfies z.ZodType<TableRow>;
-
-/** The answer of `GET /sync`. `cursor` is the next `since`. */
-export const pullPageSchema = z.object({
-  changes: z.array(changeSchema),
-  cursor: timestampSchema,
-  hasMore: z.boolean(),
-});
+/** The answer of `GET /sync`. `cursor` is the next `since`. What only a newer app can read is skipped. */
+export const pullPageSchema = z
+  .object({
+    changes: z.array(z.custom<{ table?: unknown } | null>()),
+    cursor: timestampSchema,
+    hasMore: z.boolean(),
+  })
+  .transform((page) => {
+    const changes = page.changes.flatMap(
+      (change) => changeSchemas.get(change?.table)?.safeParse(change).data ?? [],
+    ) as TableRow[];
+    return { ...page, changes, ...(changes.length < page.changes.length && { skipped: true }) };
+  });
 
 /** The answer of `GET /account`. */
 export const accountSchema = z.object({ name: z.string() });
@@ -95,4 +106,3 @@ export const errorAnswerSchema = z.object({ message: z.string(), code: z.string(
 export type PushBody = z.output<typeof pushBodySchema>;
 export type PushAnswer = z.output<typeof pushAnswerSchema>;
 export type Rejection = PushAnswer['rejected'][number];
-export type PullPage = z.output<typeof pullPageSchema>;

@@ -1,8 +1,10 @@
 /**
- * The data model, shared by forms, sync, the server and the backup. Each field is checked alone:
+ * The one description of each table, shared by forms, sync, the server and the backup. Each field is checked alone:
  * two valid edits can merge into a row that breaks a rule across fields.
  */
 import { z } from 'zod';
+
+import { withTraits } from './fieldTraits';
 
 export const METHODS = [
   'email',
@@ -35,6 +37,26 @@ const text = (max: number) => z.string().min(1).max(max);
 const optional = <T extends z.ZodType>(schema: T) => schema.nullable().default(null);
 const followUpDays = z.int().min(1).max(90);
 
+const typed = <T extends z.ZodType>(schema: T) => withTraits(schema, { typed: true });
+const searched = <T extends z.ZodType>(schema: T) => withTraits(schema, { searched: true });
+const parentIn = (table: string) => withTraits(idSchema, { parentIn: table });
+const movesWith = <T extends z.ZodType>(field: string, schema: T) =>
+  withTraits(schema, { movesWith: field });
+
+/** Every field that is added after the first release is declared with this. */
+const newer = <T extends z.ZodType>(schema: T) => withTraits(optional(schema), { newer: true });
+
+const wordingSchema = z.object({ at: timestampSchema, text: noteSchema });
+const wordingKeys = z.array(text(40));
+const textLogSchema = z.object({
+  written: wordingKeys,
+  replaced: wordingKeys,
+  others: z.array(wordingSchema),
+});
+
+/** A table with typed fields has a log for each one that was edited. See `textLog.ts`. */
+const textEdits = newer(z.record(text(40), textLogSchema));
+
 const bookkeeping = {
   id: idSchema,
   userId: text(64),
@@ -54,53 +76,57 @@ export const rowSchemas = {
   }),
   tracks: z.object({
     ...bookkeeping,
-    title: text(120),
-    genre: optional(z.string().max(60)),
+    title: searched(typed(text(120))),
+    genre: typed(optional(z.string().max(60))),
     bpm: optional(z.int().min(40).max(250)),
-    musicalKey: optional(z.string().max(10)),
-    notes: optional(noteSchema),
+    musicalKey: typed(optional(z.string().max(10))),
+    notes: typed(optional(noteSchema)),
     currentVersionId: optional(idSchema),
     archived: z.boolean(),
+    textEdits,
   }),
   versions: z.object({
     ...bookkeeping,
-    trackId: idSchema,
-    label: text(60),
-    demoUrl: optional(webLinkSchema),
-    notes: optional(noteSchema),
+    trackId: parentIn('tracks'),
+    label: searched(typed(text(60))),
+    demoUrl: typed(optional(webLinkSchema)),
+    notes: typed(optional(noteSchema)),
+    textEdits,
   }),
   labels: z.object({
     ...bookkeeping,
-    name: text(120),
+    name: searched(typed(text(120))),
     preferredMethod: optional(z.enum(METHODS)),
-    contactNote: optional(noteSchema),
-    submissionUrl: optional(webLinkSchema),
+    contactNote: typed(optional(noteSchema)),
+    submissionUrl: typed(optional(webLinkSchema)),
     followUpDays: optional(followUpDays),
     favorite: z.boolean(),
     mergedInto: optional(idSchema),
+    textEdits,
   }),
   submissions: z.object({
     ...bookkeeping,
-    trackId: idSchema,
-    versionId: idSchema,
-    labelId: idSchema,
+    trackId: movesWith('versionId', parentIn('tracks')),
+    versionId: parentIn('versions'),
+    labelId: parentIn('labels'),
     method: z.enum(METHODS),
     sentDate: daySchema,
     followUpDate: optional(daySchema),
     status: z.enum(STATUSES),
-    respondedAt: optional(daySchema),
+    respondedAt: movesWith('status', optional(daySchema)),
     postponeCount: z.int().min(0),
-    note: optional(noteSchema),
-    sentUrl: optional(webLinkSchema),
+    note: searched(typed(optional(noteSchema))),
+    sentUrl: movesWith('versionId', optional(webLinkSchema)),
+    textEdits,
   }),
   events: z.object({
     ...bookkeeping,
-    submissionId: idSchema,
+    submissionId: parentIn('submissions'),
     type: z.enum(['created', 'postponed', 'status_changed', 'edited']),
     fromValue: optional(noteSchema),
     toValue: optional(noteSchema),
     at: timestampSchema,
-    note: optional(noteSchema),
+    note: searched(optional(noteSchema)),
     onDate: optional(daySchema),
     field: optional(z.string().max(40)),
   }),
@@ -111,10 +137,15 @@ export type RowOf<T extends TableName> = z.output<(typeof rowSchemas)[T]>;
 export type AnyRow = RowOf<TableName>;
 
 /** What a user can set on a row: everything but its bookkeeping. */
-export type FieldsOf<T extends TableName> = Omit<RowOf<T>, keyof typeof bookkeeping>;
+export type FieldsOf<T extends TableName> = Omit<RowOf<T>, keyof typeof bookkeeping | 'textEdits'>;
 
 /** A row with the table that it belongs to, as it travels. */
 export type TableRow = { [T in TableName]: { table: T; row: RowOf<T> } }[TableName];
+
+export type Wording = z.output<typeof wordingSchema>;
+/** A text that lost a merge, and waits for the user to restore or dismiss it. */
+export type OtherText = Wording & { field: string };
+export type TextLog = z.output<typeof textLogSchema>;
 
 export type Profile = RowOf<'profile'>;
 export type Track = RowOf<'tracks'>;

@@ -1,72 +1,54 @@
 /** When each field of a row was last edited. */
-import { rowSchemas, TABLES, type AnyRow, type RowOf, type TableName } from './rows';
+import { STAMP_GROUPS, valueOf, type StampGroup } from './fields';
+import { rowSchemas, type AnyRow, type TableName } from './rows';
 
-const UNSTAMPED = ['id', 'userId', 'createdAt', 'updatedAt', 'fieldUpdatedAt'];
+/** A field that this release does not know is a newer one that stands alone. */
+const unknownGroup = (name: string): StampGroup => ({ name, fields: [name], newer: true });
 
-/** Fields of a pitch that only make sense together, under the name that carries their stamp. */
-const JOINED: Record<string, string> = {
-  respondedAt: 'status',
-  trackId: 'versionId',
-  sentUrl: 'versionId',
-};
-
-export const stampNameOf = (table: TableName, field: string) =>
-  (table === 'submissions' && JOINED[field]) || field;
-
-function groupFields(table: TableName) {
-  const groups = new Map<string, string[]>();
-  for (const field of Object.keys(rowSchemas[table].shape)) {
-    if (UNSTAMPED.includes(field)) continue;
-    const name = stampNameOf(table, field);
-    groups.set(name, [...(groups.get(name) ?? []), field]);
-  }
-  // The named field leads its group, so it is the first to break a tie.
-  return [...groups].map(([name, fields]) => ({
-    name,
-    fields: [name, ...fields.filter((field) => field !== name)],
-  }));
+/** The table's groups, and one for each field of `rows` that only a newer release knows. */
+export function groupsOf(table: TableName, ...rows: AnyRow[]): StampGroup[] {
+  const { shape } = rowSchemas[table];
+  const unknown = rows.flatMap((row) => Object.keys(row).filter((field) => !(field in shape)));
+  return [...STAMP_GROUPS[table], ...[...new Set(unknown)].sort().map(unknownGroup)];
 }
 
-/** Per table, each stamp's name with the fields that it covers. */
-export const STAMP_GROUPS = Object.fromEntries(
-  TABLES.map((table) => [table, groupFields(table)]),
-) as Record<TableName, ReturnType<typeof groupFields>>;
+/** A row with no field times was edited whole, by an author who may not know the newer fields. */
+const impliedTime = (row: AnyRow, { name, newer }: StampGroup) =>
+  newer && (valueOf(row, name) ?? null) === null ? row.createdAt : row.updatedAt;
 
-export const fieldTime = (row: AnyRow, stampName: string) =>
-  row.fieldUpdatedAt ? (row.fieldUpdatedAt[stampName] ?? row.createdAt) : row.updatedAt;
+export const groupTime = (row: AnyRow, group: StampGroup) =>
+  row.fieldUpdatedAt ? (row.fieldUpdatedAt[group.name] ?? row.createdAt) : impliedTime(row, group);
 
-const after = (timestamp: string, ms: number) => new Date(Date.parse(timestamp) + ms).toISOString();
+export function fieldTime(table: TableName, row: AnyRow, field: string): string {
+  const group = STAMP_GROUPS[table].find(({ fields }) => fields.includes(field));
+  return groupTime(row, group ?? unknownGroup(field));
+}
 
-export const justAfter = (timestamp: string) => after(timestamp, 1);
+/**
+ * How far a stamp moves past the one that it must beat. What the app does by itself stays well
+ * short of a user's edit, which therefore wins.
+ */
+export const STEP_MS = { repair: 1, undo: 10, outliveUndo: 20, edit: 100 } as const;
 
-/** Well past the single milliseconds that a label merge adds, so a real edit never ties with one. */
-const EDIT_STEP_MS = 100;
+export const stampAfter = (timestamp: string, ms: number) =>
+  new Date(Date.parse(timestamp) + ms).toISOString();
+
+export const latestOf = (first: string, ...others: string[]) =>
+  others.reduce((latest, time) => (time > latest ? time : latest), first);
 
 /** A correction beats what it corrects, on a slow clock too. */
 export const editTime = (row: AnyRow, now: string) =>
-  now > row.updatedAt ? now : after(row.updatedAt, EDIT_STEP_MS);
+  now > row.updatedAt ? now : stampAfter(row.updatedAt, STEP_MS.edit);
 
 /** Writes field times in their one shortest form, so that equal rows have equal text. */
-export function packFieldTimes(
-  times: [stampName: string, time: string][],
-  { createdAt, updatedAt }: Pick<AnyRow, 'createdAt' | 'updatedAt'>,
-): AnyRow['fieldUpdatedAt'] {
-  if (times.every(([, time]) => time === updatedAt)) return null;
-  return Object.fromEntries(times.filter(([, time]) => time !== createdAt));
-}
-
-/** The row with `values` set, and those fields stamped `at`. */
-export function stampEdit<T extends TableName>(
-  table: T,
-  row: RowOf<T>,
-  values: Partial<RowOf<T>>,
-  at: string,
-): RowOf<T> {
-  const edited = Object.keys(values).map((field) => stampNameOf(table, field));
-  const next = { ...row, ...values, updatedAt: at > row.updatedAt ? at : row.updatedAt };
-  const times = STAMP_GROUPS[table].map(({ name }): [string, string] => [
-    name,
-    edited.includes(name) ? at : fieldTime(row, name),
-  ]);
-  return { ...next, fieldUpdatedAt: packFieldTimes(times, next) };
+export function withFieldTimes<Row extends AnyRow>(
+  row: Row,
+  times: [group: StampGroup, time: string][],
+): Row {
+  if (times.every(([group, time]) => time === impliedTime(row, group))) {
+    return { ...row, fieldUpdatedAt: null };
+  }
+  const edited = times.filter(([, time]) => time !== row.createdAt);
+  const fieldUpdatedAt = Object.fromEntries(edited.map(([{ name }, time]) => [name, time]));
+  return { ...row, fieldUpdatedAt };
 }

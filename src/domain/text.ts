@@ -66,3 +66,12 @@ export function initialsOf(name: string): string {
     .map((word) => [...word.toUpperCase()][0] ?? '')
     .join('');
 }
+
+/** A few characters that tell texts apart: their 32-bit FNV-1a hash. It keeps no secret. */
+export function fingerprintOf(text: string): string {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  }
+  return (hash >>> 0).toString(36);
+}

@@ -1,5 +1,5 @@
 /** A label answers an EP at once, so a sheet can also act on the pitches sent with its own. */
-import { onEach } from '@/db/actions/pitches';
+import { onEach } from '@/db/actions/compose';
 import type { Action } from '@/db/localCopy';
 import { isOpen, type Pitch } from '@/domain/pitchState';
 import { dotted } from '@/i18n';

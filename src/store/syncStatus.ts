@@ -6,6 +6,7 @@ import type { SyncStatus } from '@/sync/status';
 export const useSyncStatus = create<SyncStatus>(() => ({
   state: 'idle',
   lastSyncAt: null,
+  needsUpdate: false,
   pulled: 0,
   waiting: 0,
   failed: [],

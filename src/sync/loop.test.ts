@@ -25,6 +25,7 @@ test('starting reports the stored status without waiting for a silent server', a
   expect(phone.status()).toEqual({
     state: 'syncing',
     lastSyncAt,
+    needsUpdate: false,
     pulled: 0,
     waiting: 1,
     failed: [],
@@ -32,15 +33,14 @@ test('starting reports the stored status without waiting for a silent server', a
   expect(lastSyncAt).not.toBeNull();
 });
 
-test('a write is pushed, then a pull follows, then the poll is set', async () => {
+test('a write is pushed at once, beside the request that waits', async () => {
   const phone = await account.syncedPhone();
   await phone.addTrack('Low Tide');
   account.takeRequests();
   const rested = phone.rested();
-  phone.loop.afterWrite();
+  phone.announceWrite();
   expect(await rested).toMatchObject({ state: 'idle', waiting: 0 });
-  expect(account.takeRequests()).toEqual(['POST /sync', 'GET /sync']);
-  expect(phone.nextDelay()).toBe(30_000);
+  expect(account.takeRequests()).toEqual(['POST /sync']);
 });
 
 test('calls made during a sync share one more, and resolve only after it', async () => {
@@ -50,7 +50,7 @@ test('calls made during a sync share one more, and resolve only after it', async
   void phone.loop.syncNow();
   await pulling;
   await phone.addTrack('Low Tide');
-  phone.loop.afterWrite();
+  phone.announceWrite();
   await Promise.race([phone.loop.syncNow(), phone.loop.syncNow()]);
   expect(await phone.outbox()).toEqual([]);
   expect(account.takeRequests()).toEqual(['GET /sync', 'POST /sync', 'GET /sync']);
@@ -68,7 +68,7 @@ test('stopping aborts a request that hangs, and then nothing touches the copy or
   await phone.loop.stop();
 
   const statements = jest.spyOn(file, 'getAllAsync');
-  phone.loop.afterWrite();
+  phone.announceWrite();
   await Promise.all([syncing, phone.loop.retryFailed(), phone.loop.syncNow()]);
   expect(statements).not.toHaveBeenCalled();
   expect(phone.statuses).toEqual([]);

@@ -1,31 +1,32 @@
 /** Keeps one account's local copy in step with the server: one sync at a time, push then pull. */
-import { ApiError, type Api } from '@/api/client';
+import type { Api } from '@/api/client';
 import type { LocalCopy } from '@/db/localCopy';
 import { requeueFailed } from '@/db/outbox';
-import { readSyncState } from '@/db/syncState';
+import { readSyncStates } from '@/db/syncState';
 
+import { isVouchedFor } from './checkpoints';
+import { createLine } from './line';
 import { pullChanges } from './pull';
 import { pushOutbox } from './push';
-import { readOutboxStatus, type SyncStatus } from './status';
-import { POLL_MS, retryDelay, scheduleOnTimer, type Schedule } from './timing';
+import { recheckAfterUpgrade } from './recheck';
+import { pullStatusIn, readOutboxStatus, stateAfter, type SyncStatus } from './status';
+import { retryDelay, rewatchDelay, scheduleOnTimer, type Schedule } from './timing';
+import { createWatch } from './watch';
 
 export interface SyncOptions {
   copy: LocalCopy;
   api: Api;
   onStatus(status: SyncStatus): void;
-  /** Pulled rows changed the copy. */
-  onChange(): void;
-  clock?: () => Date;
   schedule?: Schedule;
 }
 
 export interface SyncLoop {
-  /** Refreshes the counts, and syncs unless a backoff is running. */
-  afterWrite(): void;
   /** Skips the backoff. Resolves when a sync that began after the call has ended, however it did. */
   syncNow(): Promise<void>;
+  /** Syncs, and answers whether the server has then shown that it holds all of this copy. */
+  serverHasAll(): Promise<boolean>;
   retryFailed(): Promise<void>;
-  /** The poll and the retries run only while active. Becoming active syncs. */
+  /** The waiting request and the retries run only while active. Becoming active syncs. */
   setActive(active: boolean): void;
   /** Aborts requests. Afterwards nothing touches the copy or calls back. */
   stop(): Promise<void>;
@@ -33,88 +34,100 @@ export interface SyncLoop {
 
 /** Resolves once the stored status is reported, with the first sync under way. */
 export async function startSync(options: SyncOptions): Promise<SyncLoop> {
-  const { copy, api, onStatus, onChange, clock = copy.now, schedule = scheduleOnTimer } = options;
+  const { copy, api, onStatus, schedule = scheduleOnTimer } = options;
   const { db } = copy;
   const aborter = new AbortController();
   const { signal } = aborter;
+  const line = createLine(copy, api, signal);
 
   let status: SyncStatus = {
     state: 'syncing',
-    lastSyncAt: await readSyncState(db, 'lastSyncAt'),
     pulled: 0,
+    ...pullStatusIn(await readSyncStates(db)),
     ...(await readOutboxStatus(db)),
   };
   let active = true;
+  /** In a row: syncs that failed, and waiting requests that the server did not hold. */
   let failures = 0;
+  let missedWatches = 0;
   let cancelTimer = () => {};
   /** The sync that is running or ran last, and the one that waits behind it. */
   let latest = Promise.resolve();
-  let queued: { skipsBackoff: boolean } | null = null;
+  let queued: { wasAskedFor: boolean } | null = null;
   /** Work on the outbox beside a sync, which `stop` waits for too. */
   let chores = Promise.resolve();
 
-  const isOver = () => signal.aborted || status.state === 'expired';
+  const isOver = () => signal.aborted || status.state === 'expired' || status.state === 'deleted';
+
+  const watch = createWatch(line, (wasHeld) => {
+    missedWatches = wasHeld ? 0 : missedWatches + 1;
+    void request(false);
+  });
 
   function report(change: Partial<SyncStatus>) {
     status = { ...status, ...change };
     if (!signal.aborted) onStatus(status);
   }
 
-  async function exchange() {
-    await pushOutbox({
-      db,
-      api,
-      signal,
-      onSettled: (count) => report({ waiting: Math.max(0, status.waiting - count) }),
-    });
-    await pullChanges({
-      copy,
-      api,
-      signal,
-      clock,
-      onChange: () => signal.aborted || onChange(),
-      onPage({ received, finishedAt }) {
-        failures = 0;
-        const lastSyncAt = finishedAt ?? status.lastSyncAt;
-        report({ state: 'syncing', pulled: status.pulled + received, lastSyncAt });
-      },
+  function reportProgress(change: Partial<SyncStatus>) {
+    failures = 0;
+    report({ ...change, state: 'syncing' });
+  }
+
+  async function exchange(wasAskedFor: boolean) {
+    if (wasAskedFor) {
+      // After a change of network, the waiting request may hang on a dead connection.
+      watch.cancel();
+      missedWatches = 0;
+      await recheckAfterUpgrade(copy);
+    }
+    await pushOutbox(line, (count) => report({ waiting: Math.max(0, status.waiting - count) }));
+    if (watch.isWaiting()) return;
+    await pullChanges(line, {
+      first: watch.take(),
+      onPage: (received, states) =>
+        reportProgress({ ...pullStatusIn(states), pulled: status.pulled + received }),
     });
   }
 
-  function stateAfter(error: unknown): SyncStatus['state'] {
-    if (error instanceof ApiError && error.kind === 'unauthorized') return 'expired';
-    // A fault of the device, such as a full disk, is retried like one of the network.
-    if (!(error instanceof ApiError)) warn(error);
+  function fail(error: unknown): SyncStatus['state'] {
+    const state = stateAfter(error);
+    if (state === 'deviceFault') warn(error);
     failures += 1;
-    return 'offline';
+    watch.cancel();
+    return state;
   }
 
-  async function sync() {
+  function awaitNews() {
+    if (failures > 0) cancelTimer = schedule(syncNow, retryDelay(failures));
+    else if (missedWatches > 0) cancelTimer = schedule(watch.start, rewatchDelay(missedWatches));
+    else watch.start();
+  }
+
+  async function sync(wasAskedFor: boolean) {
     cancelTimer();
     if (failures === 0) report({ state: 'syncing' });
-    const state = await exchange().then(() => 'idle' as const, stateAfter);
+    const state = await exchange(wasAskedFor).then(() => 'idle' as const, fail);
     if (signal.aborted) return;
     const outbox = await readOutboxStatus(db).catch(warn);
-    // Merging labels leaves items behind, and so does a write that came after the push.
+    // Repairs leave items behind, and so does a write that came after the push.
     const goesOn = state === 'idle' && Boolean(outbox?.waiting);
     report({ ...outbox, state: goesOn ? 'syncing' : state, pulled: 0 });
     if (goesOn) void request(false);
-    else if (active && !isOver()) {
-      cancelTimer = schedule(syncNow, failures > 0 ? retryDelay(failures) : POLL_MS);
-    }
+    else if (active && !isOver()) awaitNews();
   }
 
-  /** All the calls made during one sync share the next. */
-  function request(skipsBackoff: boolean): Promise<void> {
+  /** All the calls made during one sync share the next. Only one that is asked for skips a backoff. */
+  function request(wasAskedFor: boolean): Promise<void> {
     if (queued) {
-      queued.skipsBackoff ||= skipsBackoff;
+      queued.wasAskedFor ||= wasAskedFor;
       return latest;
     }
-    const turn = (queued = { skipsBackoff });
+    const turn = (queued = { wasAskedFor });
     latest = latest
       .then(async () => {
         queued = null;
-        if (!isOver() && (turn.skipsBackoff || failures === 0)) await sync();
+        if (!isOver() && (turn.wasAskedFor || failures === 0)) await sync(turn.wasAskedFor);
       })
       .catch(warn);
     return latest;
@@ -133,24 +146,35 @@ export async function startSync(options: SyncOptions): Promise<SyncLoop> {
     return chores;
   }
 
+  const unsubscribe = copy.subscribe((changes) => {
+    if (!changes.has('outbox')) return;
+    void request(false);
+    void recount();
+  });
   onStatus(status);
   void syncNow();
 
   return {
     syncNow,
-    afterWrite() {
-      void recount();
-      void request(false);
+    async serverHasAll() {
+      await syncNow();
+      while (status.state === 'syncing' && !signal.aborted) await latest;
+      if (signal.aborted || status.state !== 'idle') return false;
+      const { waiting, failed } = await readOutboxStatus(db);
+      return waiting + failed.length === 0 && isVouchedFor(await readSyncStates(db));
     },
     retryFailed: () => recount(() => requeueFailed(db)).then(syncNow),
     setActive(next) {
       if (next && !active) void syncNow();
       if (!next) cancelTimer();
+      if (!next) watch.cancel();
       active = next;
     },
     async stop() {
       aborter.abort();
+      unsubscribe();
       cancelTimer();
+      watch.cancel();
       await Promise.all([latest, chores]);
     },
   };

@@ -1,68 +1,59 @@
 /** The second phase of a sync: merges in the server's changes, page by page. */
-import type { Api } from '@/api/client';
-import { mergeIncoming, type LocalCopy } from '@/db/localCopy';
-import { readSyncState, saveSyncState } from '@/db/syncState';
-import { mergeTwinLabels } from '@/db/twinLabels';
-import type { PullPage } from '@/domain/protocol';
+import { mergeIncoming } from '@/db/incoming';
+import type { LocalCopy } from '@/db/localCopy';
+import { repairCopy } from '@/db/repairs';
+import { readSyncStates, saveSyncStates, type SyncStates } from '@/db/syncState';
+import { confirmRows, sendUnconfirmed } from '@/db/unconfirmed';
 
+import type { Line, Pulled } from './line';
+import { startRecheck } from './recheck';
 import { nextTurn } from './timing';
 
-interface PullOptions {
-  copy: LocalCopy;
-  api: Api;
-  signal: AbortSignal;
-  clock(): Date;
-  /** `finishedAt` is null until the last page. */
-  onPage(page: { received: number; finishedAt: string | null }): void;
-  onChange(): void;
-}
-
-const storePage = (copy: LocalCopy, { changes, cursor }: PullPage, finishedAt: string | null) =>
-  copy.transact(async (transaction) => {
-    const trx = transaction.db;
-    let written = 0;
-    if (changes.length > 0) {
-      written += await mergeIncoming(transaction, changes);
-      // A pull that brings anything ends on a page with rows, also when it was resumed.
-      if (finishedAt) written += await mergeTwinLabels(transaction);
-      await saveSyncState(trx, 'cursor', cursor);
+const storePage = (copy: LocalCopy, { body: page, statesAfter }: Pulled) =>
+  copy.transact(async (transaction): Promise<SyncStates> => {
+    const { db } = transaction;
+    const saved = await readSyncStates(db);
+    const { changes, cursor, hasMore, skipped } = page;
+    await mergeIncoming(transaction, changes);
+    if (saved.rechecking) await confirmRows(db, changes);
+    const next: SyncStates = {
+      ...statesAfter(saved),
+      cursor,
+      skipped: skipped ? 'yes' : saved.skipped,
+    };
+    if (!hasMore) {
+      if (saved.rechecking) await sendUnconfirmed(transaction);
+      // A pull that brings anything ends on a page that moves the cursor, also when it was resumed.
+      if (cursor !== saved.cursor) await repairCopy(transaction);
+      Object.assign(next, { rechecking: '', lastSyncAt: copy.deviceTime().toISOString() });
     }
-    if (finishedAt) await saveSyncState(trx, 'lastSyncAt', finishedAt);
-    return written > 0;
+    await saveSyncStates(db, next);
+    return { ...saved, ...next };
   });
 
-/**
- * Each change that is told makes the screens read again, so a long pull tells of one only when its
- * pages have doubled, and at its end.
- */
-function pacedChanges(onChange: () => void) {
-  let pages = 0;
-  let told = 0;
-  function tell() {
-    if (pages > told) onChange();
-    told = pages;
-  }
-  return { tell, add: () => ++pages >= 2 * told && tell() };
+interface PullOptions {
+  /** The first page, if a waiting request has brought it already. */
+  first?: Pulled;
+  onPage(received: number, states: SyncStates): void;
 }
 
-export async function pullChanges(options: PullOptions): Promise<void> {
-  const { copy, api, signal, clock, onPage } = options;
-  const changes = pacedChanges(options.onChange);
-  let request: Promise<PullPage> | null = api.pull(await readSyncState(copy.db, 'cursor'), signal);
-  try {
-    while (request) {
-      const page: PullPage = await request;
-      request = page.hasMore ? api.pull(page.cursor, signal) : null;
-      if (request) {
-        // It can fail while this page is stored. The next round's await reports that.
-        request.catch(() => {});
-        await nextTurn();
-      }
-      const finishedAt = request ? null : clock().toISOString();
-      if (await storePage(copy, page, finishedAt)) changes.add();
-      onPage({ received: page.changes.length, finishedAt });
+export async function pullChanges(line: Line, { first, onPage }: PullOptions): Promise<void> {
+  const { copy } = line;
+  let pulled = first ?? (await line.pull(await readSyncStates(copy.db)));
+  for (;;) {
+    if (pulled.standing.lost) {
+      pulled = await line.pull(await startRecheck(copy));
+      continue;
     }
-  } finally {
-    changes.tell();
+    const { changes, cursor, hasMore } = pulled.body;
+    const next = hasMore ? line.pull(await readSyncStates(copy.db), cursor) : null;
+    if (next) {
+      // It can fail while this page is stored. The await below reports that.
+      next.catch(() => {});
+      await nextTurn();
+    }
+    onPage(changes.length, await storePage(copy, pulled));
+    if (!next) return;
+    pulled = await next;
   }
 }

@@ -1,68 +1,64 @@
 /** The first phase of a sync: sends the outbox in batches. */
-import { ApiError, type Api } from '@/api/client';
+import { failedAs } from '@/api/errors';
 import { raiseAttempts, readWaiting, settleItems, type WaitingItem } from '@/db/outbox';
-import type { Db } from '@/db/tables';
-import type { Rejection } from '@/domain/protocol';
+import { readSyncStates, saveSyncStates } from '@/db/syncState';
 
+import type { Line } from './line';
 import { nextTurn } from './timing';
 
-/** Half of what a server takes, so that a batch gets through a weak connection in time. */
-const BATCH_SIZE = 500;
-
-interface PushOptions {
-  db: Db;
-  api: Api;
-  signal: AbortSignal;
-  /** These many items no longer wait: they are stored or have failed. */
-  onSettled(count: number): void;
-}
-
-const isAboutTheBatch = (error: unknown): error is ApiError =>
-  error instanceof ApiError && (error.kind === 'tooLarge' || error.kind === 'refused');
+/** These many items no longer wait: they are stored or have failed. */
+type OnSettled = (count: number) => void;
 
 /** Records the server's answer in the outbox. */
 type Settle = () => Promise<void>;
 
 /** A batch that is turned down whole is halved, until it fits or the item at fault stands alone. */
-async function send(items: WaitingItem[], options: PushOptions): Promise<Settle> {
-  const { db, api, signal, onSettled } = options;
-  let rejected: Rejection[];
+async function send(line: Line, items: WaitingItem[], onSettled: OnSettled): Promise<Settle> {
+  const { copy, signal } = line;
   try {
-    rejected = await api.push(items, signal);
+    const { body, statesAfter } = await line.push(items);
+    return async () => {
+      await copy.transact(async ({ db }) => {
+        await settleItems(db, items, body.rejected);
+        await saveSyncStates(db, statesAfter(await readSyncStates(db)));
+      });
+      onSettled(items.length);
+    };
   } catch (error) {
-    if (!isAboutTheBatch(error)) {
-      const unreachable = error instanceof ApiError && error.kind === 'unreachable';
-      if (unreachable && !signal.aborted) await raiseAttempts(db, items);
-      throw error;
-    }
-    if (items.length > 1) {
+    if (items.length > 1 && failedAs(error, 'refused', 'tooLarge', 'tooLargeToPass')) {
       const middle = Math.ceil(items.length / 2);
-      await send(items.slice(0, middle), options).then((settle) => settle());
-      return send(items.slice(middle), options);
+      await send(line, items.slice(0, middle), onSettled).then((settle) => settle());
+      return send(line, items.slice(middle), onSettled);
     }
-    rejected = [{ index: 0, message: error.message }];
+    if (failedAs(error, 'refused', 'tooLarge')) {
+      const rejected = [{ index: 0, message: error.message }];
+      return () => settleItems(copy.db, items, rejected).then(() => onSettled(1));
+    }
+    if (failedAs(error, 'unreachable', 'tooLargeToPass') && !signal.aborted) {
+      await raiseAttempts(copy.db, items);
+    }
+    throw error;
   }
-  return async () => {
-    await settleItems(db, items, rejected);
-    onSettled(items.length);
-  };
 }
 
 /** While the server works on one batch, the one before it is settled and the next is read. */
-export async function pushOutbox(options: PushOptions): Promise<void> {
-  let items = await readWaiting(options.db, BATCH_SIZE);
+export async function pushOutbox(line: Line, onSettled: OnSettled): Promise<void> {
+  const { db } = line.copy;
+  let size = line.batchSize();
+  let items = await readWaiting(db, size);
   let settleEarlier: Settle | undefined;
 
   async function meanwhile() {
-    const isFull = items.length === BATCH_SIZE;
+    const isFull = items.length === size;
     if (isFull || settleEarlier) await nextTurn();
     await settleEarlier?.();
-    return isFull ? readWaiting(options.db, BATCH_SIZE, items.at(-1)?.id) : [];
+    size = line.batchSize();
+    return isFull ? readWaiting(db, size, items.at(-1)?.id) : [];
   }
 
   while (items.length > 0) {
     // Both end before a failure is passed on, so that nothing touches the copy afterwards.
-    const [sent, next] = await Promise.allSettled([send(items, options), meanwhile()]);
+    const [sent, next] = await Promise.allSettled([send(line, items, onSettled), meanwhile()]);
     if (sent.status === 'rejected') throw sent.reason;
     if (next.status === 'rejected') throw next.reason;
     settleEarlier = sent.value;

@@ -1,9 +1,12 @@
-import { deleteLabel, editLabel } from '@/db/actions/labels';
+import { addLabel, deleteLabel, editLabel } from '@/db/actions/labels';
+import { dismissText } from '@/db/actions/otherTexts';
 import { editPitch } from '@/db/actions/pitches';
+import { undo } from '@/db/localCopy';
 import { readLabel, readLabels } from '@/db/reads/labels';
 import { mergeTwinLabels } from '@/db/twinLabels';
+import { otherTextsOf } from '@/domain/edits';
 
-import { withAccount } from './testing/account';
+import { meet as meetAll, withAccount } from './testing/account';
 
 const account = withAccount();
 let first, second, version;
@@ -16,8 +19,7 @@ function phoneWithIds(digit) {
 }
 
 async function meet() {
-  for (const phone of [first, second, first, second]) await phone.sync();
-  expect(await second.contents()).toEqual(await first.contents());
+  await meetAll(first, second);
   expect(await first.transact(mergeTwinLabels)).toBe(0);
 }
 
@@ -73,6 +75,49 @@ test('a contact note that arrives late follows its label', async () => {
   await second.write(editLabel(other, { contactNote: 'Closed in August' }));
   await meet();
   expect((await readLabel(first.db, kept)).contactNote).toBe('Ask Mia\n\nClosed in August');
+});
+
+const linksOf = async (id) => {
+  const label = await readLabel(first.db, id);
+  return [label.submissionUrl, ...otherTextsOf('labels', label).map(({ text }) => text)];
+};
+
+test("the second label's link is kept beside the first, until it is dismissed", async () => {
+  const [form, drop] = ['https://example.org/form', 'https://example.org/drop'];
+  const { kept } = await mergeUnseen({ submissionUrl: form }, { submissionUrl: drop });
+  await meet();
+  expect(await linksOf(kept)).toEqual([form, drop]);
+
+  const [other] = otherTextsOf('labels', await readLabel(second.db, kept));
+  await second.write(dismissText('labels', kept, other));
+  await meet();
+  expect(await linksOf(kept)).toEqual([form]);
+});
+
+test('a rename, a link and settings that arrive late follow their label', async () => {
+  const { kept, other } = await mergeUnseen({ submissionUrl: 'https://example.org/form' });
+  const values = {
+    name: 'Deep Field Records',
+    submissionUrl: 'https://example.org/drop',
+    followUpDays: 21,
+    favorite: true,
+  };
+  await second.write(editLabel(other, values));
+  await meet();
+  expect(await readLabels(first.db)).toHaveLength(1);
+  expect(await readLabel(first.db, kept)).toMatchObject(values);
+  expect(await linksOf(kept)).toEqual(['https://example.org/drop', 'https://example.org/form']);
+});
+
+test("Undo of adding a label does not take away the other device's twin", async () => {
+  await second.addLabel('Deep Field', { contactNote: 'Ask Mia' });
+  first.clock.now = new Date(2027, 0, 7);
+  const receipt = await first.write(addLabel({ name: 'Deep Field' }));
+  await first.sync();
+  await second.sync();
+  await first.write(undo(receipt));
+  await meet();
+  expect(await readLabel(first.db, receipt[0].id)).toMatchObject({ contactNote: 'Ask Mia' });
 });
 
 test('a note that the user removes after the merge does not come back', async () => {

@@ -181,7 +181,7 @@ test('after any actions the status agrees with the history, and Undo restores wh
         readTracks(device.db),
         readLabels(device.db),
       ]),
-      (key, value) => (/updatedAt$/i.test(key) ? undefined : value),
+      (key, value) => (/updatedAt$|^textEdits$/i.test(key) ? undefined : value),
     );
 
   await fc.assert(

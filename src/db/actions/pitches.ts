@@ -1,7 +1,7 @@
 /** What a producer can do to a pitch that is logged. */
 import type { Day } from '@/domain/days';
 import { planPitchEdit, type PitchValues } from '@/domain/pitchEdit';
-import { deleteRow, joinPlans, type Plan } from '@/domain/plan';
+import { deleteRow, joinPlans } from '@/domain/plan';
 import {
   planFollowedUp,
   planPostpone,
@@ -15,15 +15,6 @@ import type { Action } from '../localCopy';
 import { existingPitch, existingRow } from './existing';
 import { readPitchesById } from '../reads/pitches';
 import { readProfile } from '../reads/profile';
-
-/** One action on several pitches, saved and undone as one. */
-export const onEach =
-  (ids: string[], action: (id: string) => Action): Action =>
-  async (context) => {
-    const plans: Plan[] = [];
-    for (const id of ids) plans.push(await action(id)(context));
-    return joinPlans(plans);
-  };
 
 export const markResponse =
   (id: string, reply: Reply): Action =>

@@ -44,7 +44,7 @@ const catalogue = {
     labels: await readLabelChoicesById(db, ids),
   })),
 
-  trackKinds: from(['tracks', 'submissions'], readTrackKinds),
+  trackKinds: from(TRACKS, readTrackKinds),
   tracks: from(TRACKS, readTracks),
   track: from(PITCHES, readTrackDetail),
   trackChoices: from(TRACKS, readTrackChoices),

@@ -1,9 +1,11 @@
-/** Which rows the app shows. A deleted row stays while a live pitch refers to it. */
+/** Which rows the app shows. A deleted row stays while live work refers to it. */
 import { sql, type SqlBool } from 'kysely';
+
+import { PARENTS } from '@/domain/fields';
 
 type Parent = 'tracks' | 'versions' | 'labels';
 
-const REFERENCE = { tracks: 'trackId', versions: 'versionId', labels: 'labelId' };
+const REFERENCE = Object.fromEntries(PARENTS.submissions.map(({ table, field }) => [table, field]));
 
 /** Written to the letter as in the partial indexes, so that SQLite uses them. */
 export const pitchIsShown = sql<SqlBool>`submissions.shown`;
@@ -13,8 +15,12 @@ const pitchesOf = (table: Parent) =>
     `from submissions as pitch where pitch.shown and pitch.${REFERENCE[table]} = ${table}.id`,
   );
 
+const hasLiveVersion = sql`exists (select 1 from versions as version
+  where version.trackId = tracks.id and not version.deleted)`;
+
 export const isVisible = (table: Parent) =>
-  sql<SqlBool>`(not ${sql.raw(table)}.deleted or exists (select 1 ${pitchesOf(table)}))`;
+  sql<SqlBool>`(not ${sql.raw(table)}.deleted or exists (select 1 ${pitchesOf(table)})
+    ${table === 'tracks' ? sql`or ${hasLiveVersion}` : sql``})`;
 
 export const pitchCountOf = (table: Parent) => sql<number>`(select count(*) ${pitchesOf(table)})`;
 

@@ -8,7 +8,8 @@ import { newProfile } from '@/domain/rows';
 import { addLabel } from '../actions/labels';
 import { logPitches } from '../actions/logPitches';
 import { addTrack, addVersion } from '../actions/tracks';
-import { mergeIncoming, openLocalCopy } from '../localCopy';
+import { ensureProfile, mergeIncoming } from '../incoming';
+import { openLocalCopy } from '../localCopy';
 import { openNodeFile } from './nodeFile';
 
 export async function openDevice({
@@ -20,7 +21,7 @@ export async function openDevice({
   const clock = { now };
   const copy = await openLocalCopy({ file, userId: profile.userId, clock: () => clock.now, newId });
   const receive = (rows) => copy.transact((transaction) => mergeIncoming(transaction, rows));
-  await receive([{ table: 'profile', row: profile }]);
+  await copy.transact((transaction) => ensureProfile(transaction, profile));
 
   const write = (action) => {
     clock.now = new Date(clock.now.getTime() + 1);

@@ -5,6 +5,7 @@ export function openNodeFile(path = ':memory:') {
   const database = new DatabaseSync(path);
   const prepared = new Map();
   return {
+    exec: (script) => database.exec(script),
     // Each statement is prepared once, as in the app.
     async getAllAsync(source, parameters) {
       if (!prepared.has(source)) prepared.set(source, database.prepare(source));

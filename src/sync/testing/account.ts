@@ -36,6 +36,12 @@ export function withAccount(env = {}) {
   return account;
 }
 
+/** Syncs each phone in turn until all have everything. */
+export async function meet(...phones) {
+  for (const phone of [...phones, ...phones, ...phones]) await phone.sync();
+  for (const phone of phones) expect(await phone.contents()).toEqual(await phones[0].contents());
+}
+
 export const addTracks =
   (count, notes = null) =>
   ({ newId }) => ({

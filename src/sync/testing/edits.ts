@@ -1,41 +1,51 @@
 /** What a producer might do next, chosen among the rows that their device shows. */
-import { addLabel, deleteLabel, editLabel } from '@/db/actions/labels';
-import { logPitches } from '@/db/actions/logPitches';
-import { deletePitch, editPitch, markResponse, postponePitch } from '@/db/actions/pitches';
-import { addVersion, deleteTrack, editTrack, editVersion } from '@/db/actions/tracks';
-import { undo } from '@/db/localCopy';
 import { plusDays } from '@/domain/days';
 import { RESPONSES } from '@/domain/rows';
 
 const NAMES = ['Deep Field', 'DEEP FIELD', 'Night Shift', 'night shift', 'Großstadt'];
 
-const pitchTo = (label, { version, text, today }) =>
-  logPitches({
+const linkOf = (text) => `https://example.org/${text}`;
+
+const pitchTo = (label, { app, version, text, today }) =>
+  app.logPitches({
     versionIds: [version],
     labels: [{ ...label, method: 'email', followUpDate: plusDays(today, 7) }],
-    sentDate: today,
+    sentDate: plusDays(today, -5),
     note: text,
     outcome: null,
   });
 
-/** Each makes an action from the chosen ids, or nothing if the device shows no such row. */
+/** Each makes an action of `app` from the chosen ids, or nothing if the device shows no such row. */
 export const EDITS = {
-  addVersion: ({ track, text }) => track && addVersion(track, { label: text, makeCurrent: true }),
-  addLabel: ({ pick, text }) => addLabel({ name: pick(NAMES), contactNote: text }),
+  addVersion: ({ app, track, text, pick }) =>
+    track && app.addVersion(track, { label: text, makeCurrent: pick([true, false]) }),
+  addLabel: ({ app, pick, text }) => app.addLabel({ name: pick(NAMES), contactNote: text }),
+  addLinkedLabel: ({ app, pick, text }) =>
+    app.addLabel({ name: pick(NAMES), submissionUrl: linkOf(text) }),
   pitchSavedLabel: (it) => it.version && it.label && pitchTo({ labelId: it.label, name: '' }, it),
   pitchTypedLabel: (it) => it.version && pitchTo({ labelId: '', name: it.pick(NAMES) }, it),
-  respond: ({ pitch, pick, text }) =>
-    pitch && markResponse(pitch, { status: pick(RESPONSES), note: text, onDate: null }),
-  postpone: ({ pitch, pick, today }) =>
-    pitch && postponePitch(pitch, plusDays(today, pick([3, 7, 14]))),
-  notePitch: ({ pitch, text }) => pitch && editPitch(pitch, { note: text }),
-  movePitch: ({ pitch, label }) => pitch && label && editPitch(pitch, { labelId: label }),
-  noteTrack: ({ track, text }) => track && editTrack(track, { notes: text }),
-  noteVersion: ({ version, text }) => version && editVersion(version, { notes: text }),
-  noteLabel: ({ label, text }) => label && editLabel(label, { contactNote: text }),
-  renameLabel: ({ label, pick }) => label && editLabel(label, { name: pick(NAMES) }),
-  deletePitch: ({ pitch }) => pitch && deletePitch(pitch),
-  deleteLabel: ({ label }) => label && deleteLabel(label),
-  deleteTrack: ({ track }) => track && deleteTrack(track),
-  undo: ({ lastReceipt }) => lastReceipt && undo(lastReceipt),
+  respond: ({ app, pitch, pick, text }) =>
+    pitch && app.markResponse(pitch, { status: pick(RESPONSES), note: text, onDate: null }),
+  reopen: ({ app, pitch, text, today }) => pitch && app.reopenPitch(pitch, today, text),
+  redateReply: ({ app, pitch, today }) =>
+    pitch && app.editPitch(pitch, { respondedAt: plusDays(today, -1) }),
+  postpone: ({ app, pitch, pick, today }) =>
+    pitch && app.postponePitch(pitch, plusDays(today, pick([3, 7, 14]))),
+  notePitch: ({ app, pitch, text }) => pitch && app.editPitch(pitch, { note: text }),
+  movePitch: ({ app, pitch, label }) => pitch && label && app.editPitch(pitch, { labelId: label }),
+  noteTrack: ({ app, track, text }) => track && app.editTrack(track, { notes: text }),
+  noteVersion: ({ app, version, text }) => version && app.editVersion(version, { notes: text }),
+  linkVersion: ({ app, version, text }) =>
+    version && app.editVersion(version, { demoUrl: linkOf(text) }),
+  noteLabel: ({ app, label, text }) => label && app.editLabel(label, { contactNote: text }),
+  linkLabel: ({ app, label, text }) =>
+    label && app.editLabel(label, { submissionUrl: linkOf(text) }),
+  renameLabel: ({ app, label, text }) => label && app.editLabel(label, { name: text }),
+  renameToTwin: ({ app, label, pick }) => label && app.editLabel(label, { name: pick(NAMES) }),
+  restoreText: ({ app, other }) => other && app.restoreText(...other),
+  dismissText: ({ app, other }) => other && app.dismissText(...other),
+  deletePitch: ({ app, pitch }) => pitch && app.deletePitch(pitch),
+  deleteVersion: ({ app, version }) => version && app.deleteVersion(version),
+  deleteLabel: ({ app, label }) => label && app.deleteLabel(label),
+  deleteTrack: ({ app, track }) => track && app.deleteTrack(track),
 };

@@ -6,21 +6,44 @@ import { TABLES } from '@/domain/rows';
 
 import { startSync } from '../loop';
 
-/** The loop runs from `start()` on. Writes reach it only when a test calls `afterWrite`. */
-export async function openPhone(url, session, deviceOptions = {}) {
+const untilAborted = (signal) =>
+  new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+
+/**
+ * The loop runs from `start()` on. Unless the phone is `live`, it syncs only when a test says so: it
+ * hears of writes at `announceWrite()`, and its waiting request never leaves.
+ */
+export async function openPhone(url, session, { live = false, ...deviceOptions } = {}) {
   const device = await openDevice({ profile: session.profile, ...deviceOptions });
   const statuses = [];
   const waiters = [];
   let timer = null;
+  let listener = null;
+
+  const quietCopy = {
+    ...device,
+    subscribe(next) {
+      listener = next;
+      return () => (listener = null);
+    },
+  };
+  const quietApi = (api) => ({
+    ...api,
+    push: (...call) => api.push(...call),
+    pull: (query, options) =>
+      query.wait ? untilAborted(options.signal) : api.pull(query, options),
+  });
 
   const phone = {
     ...device,
     api: createApi(url, session.token),
     loop: null,
     statuses,
+    /** How many commits have changed a row. */
     changes: 0,
     status: () => statuses.at(-1),
-    /** The delay of the poll or retry that is set, if any. */
+    announceWrite: () => listener?.(new Set(['outbox'])),
+    /** The delay of the retry that is set, if any. */
     nextDelay: () => timer?.delayMs ?? null,
     fireTimer: () => timer.run(),
 
@@ -29,9 +52,8 @@ export async function openPhone(url, session, deviceOptions = {}) {
 
     async launch(api = phone.api) {
       phone.loop = await startSync({
-        copy: device,
-        api,
-        onChange: () => (phone.changes += 1),
+        copy: live ? device : quietCopy,
+        api: live ? api : quietApi(api),
         onStatus(status) {
           statuses.push(status);
           if (status.state !== 'syncing') waiters.splice(0).forEach((resolve) => resolve(status));
@@ -52,9 +74,8 @@ export async function openPhone(url, session, deviceOptions = {}) {
 
     /** Syncs until nothing follows on, such as the push of a label merge. */
     async sync() {
-      const rested = phone.rested();
       await phone.loop.syncNow();
-      return phone.status().state === 'syncing' ? rested : phone.status();
+      return phone.status().state === 'syncing' ? phone.rested() : phone.status();
     },
 
     outbox: () => device.db.selectFrom('outbox').selectAll().orderBy('id').execute(),
@@ -74,5 +95,8 @@ export async function openPhone(url, session, deviceOptions = {}) {
       await device.close();
     },
   };
+  device.subscribe(
+    (changes) => (phone.changes += Number(TABLES.some((name) => changes.has(name)))),
+  );
   return phone;
 }

@@ -1,5 +1,5 @@
 /** The real client behind a network that loses, repeats and holds up calls on order. */
-import { ApiError } from '@/api/client';
+import { ApiError } from '@/api/errors';
 
 export const MISHAPS = ['none', 'lostRequest', 'lostAnswer', 'repeated', 'replayed', 'slow'];
 
@@ -23,19 +23,23 @@ export function unreliableApi(api) {
       network.onHeld();
     });
 
-  const through = (name) => async (argument, signal) => {
+  const through = (name) => async (argument, options) => {
     const mishap = network.next.on === name ? network.next.mishap : 'none';
     if (network.next.on === name) network.next = { on: null, mishap: 'none' };
     if (network.offline || mishap === 'lostRequest') throw cut();
-    if (mishap === 'repeated') await api[name](argument, signal);
-    const answer = await api[name](argument, signal);
+    if (mishap === 'repeated') await api[name](argument, options);
+    const answer = await api[name](argument, options);
     if (name === 'push') pushes.push(argument);
     // An old request that was stuck somewhere reaches the server after newer ones.
-    if (mishap === 'replayed' && pushes.length > 0) await api.push(pushes.shift(), signal);
+    if (mishap === 'replayed' && pushes.length > 0) await api.push(pushes.shift());
     if (mishap === 'lostAnswer') throw cut();
-    if (mishap === 'slow') await hold(signal);
+    if (mishap === 'slow') await hold(options.signal);
     return answer;
   };
 
-  return Object.assign(network, { push: through('push'), pull: through('pull') });
+  return Object.assign(network, {
+    timeoutMs: api.timeoutMs,
+    push: through('push'),
+    pull: through('pull'),
+  });
 }

@@ -1,0 +1,24 @@
+/** Makes one action of others. It is saved in one transaction, and taken back by one Undo. */
+import { NO_CHANGE } from '@/domain/plan';
+
+import type { Action } from '../localCopy';
+
+/** Each action sees what the ones before it wrote. */
+export const inTurn =
+  (actions: Action[]): Action =>
+  async ({ run }) => {
+    for (const action of actions) await run(action);
+    return NO_CHANGE;
+  };
+
+export const onEach = (ids: string[], action: (id: string) => Action) =>
+  inTurn(ids.map((id) => action(id)));
+
+/** For a form that opened on `seen`: a text that another device has changed since is kept. */
+export const editedFrom =
+  (seen: object, action: Action): Action =>
+  async (context) => {
+    const plan = await action(context);
+    const rows = plan.rows.map((change) => ('set' in change ? { ...change, seen } : change));
+    return { ...plan, rows };
+  };

@@ -1,0 +1,67 @@
+/**
+ * Rows merge one by one, which can leave them at odds with each other. Every device puts that right
+ * in the same way, and sends the result.
+ */
+import { sql, type SqlBool } from 'kysely';
+
+import { repair } from '@/domain/edits';
+import { agreeWithHistory } from '@/domain/historyRepair';
+import type { AnyRow, SubmissionEvent, TableName, TableRow } from '@/domain/rows';
+import { fieldTime } from '@/domain/stamps';
+
+import { listOf, loadRows } from './storedRows';
+import type { Db } from './tables';
+import { storeAndSend, type Transaction } from './transaction';
+import { mergeTwinLabels } from './twinLabels';
+
+const editedSinceDelete = sql<SqlBool>`deleted and fieldUpdatedAt is not null
+  and updatedAt > coalesce(fieldUpdatedAt ->> 'deleted', createdAt)`;
+
+const revived = (table: TableName, rows: AnyRow[]) =>
+  rows.map((row) => ({ table, row: repair(table, row, { deleted: false }) }) as TableRow);
+
+/** What was deleted with a row has that deletion's stamp, and comes back with it. */
+function deletedWith(table: TableName, parents: AnyRow[], reference: string) {
+  const deletions = parents.map((row) => `${row.id} ${fieldTime(table, row, 'deleted')}`);
+  return sql<SqlBool>`${sql.ref(reference)} in ${listOf(parents.map(({ id }) => id))}
+    and ${sql.ref(reference)} || ' ' || (fieldUpdatedAt ->> 'deleted') in ${listOf(deletions)}`;
+}
+
+async function deletedRowsThatLive(db: Db): Promise<TableRow[]> {
+  const tracks = await loadRows(db, 'tracks', editedSinceDelete);
+  const children = sql<SqlBool>`deleted
+    and (${editedSinceDelete} or ${deletedWith('tracks', tracks, 'trackId')})`;
+  const pitches = await loadRows(db, 'submissions', children);
+  const events = sql<SqlBool>`deleted and ${deletedWith('submissions', pitches, 'submissionId')}`;
+  const labels = sql<SqlBool>`${editedSinceDelete} and mergedInto is null`;
+  return [
+    ...revived('tracks', tracks),
+    ...revived('versions', await loadRows(db, 'versions', children)),
+    ...revived('labels', await loadRows(db, 'labels', labels)),
+    ...revived('submissions', pitches),
+    ...revived('events', pitches.length > 0 ? await loadRows(db, 'events', events) : []),
+  ];
+}
+
+/** Written to the letter as in the partial index, so that SQLite uses it. */
+const mayBeAtOdds = sql`(select submissionId from events
+  where (deleted and type <> 'created') or field = 'respondedAt')`;
+
+async function pitchesAtOddsWithHistory(db: Db): Promise<TableRow[]> {
+  const pitches = await loadRows(db, 'submissions', sql`not deleted and id in ${mayBeAtOdds}`);
+  if (pitches.length === 0) return [];
+  const histories = new Map<string, SubmissionEvent[]>(pitches.map(({ id }) => [id, []]));
+  for (const event of await loadRows(db, 'events', sql`submissionId in ${mayBeAtOdds}`)) {
+    histories.get(event.submissionId)?.push(event);
+  }
+  return pitches.flatMap((pitch) => {
+    const row = agreeWithHistory(pitch, histories.get(pitch.id) ?? []);
+    return row === pitch ? [] : [{ table: 'submissions', row } as const];
+  });
+}
+
+export async function repairCopy(transaction: Transaction): Promise<void> {
+  await storeAndSend(transaction, await deletedRowsThatLive(transaction.db));
+  await mergeTwinLabels(transaction);
+  await storeAndSend(transaction, await pitchesAtOddsWithHistory(transaction.db));
+}
