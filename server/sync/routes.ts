@@ -3,6 +3,7 @@ import { constants } from 'node:zlib';
 
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import pLimit from 'p-limit';
 
 import {
   PAGE_LIMITS,
@@ -22,6 +23,9 @@ import { waitForNews } from './wait';
 import { formatCount, HttpError } from '../http/errors';
 import { paceLargeBodies } from '../http/pacing';
 
+/** When thousands wake together, the rest queue here, and not ahead of pushes at the database. */
+const PULLS_AT_ONCE = 8;
+
 function knownCheckpoints({ headers }: FastifyRequest): string[] {
   const list = headers[SYNC_HEADERS.known]?.toString();
   return list ? list.split(',').map((checkpoint) => checkpoint.trim()) : [];
@@ -35,6 +39,7 @@ function tellStanding(reply: FastifyReply, { checkpoint, lost }: Standing) {
 export const syncRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, context) => {
   const { MAX_PUSH_BYTES, MAX_PUSH_ITEMS } = context.settings;
   const checkSession = sessionChecker(context, app.log);
+  const inTurn = pLimit(PULLS_AT_ONCE);
 
   // Devices set their clocks by this header.
   app.addHook('onSend', (_request, reply, _payload, done) => {
@@ -58,7 +63,7 @@ export const syncRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, cont
     const afterWait =
       seconds !== undefined &&
       (await waitForNews(context, checkSession, { caller, pull, seconds, response: reply.raw }));
-    const { page, ...standing } = await pullPage(context.db, afterWait || caller, pull);
+    const { page, ...standing } = await inTurn(pullPage, context.db, afterWait || caller, pull);
     tellStanding(reply, standing);
     if (afterWait) reply.header(SYNC_HEADERS.waited, 'true');
     return reply.type('application/json; charset=utf-8').send(page);
