@@ -30,6 +30,9 @@
       [inert] {
         visibility: hidden;
       }
+      [data-visible] {
+        visibility: visible;
+      }
     </style>
   </head>
   <body>

@@ -15,9 +15,9 @@ import { forgetSecret, keepSecret, readSecret } from '@/lib/secrets';
 import { serverUrl } from '@/lib/serverUrl';
 import { useAccountStore } from '@/store/account';
 import { clearNotice, showNotice } from '@/store/notices';
-import { closePitchSheet } from '@/store/pitchSheet';
 import { readCache, readOptions } from '@/store/readCache';
 import { useSyncStatus } from '@/store/syncStatus';
+import { useTappedPitch } from '@/store/tappedPitch';
 import { startSync } from '@/sync/loop';
 import type { SyncStatus } from '@/sync/status';
 
@@ -75,7 +75,7 @@ export async function closeAccount({ keepUnsent }: { keepUnsent: boolean }) {
   await forgetSecret(SESSION);
   useAccountStore.setState({ account: null });
   clearNotice();
-  closePitchSheet();
+  useTappedPitch.setState({ pitch: undefined });
   await account.sync.stop();
   await readCache.cancelQueries();
   readCache.clear();

@@ -1,4 +1,4 @@
-/** The root: starts the app, guards the routes, and hosts the sheets and messages. */
+/** The root: starts the app, guards the routes, and hosts the questions and messages. */
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
@@ -12,9 +12,9 @@ import { startApp } from '@/account/open';
 import { AppFrame } from '@/components/account/AppFrame';
 import { Failure, Interruption } from '@/components/account/Interruption';
 import { SyncBanner } from '@/components/account/SyncBanner';
-import { PitchSheetHost } from '@/components/pitches/PitchSheetHost';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { NoticeHost } from '@/components/ui/NoticeHost';
+import { frameRoute } from '@/components/ui/RouteFrame';
 import { useDeviceEvents } from '@/hooks/lifecycle';
 import { useReminders } from '@/hooks/reminders';
 import { t } from '@/i18n';
@@ -25,6 +25,11 @@ import { readCache } from '@/store/readCache';
 void SplashScreen.preventAutoHideAsync();
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, ...Ionicons.font };
+
+const SHEETS = ['track', 'version', 'label', 'pitch', 'follow-up-days', 'action'];
+
+/** A sheet draws and animates itself above the stack. iOS would put an uncontained modal over it. */
+const OVER_THE_SCREEN = { presentation: 'containedTransparentModal', animation: 'none' } as const;
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => SplashScreen.hide(), []);
@@ -47,13 +52,19 @@ function Routes() {
   return (
     <>
       <SyncBanner>
-        <Stack screenOptions={{ headerShown: false, presentation: stackPresentation }}>
+        <Stack
+          screenLayout={frameRoute}
+          screenOptions={{ headerShown: false, presentation: stackPresentation }}
+        >
           <Stack.Protected guard={signedIn}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="log" options={{ animation: 'slide_from_bottom' }} />
             <Stack.Screen name="pitch/[id]" />
             <Stack.Screen name="track/[id]" />
             <Stack.Screen name="label/[id]" />
+            {SHEETS.map((name) => (
+              <Stack.Screen key={name} name={`sheet/${name}`} options={OVER_THE_SCREEN} />
+            ))}
           </Stack.Protected>
           <Stack.Protected guard={!signedIn}>
             <Stack.Screen name="sign-in" />
@@ -62,7 +73,6 @@ function Routes() {
         </Stack>
       </SyncBanner>
       <NoticeHost />
-      <PitchSheetHost />
       <ConfirmHost />
       <Reminders />
     </>

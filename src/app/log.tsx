@@ -1,14 +1,13 @@
 /** Quick log: any tracks to any labels, in one save. */
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 
-import { goBack, type LogStart } from '@/commands/navigation';
+import type { LogStart } from '@/commands/navigation';
 import { LogFooter } from '@/components/log/LogFooter';
 import { LogList } from '@/components/log/LogList';
 import { CloseBar } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/Screen';
 import { logPitches } from '@/db/actions/logPitches';
-import { useLeaveGuard } from '@/hooks/forms';
+import { useFormExit } from '@/hooks/formExit';
 import { useQuickLog } from '@/hooks/quickLog';
 import { useSave } from '@/hooks/save';
 import { t } from '@/i18n';
@@ -18,8 +17,7 @@ export default function QuickLogRoute() {
   const log = useQuickLog(useLocalSearchParams<LogStart>());
   const { toLog, count } = log;
   const { save, allowAnother, problem } = useSave();
-  const [saved, setSaved] = useState(false);
-  const liftGuard = useLeaveGuard(log.unsaved && !saved);
+  const { close, closeSaved } = useFormExit('/', log.unsaved);
 
   async function saveAll() {
     const done = t('{{count}} pitches logged', { count });
@@ -29,10 +27,7 @@ export default function QuickLogRoute() {
   }
 
   async function saveAndClose() {
-    if (!(await saveAll())) return;
-    setSaved(true);
-    liftGuard();
-    goBack();
+    if (await saveAll()) closeSaved();
   }
 
   async function saveAndAdd() {
@@ -43,7 +38,7 @@ export default function QuickLogRoute() {
 
   return (
     <Screen
-      header={<CloseBar title={t('Log pitch')} onClose={goBack} />}
+      header={<CloseBar title={t('Log pitch')} onClose={close} />}
       footer={
         <LogFooter log={log} failure={problem} onSave={saveAndClose} onSaveAndAdd={saveAndAdd} />
       }

@@ -2,7 +2,6 @@
 import { undo, type Action } from '@/db/localCopy';
 import type { Receipt } from '@/domain/applyPlan';
 import { Refusal } from '@/domain/phrase';
-import type { TableName } from '@/domain/rows';
 import { say, t } from '@/i18n';
 import { currentAccount } from '@/store/account';
 import { showNotice } from '@/store/notices';
@@ -31,7 +30,3 @@ export async function commit(action: Action, undoMessage?: string): Promise<bool
     return false;
   }
 }
-
-/** The id of the row that an action created in `table`. */
-export const createdId = (receipt: Receipt, table: TableName) =>
-  receipt.find((row) => row.table === table)?.id ?? '';

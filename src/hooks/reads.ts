@@ -1,12 +1,13 @@
 /** Reads of the local copy, by their names in its catalogue. Each follows the changes to its tables. */
 import { hashKey, keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { use, useState } from 'react';
 
 import type { AnswerOf, ArgumentsOf, ReadName } from '@/db/reads/catalogue';
 import { FIRST_ROWS } from '@/db/reads/firstRows';
 import { useAccountStore } from '@/store/account';
 import { readOptions } from '@/store/readCache';
+
+import { InSight } from './inSight';
 
 export const useDb = () => useAccountStore(({ account }) => account?.copy.db);
 
@@ -20,7 +21,7 @@ function useReadQuery<Name extends ReadName>(
   return useQuery({
     ...readOptions(useDb(), name, args),
     // A screen out of sight makes its first read, so that it is ready. Others wait for its return.
-    enabled: useIsFocused() || isUnread,
+    enabled: use(InSight) || isUnread,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }
@@ -31,6 +32,14 @@ export const useRead = <Name extends ReadName>(
   args: ArgumentsOf<Name> | null,
   { keepPrevious = false } = {},
 ): AnswerOf<Name> | undefined => useReadQuery(name, args, keepPrevious).data;
+
+/** For a form: the first answer that is up to date, whatever becomes of its rows afterwards. */
+export function useReadOnce<Name extends ReadName>(name: Name, args: ArgumentsOf<Name> | null) {
+  const [first, setFirst] = useState<AnswerOf<Name>>();
+  const { data, isStale } = useReadQuery(name, first === undefined ? args : null, false);
+  if (first === undefined && data !== undefined && !isStale) setFirst(data);
+  return first;
+}
 
 type ListName = 'labels' | 'labelChoices' | 'tracks' | 'trackChoices' | 'pitches' | 'due';
 type FilterOf<Name extends ListName> = NonNullable<ArgumentsOf<Name>[0]>;

@@ -4,3 +4,5 @@
  */
 
 export const stackPresentation = 'transparentModal';
+
+export const staysVisible = { dataSet: { visible: '' } };

@@ -2,8 +2,8 @@
 import { useState } from 'react';
 
 import { showLabel } from '@/commands/navigation';
+import { showLabelForm } from '@/commands/sheets';
 import { FavouriteStar } from '@/components/labels/FavouriteStar';
-import { LabelFormSheet } from '@/components/labels/LabelFormSheet';
 import { LabelCircle } from '@/components/ui/Artwork';
 import { PillButton } from '@/components/ui/buttons';
 import { TabTitle } from '@/components/ui/headers';
@@ -17,10 +17,9 @@ import { METHOD_NAMES, pitchCount } from '@/i18n/terms';
 
 export default function LabelsRoute() {
   const [query, setQuery] = useState('');
-  const [adding, setAdding] = useState(false);
   const { rows, readFor, loadMore } = useLabels(query);
   const any = useHasLabels();
-  const add = { label: t('Add label'), onPress: () => setAdding(true) };
+  const add = { label: t('Add label'), onPress: () => showLabelForm({}) };
 
   const header = (
     <>
@@ -57,7 +56,6 @@ export default function LabelsRoute() {
           />
         )}
       />
-      {adding && <LabelFormSheet onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

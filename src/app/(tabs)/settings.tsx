@@ -3,12 +3,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { restoreFromFile, shareBackup } from '@/account/backup';
 import { deleteAccount, signOut } from '@/account/session';
-import { FollowUpDaysRow } from '@/components/settings/FollowUpDaysRow';
+import { showFollowUpDaysForm } from '@/commands/sheets';
 import { ReminderRows } from '@/components/settings/ReminderRows';
 import { SyncRows } from '@/components/settings/SyncRows';
 import { TaskRow } from '@/components/settings/TaskRow';
 import { Card, SectionTitle } from '@/components/ui/blocks';
 import { TabTitle } from '@/components/ui/headers';
+import { MenuRow } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
 import { useProfile } from '@/hooks/profile';
 import { t } from '@/i18n';
@@ -22,7 +23,12 @@ export default function SettingsRoute() {
         <SectionTitle small title={t('Follow-ups')} />
         {profile && (
           <Card>
-            <FollowUpDaysRow days={profile.defaultFollowUpDays} />
+            <MenuRow
+              icon="calendar-outline"
+              label={t('Default follow-up days')}
+              detail={t('{{count}} days', { count: profile.defaultFollowUpDays })}
+              onPress={showFollowUpDaysForm}
+            />
             <ReminderRows profile={profile} />
           </Card>
         )}

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 
 import { showTrack } from '@/commands/navigation';
-import { TrackFormSheet } from '@/components/tracks/TrackFormSheet';
+import { showTrackForm } from '@/commands/sheets';
 import { TrackArtwork } from '@/components/ui/Artwork';
 import { PillButton } from '@/components/ui/buttons';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
@@ -19,12 +19,11 @@ export default function TracksRoute() {
   const kinds = useTrackKinds();
   const [query, setQuery] = useState('');
   const [wantsArchived, setWantsArchived] = useState(false);
-  const [adding, setAdding] = useState(false);
   const anyArchived = !!kinds?.anyArchived;
   const any = anyArchived || !!kinds?.anyActive;
   const showArchived = wantsArchived && anyArchived;
   const { rows, readFor, loadMore } = useTracks(query, showArchived);
-  const add = { label: t('Add track'), onPress: () => setAdding(true) };
+  const add = { label: t('Add track'), onPress: () => showTrackForm({}, showTrack) };
 
   const header = (
     <>
@@ -75,7 +74,6 @@ export default function TracksRoute() {
           />
         )}
       />
-      {adding && <TrackFormSheet onAdded={showTrack} onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

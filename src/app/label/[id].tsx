@@ -1,10 +1,9 @@
 /** A label: how to reach it, and the pitches sent to it. */
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 
 import { goBack, showQuickLog } from '@/commands/navigation';
+import { showLabelForm } from '@/commands/sheets';
 import { commit } from '@/commands/writes';
-import { LabelFormSheet } from '@/components/labels/LabelFormSheet';
 import { LinkCard } from '@/components/links/LinkCard';
 import { PitchRow } from '@/components/pitches/PitchRow';
 import { LabelCircle } from '@/components/ui/Artwork';
@@ -23,7 +22,6 @@ export default function LabelRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const label = useLabel(id);
   const { rows, loadMore } = usePitches({ labelId: id });
-  const [editing, setEditing] = useState(false);
   if (!label) return <AbsentPage row={label} title={t('This label is not here')} />;
 
   const { name, pitchCount: count, preferredMethod, followUpDays } = label;
@@ -42,7 +40,7 @@ export default function LabelRoute() {
       body: `${t('It is part of {{count}} pitches, whose history needs it.', { count })} ${t('You can rename it instead.')}`,
       yes: t('Rename'),
     });
-    setEditing(rename);
+    if (rename) showLabelForm({ id });
   }
 
   return (
@@ -51,7 +49,7 @@ export default function LabelRoute() {
       colourId={id}
       collapseAt={150}
       menu={[
-        { icon: 'create-outline', label: t('Edit label'), onPress: () => setEditing(true) },
+        { icon: 'create-outline', label: t('Edit label'), onPress: () => showLabelForm({ id }) },
         { icon: 'trash-outline', tone: 'error', label: t('Delete label'), onPress: remove },
       ]}
       data={rows}
@@ -70,7 +68,6 @@ export default function LabelRoute() {
       <Fact name={t('Contact note')} value={label.contactNote} />
       {label.submissionUrl && <LinkCard url={label.submissionUrl} of={name} />}
       <SectionTitle title={t('Pitches')} />
-      {editing && <LabelFormSheet label={label} onClose={() => setEditing(false)} />}
     </HeroPage>
   );
 }

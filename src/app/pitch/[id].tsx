@@ -1,13 +1,12 @@
 /** A pitch: how it stands, the link as it was sent, and its history. */
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 
 import { goBack } from '@/commands/navigation';
+import { showPitchForm } from '@/commands/sheets';
 import { commit } from '@/commands/writes';
 import { LinkCard } from '@/components/links/LinkCard';
 import { Holders } from '@/components/pitches/Holders';
 import { OldLinkNotice } from '@/components/pitches/OldLinkNotice';
-import { PitchFormSheet } from '@/components/pitches/PitchFormSheet';
 import { PitchOverview } from '@/components/pitches/PitchOverview';
 import { PitchRow } from '@/components/pitches/PitchRow';
 import { Timeline } from '@/components/pitches/Timeline';
@@ -22,7 +21,6 @@ import { askToConfirm } from '@/store/confirm';
 export default function PitchRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const detail = usePitchDetail(id);
-  const [editing, setEditing] = useState(false);
   if (!detail) return <AbsentPage row={detail} title={t('This pitch is not here')} />;
 
   const { pitch, history, alsoSent, sameVersion, labels } = detail;
@@ -45,7 +43,7 @@ export default function PitchRoute() {
       colourId={pitch.trackId}
       collapseAt={24}
       menu={[
-        { icon: 'create-outline', label: t('Edit pitch'), onPress: () => setEditing(true) },
+        { icon: 'create-outline', label: t('Edit pitch'), onPress: () => showPitchForm(id) },
         { icon: 'trash-outline', tone: 'error', label: t('Delete pitch'), onPress: remove },
       ]}
       data={alsoSent}
@@ -66,7 +64,6 @@ export default function PitchRoute() {
       {alsoSent.length > 0 && (
         <SectionTitle title={t('Also sent to {{name}}', { name: labelName })} />
       )}
-      {editing && <PitchFormSheet pitch={pitch} onClose={() => setEditing(false)} />}
     </HeroPage>
   );
 }

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { showQuickLog } from '@/commands/navigation';
+import { showTrackForm } from '@/commands/sheets';
 import { PitchRow } from '@/components/pitches/PitchRow';
 import { confirmTrackDelete, setArchived } from '@/components/tracks/trackActions';
-import { TrackFormSheet } from '@/components/tracks/TrackFormSheet';
 import { VersionList } from '@/components/tracks/VersionList';
 import { LABEL_CIRCLE_SIZE, LabelCircle, TrackArtwork } from '@/components/ui/Artwork';
 import { Fact, SectionTitle } from '@/components/ui/blocks';
@@ -23,7 +23,6 @@ export default function TrackRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const detail = useTrackDetail(id);
   const [selectedId, setSelectedId] = useState<string>();
-  const [editing, setEditing] = useState(false);
   if (!detail) return <AbsentPage row={detail} title={t('This track is not here')} />;
 
   const { track, versions, pitches } = detail;
@@ -44,7 +43,7 @@ export default function TrackRoute() {
       colourId={id}
       collapseAt={190}
       menu={[
-        { icon: 'create-outline', label: t('Edit track'), onPress: () => setEditing(true) },
+        { icon: 'create-outline', label: t('Edit track'), onPress: () => showTrackForm({ id }) },
         {
           icon: 'archive-outline',
           label: track.archived ? t('Unarchive track') : t('Archive track'),
@@ -93,7 +92,6 @@ export default function TrackRoute() {
           )
         }
       />
-      {editing && <TrackFormSheet track={track} onClose={() => setEditing(false)} />}
     </HeroPage>
   );
 }

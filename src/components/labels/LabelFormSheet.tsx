@@ -18,9 +18,9 @@ import { say, t } from '@/i18n';
 
 const PREFERENCES = [{ value: null, label: t('No preference') }, ...METHOD_CHOICES];
 
-export function LabelFormSheet({ label, onClose }: { label?: Label; onClose: () => void }) {
+export function LabelFormSheet({ label }: { label?: Label }) {
   const defaultDays = useDefaultDays();
-  const { form, onlyChanged } = useSchemaForm(labelForm, {
+  const { form, editing } = useSchemaForm(labelForm, {
     name: label?.name ?? '',
     preferredMethod: label?.preferredMethod ?? null,
     contactNote: label?.contactNote ?? '',
@@ -37,11 +37,11 @@ export function LabelFormSheet({ label, onClose }: { label?: Label; onClose: () 
   return (
     <FormSheet
       title={label ? t('Edit label') : t('Add label')}
+      home={label ? `/label/${label.id}` : '/labels'}
       form={form}
-      action={(values) => (label ? editLabel(label.id, onlyChanged(values)) : addLabel(values))}
+      action={label ? editing((changed) => editLabel(label.id, changed)) : addLabel}
       undoMessage={label ? t('Label edited') : t('Label added')}
       blocked={!!twin}
-      onClose={onClose}
     >
       <FormField
         control={control}

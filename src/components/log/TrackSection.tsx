@@ -2,9 +2,8 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TrackFormSheet } from '@/components/tracks/TrackFormSheet';
+import { showTrackForm, showVersionForm } from '@/commands/sheets';
 import { TrackPicker } from '@/components/tracks/TrackPicker';
-import { VersionFormSheet } from '@/components/tracks/VersionFormSheet';
 import { SectionTitle } from '@/components/ui/blocks';
 import { TextButton } from '@/components/ui/buttons';
 import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
@@ -18,8 +17,6 @@ import { space } from '@/theme/tokens';
 import { TrackTile } from './TrackTile';
 import { VersionChoice } from './VersionChoice';
 
-type OpenSheet = { kind: 'all' | 'track' } | { kind: 'version'; trackId: string } | null;
-
 interface Props extends Pick<QuickLog, 'picks' | 'toggleTrack' | 'pickVersion'> {
   recent: TrackChoice[];
   tracks: QuickLog['draft']['tracks'];
@@ -28,8 +25,7 @@ interface Props extends Pick<QuickLog, 'picks' | 'toggleTrack' | 'pickVersion'> 
 export function TrackSection({ recent, tracks, picks, toggleTrack, pickVersion }: Props) {
   const search = useRef<SearchBoxHandle>(null);
   const [query, setQuery] = useState('');
-  const [sheet, setSheet] = useState<OpenSheet>(null);
-  const close = () => setSheet(null);
+  const [showingAll, setShowingAll] = useState(false);
   const ticked = Object.keys(tracks);
 
   // A tile that was shown once keeps its place, whatever is ticked, added or synced later.
@@ -50,6 +46,15 @@ export function TrackSection({ recent, tracks, picks, toggleTrack, pickVersion }
   const pickOf = (id: string) => picks.find(({ track }) => track.id === id);
   const hasMore = recent.length > RECENT_TRACKS;
 
+  const addVersion = (trackId: string) =>
+    showVersionForm({ trackId }, (versionId) => pickVersion(trackId, versionId));
+  const addTrack = () =>
+    showTrackForm(tiles.length === 0 ? { title: query } : {}, (trackId) => {
+      search.current?.clear();
+      pickVersion(trackId, null);
+      addVersion(trackId);
+    });
+
   return (
     <View>
       <SectionTitle
@@ -57,10 +62,8 @@ export function TrackSection({ recent, tracks, picks, toggleTrack, pickVersion }
         title={t('Tracks')}
         action={
           <>
-            <TextButton label={t('Add track')} onPress={() => setSheet({ kind: 'track' })} />
-            {hasMore && (
-              <TextButton label={t('All tracks')} onPress={() => setSheet({ kind: 'all' })} />
-            )}
+            <TextButton label={t('Add track')} onPress={addTrack} />
+            {hasMore && <TextButton label={t('All tracks')} onPress={() => setShowingAll(true)} />}
           </>
         }
       />
@@ -86,35 +89,16 @@ export function TrackSection({ recent, tracks, picks, toggleTrack, pickVersion }
           key={pick.track.id}
           pick={pick}
           onPick={(versionId) => pickVersion(pick.track.id, versionId)}
-          onAdd={() => setSheet({ kind: 'version', trackId: pick.track.id })}
+          onAdd={() => addVersion(pick.track.id)}
         />
       ))}
 
-      {sheet?.kind === 'all' && (
+      {showingAll && (
         <TrackPicker
           title={t('All tracks')}
           chosenIds={ticked}
           onPick={({ id }) => toggleTrack(id)}
-          onClose={close}
-        />
-      )}
-      {sheet?.kind === 'track' && (
-        <TrackFormSheet
-          title={tiles.length === 0 ? query : ''}
-          onClose={close}
-          onAdded={(trackId) => {
-            search.current?.clear();
-            pickVersion(trackId, null);
-            setSheet({ kind: 'version', trackId });
-          }}
-        />
-      )}
-      {sheet?.kind === 'version' && (
-        <VersionFormSheet
-          trackId={sheet.trackId}
-          siblings={pickOf(sheet.trackId)?.versions ?? []}
-          onAdded={(versionId) => pickVersion(sheet.trackId, versionId)}
-          onClose={close}
+          onClose={() => setShowingAll(false)}
         />
       )}
     </View>

@@ -4,27 +4,24 @@ import { Fact } from '@/components/ui/blocks';
 import { MenuRow } from '@/components/ui/MenuSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Pitch } from '@/domain/pitchState';
+import { useFormExit } from '@/hooks/formExit';
 import { useLabel } from '@/hooks/labels';
 import { t } from '@/i18n';
-import { closePitchSheet, openPitchSheet } from '@/store/pitchSheet';
 
 import { PitchSheetHeader } from './PitchSheetHeader';
 
-export function ChaseSheet({ pitch }: { pitch: Pitch }) {
+export function ChaseSheet({ pitch, onFollowedUp }: { pitch: Pitch; onFollowedUp: () => void }) {
   const label = useLabel(pitch.labelId);
+  const { close } = useFormExit(`/pitch/${pitch.id}`, false);
   return (
     <Sheet
       title={t('More actions')}
-      header={<PitchSheetHeader pitch={pitch} onClose={closePitchSheet} />}
-      onClose={closePitchSheet}
+      header={<PitchSheetHeader pitch={pitch} onClose={close} />}
+      onClose={close}
     >
       <Fact name={t('Contact note')} value={label?.contactNote} />
       {pitch.demoUrl && <LinkCard url={pitch.demoUrl} of={pitch.versionLabel} />}
-      <MenuRow
-        icon="arrow-redo-outline"
-        label={t('I followed up')}
-        onPress={() => openPitchSheet('followedUp', pitch)}
-      />
+      <MenuRow icon="arrow-redo-outline" label={t('I followed up')} onPress={onFollowedUp} />
     </Sheet>
   );
 }

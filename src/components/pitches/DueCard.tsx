@@ -2,6 +2,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { showPitch } from '@/commands/navigation';
+import { showPitchAction } from '@/commands/sheets';
 import { Card } from '@/components/ui/blocks';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { useLargeText } from '@/components/ui/largeText';
@@ -10,7 +11,6 @@ import { daysBetween } from '@/domain/days';
 import type { Pitch } from '@/domain/pitchState';
 import { dotted, t } from '@/i18n';
 import { STATUS_NAMES, trackAndVersion } from '@/i18n/terms';
-import { openPitchSheet } from '@/store/pitchSheet';
 import { useToday } from '@/store/today';
 
 import { PitchArtwork } from './PitchRow';
@@ -30,7 +30,7 @@ export function DueCard({ pitch, overdue }: { pitch: Pitch; overdue: boolean }) 
       icon="ellipsis-horizontal"
       label=""
       name={t('More actions')}
-      onPress={() => openPitchSheet('chase', pitch)}
+      onPress={() => showPitchAction('chase', pitch)}
     />
   );
   const badge = overdue && <Badge label={t('Overdue')} tone="warning" />;
@@ -48,8 +48,8 @@ export function DueCard({ pitch, overdue }: { pitch: Pitch; overdue: boolean }) 
         {(large || narrow) && <ChipWrap>{badge}</ChipWrap>}
       </Row>
       <ChipWrap>
-        <Chip label={t('Mark response')} onPress={() => openPitchSheet('response', pitch)} />
-        <Chip label={t('Postpone')} onPress={() => openPitchSheet('postpone', pitch)} />
+        <Chip label={t('Mark response')} onPress={() => showPitchAction('response', pitch)} />
+        <Chip label={t('Postpone')} onPress={() => showPitchAction('postpone', pitch)} />
         {!narrow && more}
       </ChipWrap>
     </Card>

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 
 import { showQuickLog } from '@/commands/navigation';
-import { VersionFormSheet } from '@/components/tracks/VersionFormSheet';
+import { showVersionForm } from '@/commands/sheets';
 import { Chip } from '@/components/ui/Chip';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import type { Pitch } from '@/domain/pitchState';
@@ -12,34 +12,27 @@ import { t } from '@/i18n';
 export function NewVersionChip({ pitch: { trackId, labelId, versionId } }: { pitch: Pitch }) {
   const versions = useVersions(trackId) ?? [];
   const others = versions.filter(({ id }) => id !== versionId);
-  const [step, setStep] = useState<'pick' | 'add' | null>(null);
+  const [picking, setPicking] = useState(false);
   const log = (id: string) => showQuickLog({ trackId, labelId, versionId: id });
+  const add = () => showVersionForm({ trackId }, log);
   return (
     <>
       <Chip
         label={t('Log new version')}
-        onPress={() => setStep(versions.length === 1 ? 'add' : 'pick')}
+        onPress={() => (versions.length === 1 ? add() : setPicking(true))}
       />
-      {step === 'pick' && (
+      {picking && (
         <MenuSheet
           title={t('Log new version')}
-          onClose={() => setStep(null)}
+          onClose={() => setPicking(false)}
           items={[
-            { icon: 'add', label: t('Add version'), onPress: () => setStep('add') },
+            { icon: 'add', label: t('Add version'), onPress: add },
             ...others.map(({ id, label }) => ({
               icon: 'musical-note' as const,
               label,
               onPress: () => log(id),
             })),
           ]}
-        />
-      )}
-      {step === 'add' && (
-        <VersionFormSheet
-          trackId={trackId}
-          siblings={versions}
-          onAdded={log}
-          onClose={() => setStep(null)}
         />
       )}
     </>

@@ -9,15 +9,13 @@ import { markFollowedUp, reopenPitch } from '@/db/actions/pitches';
 import { laterDay, plusDays, type Day } from '@/domain/days';
 import { noteForm } from '@/domain/forms';
 import { nextFollowUpProblem } from '@/domain/pitchDates';
-import type { Pitch } from '@/domain/pitchState';
 import { shortened } from '@/domain/text';
 import { useSchemaForm } from '@/hooks/forms';
 import { useLabel } from '@/hooks/labels';
 import { useDefaultDays } from '@/hooks/profile';
-import { useSentTogether } from '@/hooks/sentTogether';
+import { sentTogether, type SheetPitches } from '@/hooks/sentTogether';
 import { dotted, t } from '@/i18n';
 import { trackAndVersion } from '@/i18n/terms';
-import { closePitchSheet } from '@/store/pitchSheet';
 import { useToday } from '@/store/today';
 
 import { FollowUpField } from './dateFields';
@@ -30,16 +28,18 @@ const KINDS = {
 
 interface Props {
   kind: keyof typeof KINDS;
-  pitch: Pitch;
+  pitches: SheetPitches;
+  /** What was typed in the sheet that led here. */
   note: string;
 }
 
-export function NextFollowUpSheet({ kind, pitch, note }: Props) {
+export function NextFollowUpSheet({ kind, pitches, note }: Props) {
+  const { pitch } = pitches;
   const { title, done, action } = KINDS[kind];
   const today = useToday();
   const defaultDays = useDefaultDays();
   const label = useLabel(pitch.labelId);
-  const together = useSentTogether(pitch);
+  const together = sentTogether(pitches);
   const { form } = useSchemaForm(noteForm, { note });
   const [chosen, setChosen] = useState<Day | null>(null);
   const next =
@@ -48,12 +48,12 @@ export function NextFollowUpSheet({ kind, pitch, note }: Props) {
   return (
     <FormSheet
       title={title}
+      home={`/pitch/${pitch.id}`}
       form={form}
       action={(values) => together.action((id) => action(id, next, values.note))}
       undoMessage={together.message(done)}
       blocked={label === undefined}
       carriesInput={note !== ''}
-      onClose={closePitchSheet}
     >
       <Words tone="textSoft">
         {dotted(

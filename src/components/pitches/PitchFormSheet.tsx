@@ -22,14 +22,11 @@ import { MethodChip } from './MethodChip';
 
 const CHOICES = ['versionId', 'method', 'sentDate', 'followUpDate', 'respondedAt'] as const;
 
-export function PitchFormSheet({ pitch, onClose }: { pitch: Pitch; onClose: () => void }) {
+export function PitchFormSheet({ pitch }: { pitch: Pitch }) {
   const today = useToday();
   const versions = useVersions(pitch.trackId) ?? [];
-  const [opened] = useState(() => ({
-    ...pitchForm.parse({ ...pitch, note: '' }),
-    note: pitch.note ?? '',
-  }));
-  const { form, onlyChanged } = useSchemaForm(pitchForm, opened);
+  const opened = { ...pitchForm.parse({ ...pitch, note: '' }), note: pitch.note ?? '' };
+  const { form, editing } = useSchemaForm(pitchForm, opened);
   const [versionId, method, sentDate, followUpDate, respondedAt] = useWatch({
     control: form.control,
     name: CHOICES,
@@ -47,11 +44,11 @@ export function PitchFormSheet({ pitch, onClose }: { pitch: Pitch; onClose: () =
     <>
       <FormSheet
         title={t('Edit pitch')}
+        home={`/pitch/${pitch.id}`}
         form={form}
-        action={(values) => editPitch(pitch.id, onlyChanged(values))}
+        action={editing((changed) => editPitch(pitch.id, changed))}
         undoMessage={t('Pitch edited')}
         blocked={problems.length > 0}
-        onClose={onClose}
       >
         <FieldFrame label={t('Version, label and method')}>
           <ChipWrap>

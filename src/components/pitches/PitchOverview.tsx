@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { showLabel, showTrack } from '@/commands/navigation';
+import { showPitchAction } from '@/commands/sheets';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { useLargeText } from '@/components/ui/largeText';
 import { Tappable } from '@/components/ui/Tappable';
@@ -11,7 +12,6 @@ import { useDefaultDays } from '@/hooks/profile';
 import { dotted, t } from '@/i18n';
 import { dayInSentence } from '@/i18n/dates';
 import { BY_METHOD } from '@/i18n/terms';
-import { openPitchSheet } from '@/store/pitchSheet';
 import { useToday } from '@/store/today';
 import { space } from '@/theme/tokens';
 
@@ -55,17 +55,21 @@ export function PitchOverview({ pitch }: { pitch: Pitch }) {
         </Words>
       </View>
       <ChipWrap>
-        <Chip filled label={t('Mark response')} onPress={() => openPitchSheet('response', pitch)} />
+        <Chip
+          filled
+          label={t('Mark response')}
+          onPress={() => showPitchAction('response', pitch)}
+        />
         {isOpen(pitch) ? (
           <>
             <Chip
               label={due ? t('Postpone') : t('Set follow-up')}
-              onPress={() => openPitchSheet('postpone', pitch)}
+              onPress={() => showPitchAction('postpone', pitch)}
             />
-            <Chip label={t('I followed up')} onPress={() => openPitchSheet('followedUp', pitch)} />
+            <Chip label={t('I followed up')} onPress={() => showPitchAction('followedUp', pitch)} />
           </>
         ) : (
-          <Chip label={t('Reopen')} onPress={() => openPitchSheet('reopen', pitch)} />
+          <Chip label={t('Reopen')} onPress={() => showPitchAction('reopen', pitch)} />
         )}
         {pitch.status === 'interested' && <NewVersionChip pitch={pitch} />}
       </ChipWrap>

@@ -8,40 +8,41 @@ import { Sheet } from '@/components/ui/Sheet';
 import { postponePitch } from '@/db/actions/pitches';
 import type { Day } from '@/domain/days';
 import { nextFollowUpProblem } from '@/domain/pitchDates';
-import type { Pitch } from '@/domain/pitchState';
 import { POSTPONE_PRESETS, postponedBy } from '@/domain/responses';
+import { useFormExit } from '@/hooks/formExit';
 import { useDefaultDays } from '@/hooks/profile';
 import { useSave } from '@/hooks/save';
-import { useSentTogether } from '@/hooks/sentTogether';
+import { sentTogether, type SheetPitches } from '@/hooks/sentTogether';
 import { t } from '@/i18n';
 import { dayInSentence, longDay } from '@/i18n/dates';
-import { closePitchSheet } from '@/store/pitchSheet';
 import { useToday } from '@/store/today';
 
 import { PitchSheetHeader } from './PitchSheetHeader';
 import { SentTogetherSwitch } from './SentTogetherSwitch';
 
-export function PostponeSheet({ pitch }: { pitch: Pitch }) {
+export function PostponeSheet({ pitches }: { pitches: SheetPitches }) {
+  const { pitch } = pitches;
   const today = useToday();
   const defaultDays = useDefaultDays();
   const [choosing, setChoosing] = useState(false);
   const { save, problem } = useSave();
+  const { close } = useFormExit(`/pitch/${pitch.id}`, false);
   // One with a later date of its own would be brought forward.
-  const together = useSentTogether(pitch, (other) => other.followUpDate === pitch.followUpDate);
+  const together = sentTogether(pitches, (other) => other.followUpDate === pitch.followUpDate);
   const dayAfter = (days: number) => postponedBy(pitch, days, defaultDays, today);
 
   async function postpone(to: Day) {
     const done = t('Follow up {{day}}', { day: dayInSentence(to, today) });
     const action = together.action((id) => postponePitch(id, to));
-    if (await save(action, together.message(done))) closePitchSheet();
+    if (await save(action, together.message(done))) close();
   }
 
   return (
     <>
       <Sheet
         title={t('Postpone')}
-        header={<PitchSheetHeader pitch={pitch} onClose={closePitchSheet} />}
-        onClose={closePitchSheet}
+        header={<PitchSheetHeader pitch={pitch} onClose={close} />}
+        onClose={close}
       >
         <SentTogetherSwitch {...together} />
         <Hint text={problem} />

@@ -10,14 +10,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { markResponse } from '@/db/actions/pitches';
 import type { Day } from '@/domain/days';
 import { noteForm } from '@/domain/forms';
-import type { Pitch } from '@/domain/pitchState';
 import { RESPONSES, type ResponseStatus } from '@/domain/rows';
-import { useGuardedClose, useSchemaForm } from '@/hooks/forms';
+import { useFormExit } from '@/hooks/formExit';
+import { useSchemaForm } from '@/hooks/forms';
 import { useSave } from '@/hooks/save';
-import { useSentTogether } from '@/hooks/sentTogether';
+import { sentTogether, type SheetPitches } from '@/hooks/sentTogether';
 import { t } from '@/i18n';
 import { STATUS_NAMES } from '@/i18n/terms';
-import { closePitchSheet, openPitchSheet } from '@/store/pitchSheet';
 import { useToday } from '@/store/today';
 
 import { ReplyDateField } from './dateFields';
@@ -25,14 +24,20 @@ import { PitchSheetHeader } from './PitchSheetHeader';
 import { SentTogetherSwitch } from './SentTogetherSwitch';
 import { STATUS_LOOKS } from './StatusPill';
 
-export function ResponseSheet({ pitch }: { pitch: Pitch }) {
+interface Props {
+  pitches: SheetPitches;
+  onReopen: (note: string) => void;
+}
+
+export function ResponseSheet({ pitches, onReopen }: Props) {
+  const { pitch } = pitches;
   const today = useToday();
   const { form } = useSchemaForm(noteForm, { note: '' });
   const { isDirty } = useFormState({ control: form.control });
   const [onDate, setOnDate] = useState<Day | null>(null);
   const { save, problem } = useSave();
-  const together = useSentTogether(pitch);
-  const leave = useGuardedClose(isDirty, closePitchSheet);
+  const together = sentTogether(pitches);
+  const { close, closeSaved } = useFormExit(`/pitch/${pitch.id}`, isDirty);
 
   const mark = (status: ResponseStatus) =>
     form.handleSubmit(async ({ note }) => {
@@ -41,14 +46,14 @@ export function ResponseSheet({ pitch }: { pitch: Pitch }) {
           ? t('Note added')
           : t('{{label}}: {{status}}', { label: pitch.labelName, status: STATUS_NAMES[status] });
       const action = together.action((id) => markResponse(id, { status, note, onDate }));
-      if (await save(action, together.message(done))) closePitchSheet();
+      if (await save(action, together.message(done))) closeSaved();
     })();
 
   return (
     <Sheet
       title={t('Mark response')}
-      header={<PitchSheetHeader pitch={pitch} onClose={leave} />}
-      onClose={leave}
+      header={<PitchSheetHeader pitch={pitch} onClose={close} />}
+      onClose={close}
     >
       <FormField
         control={form.control}
@@ -75,7 +80,7 @@ export function ResponseSheet({ pitch }: { pitch: Pitch }) {
         <MenuRow
           icon="refresh"
           label={t('Reopen')}
-          onPress={() => openPitchSheet('reopen', pitch, form.getValues('note'))}
+          onPress={() => onReopen(form.getValues('note'))}
         />
       )}
     </Sheet>

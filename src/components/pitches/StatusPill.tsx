@@ -1,6 +1,7 @@
 /** A pitch's status, always as word and icon. Tapping it marks a response. */
 import { StyleSheet, View } from 'react-native';
 
+import { showPitchAction } from '@/commands/sheets';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Words, type Tone } from '@/components/ui/Words';
@@ -8,7 +9,6 @@ import type { Pitch } from '@/domain/pitchState';
 import type { Status } from '@/domain/rows';
 import { t } from '@/i18n';
 import { STATUS_NAMES } from '@/i18n/terms';
-import { openPitchSheet } from '@/store/pitchSheet';
 import { corner, palette, space } from '@/theme/tokens';
 
 export const STATUS_LOOKS: Record<Status, { icon: IconName; tone: Tone }> = {
@@ -33,7 +33,7 @@ export function StatusPill({ pitch }: { pitch: Pitch }) {
   return (
     <Tappable
       aria-label={t('{{status}}, mark response', { status })}
-      onPress={() => openPitchSheet('response', pitch)}
+      onPress={() => showPitchAction('response', pitch)}
     >
       <Badge label={status} {...STATUS_LOOKS[pitch.status]} />
     </Tappable>

@@ -1,7 +1,6 @@
 /** Adds or edits a track. */
 import { StyleSheet, View } from 'react-native';
 
-import { createdId } from '@/commands/writes';
 import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { addTrack, editTrack } from '@/db/actions/tracks';
@@ -15,12 +14,10 @@ interface Props {
   track?: Track;
   /** The title that a new track starts with. */
   title?: string;
-  onAdded?: (id: string) => void;
-  onClose: () => void;
 }
 
-export function TrackFormSheet({ track, title = '', onAdded, onClose }: Props) {
-  const { form, onlyChanged } = useSchemaForm(trackForm, {
+export function TrackFormSheet({ track, title = '' }: Props) {
+  const { form, editing } = useSchemaForm(trackForm, {
     title: track?.title ?? title,
     genre: track?.genre ?? '',
     bpm: String(track?.bpm ?? ''),
@@ -31,11 +28,11 @@ export function TrackFormSheet({ track, title = '', onAdded, onClose }: Props) {
   return (
     <FormSheet
       title={track ? t('Edit track') : t('Add track')}
+      home={track ? `/track/${track.id}` : '/tracks'}
       form={form}
-      action={(values) => (track ? editTrack(track.id, onlyChanged(values)) : addTrack(values))}
+      action={track ? editing((changed) => editTrack(track.id, changed)) : addTrack}
       undoMessage={track && t('Track edited')}
-      onSaved={(receipt) => onAdded?.(createdId(receipt, 'tracks'))}
-      onClose={onClose}
+      addsTo={track ? undefined : 'tracks'}
     >
       <FormField
         control={control}

@@ -1,5 +1,4 @@
 /** Adds or edits a version and its demo link. */
-import { createdId } from '@/commands/writes';
 import { LinkField } from '@/components/links/LinkField';
 import { Hint } from '@/components/ui/blocks';
 import { FormField, FormSwitch } from '@/components/ui/FormField';
@@ -17,8 +16,6 @@ interface Props {
   /** The track's versions. */
   siblings: Version[];
   version?: Version;
-  onAdded?: (id: string) => void;
-  onClose: () => void;
 }
 
 function SameLinkHint({ url, ownId }: { url: string; ownId?: string }) {
@@ -28,8 +25,8 @@ function SameLinkHint({ url, ownId }: { url: string; ownId?: string }) {
   return <Hint tone="warning" text={text} />;
 }
 
-export function VersionFormSheet({ trackId, siblings, version, onAdded, onClose }: Props) {
-  const { form, onlyChanged } = useSchemaForm(versionForm, {
+export function VersionFormSheet({ trackId, siblings, version }: Props) {
+  const { form, editing } = useSchemaForm(versionForm, {
     label: version?.label ?? nextVersionLabel(siblings.map(({ label }) => label)),
     demoUrl: version?.demoUrl ?? '',
     notes: version?.notes ?? '',
@@ -39,13 +36,15 @@ export function VersionFormSheet({ trackId, siblings, version, onAdded, onClose 
   return (
     <FormSheet
       title={version ? t('Edit version') : t('Add version')}
+      home={`/track/${trackId}`}
       form={form}
-      action={(values) =>
-        version ? editVersion(version.id, onlyChanged(values)) : addVersion(trackId, values)
+      action={
+        version
+          ? editing((changed) => editVersion(version.id, changed))
+          : (values) => addVersion(trackId, values)
       }
       undoMessage={version && t('Version edited')}
-      onSaved={(receipt) => onAdded?.(createdId(receipt, 'versions'))}
-      onClose={onClose}
+      addsTo={version ? undefined : 'versions'}
     >
       <FormField
         control={control}

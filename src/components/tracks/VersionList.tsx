@@ -2,17 +2,17 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { showVersionForm } from '@/commands/sheets';
 import { OldLinkNotice } from '@/components/pitches/OldLinkNotice';
 import { SectionTitle } from '@/components/ui/blocks';
 import { TextButton } from '@/components/ui/buttons';
 import { Words } from '@/components/ui/Words';
 import type { CountedVersion } from '@/db/reads/tracks';
 import type { Pitch } from '@/domain/pitchState';
-import type { Track, Version } from '@/domain/rows';
+import type { Track } from '@/domain/rows';
 import { currentVersionOf } from '@/domain/tracks';
 import { t } from '@/i18n';
 
-import { VersionFormSheet } from './VersionFormSheet';
 import { VersionRow } from './VersionRow';
 
 const FOLDED_COUNT = 4;
@@ -26,7 +26,6 @@ interface Props {
 }
 
 export function VersionList({ track, versions, pitches, selectedId, onSelect }: Props) {
-  const [form, setForm] = useState<{ version?: Version } | null>(null);
   const [unfolded, setUnfolded] = useState(false);
   const currentId = currentVersionOf(track, versions)?.id;
   const shown = versions.filter(
@@ -38,7 +37,12 @@ export function VersionList({ track, versions, pitches, selectedId, onSelect }: 
     <View>
       <SectionTitle
         title={t('Versions')}
-        action={<TextButton label={t('Add version')} onPress={() => setForm({})} />}
+        action={
+          <TextButton
+            label={t('Add version')}
+            onPress={() => showVersionForm({ trackId: track.id })}
+          />
+        }
       />
       {versions.length === 0 && (
         <Words tone="textSoft">{t('Add a version with its demo link to start pitching.')}</Words>
@@ -51,7 +55,6 @@ export function VersionList({ track, versions, pitches, selectedId, onSelect }: 
           current={version.id === currentId}
           selected={version.id === selectedId}
           onSelect={() => onSelect(version.id === selectedId ? undefined : version.id)}
-          onEdit={() => setForm({ version })}
         />
       ))}
       {(unfolded || shown.length < versions.length) && (
@@ -67,14 +70,6 @@ export function VersionList({ track, versions, pitches, selectedId, onSelect }: 
       {versions.map(({ id }) => (
         <OldLinkNotice key={id} pitches={pitches.filter(({ versionId }) => versionId === id)} />
       ))}
-      {form && (
-        <VersionFormSheet
-          trackId={track.id}
-          siblings={versions}
-          {...form}
-          onClose={() => setForm(null)}
-        />
-      )}
     </View>
   );
 }

@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { showQuickLog } from '@/commands/navigation';
+import { showVersionForm } from '@/commands/sheets';
 import { commit } from '@/commands/writes';
 import { LinkButtons, linkTitle } from '@/components/links/LinkButtons';
 import { ExpiryHint } from '@/components/links/LinkCard';
@@ -24,10 +25,9 @@ interface Props {
   current: boolean;
   selected: boolean;
   onSelect: () => void;
-  onEdit: () => void;
 }
 
-export function VersionRow({ track, version, current, selected, onSelect, onEdit }: Props) {
+export function VersionRow({ track, version, current, selected, onSelect }: Props) {
   const { id, label: name, demoUrl } = version;
   return (
     <View style={[styles.version, selected && styles.selected]}>
@@ -56,7 +56,11 @@ export function VersionRow({ track, version, current, selected, onSelect, onEdit
             <Fact name={t('Demo link')} value={demoUrl} />
             <Fact name={t('Notes')} value={version.notes} />
             <ChipWrap>
-              <Chip label={t('Edit')} name={t('Edit version')} onPress={onEdit} />
+              <Chip
+                label={t('Edit')}
+                name={t('Edit version')}
+                onPress={() => showVersionForm({ trackId: track.id, id })}
+              />
               <Chip
                 label={t('Delete')}
                 name={t('Delete version')}

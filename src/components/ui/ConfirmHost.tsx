@@ -1,8 +1,10 @@
 /** Shows the question that waits for a yes or a no. */
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
-import { useConfirmStore } from '@/store/confirm';
+import { useConfirmStore, withdrawQuestion } from '@/store/confirm';
 import { space } from '@/theme/tokens';
 
 import { PillButton } from './buttons';
@@ -11,6 +13,9 @@ import { Words } from './Words';
 
 export function ConfirmHost() {
   const question = useConfirmStore(({ open }) => open);
+  // A question belongs to the screen that asked it.
+  const pathname = usePathname();
+  useEffect(() => withdrawQuestion, [pathname]);
   if (!question) return null;
   const { title, body, yes, no = t('Cancel'), destructive, answer } = question;
   return (
