@@ -19,8 +19,9 @@ import { METHOD_NAMES, pitchCount } from '@/i18n/terms';
 import { askToConfirm } from '@/store/confirm';
 
 export default function LabelRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const label = useLabel(id);
+  const params = useLocalSearchParams<{ id: string }>();
+  const label = useLabel(params.id);
+  const { id } = label ?? params;
   const { rows, loadMore } = usePitches({ labelId: id });
   if (!label) return <AbsentPage row={label} title={t('This label is not here')} />;
 

@@ -11,6 +11,7 @@ import { addLabel, editLabel } from '@/db/actions/labels';
 import { labelForm } from '@/domain/forms';
 import { nameTaken } from '@/domain/labels';
 import type { Label } from '@/domain/rows';
+import { nameKey } from '@/domain/text';
 import { useSchemaForm } from '@/hooks/forms';
 import { useLabelsNamed } from '@/hooks/labels';
 import { useDefaultDays } from '@/hooks/profile';
@@ -30,9 +31,10 @@ export function LabelFormSheet({ label }: { label?: Label }) {
   });
   const { control } = form;
   const { field: method } = useController({ control, name: 'preferredMethod' });
-  const twin = useLabelsNamed(useWatch({ control, name: 'name' }))?.find(
-    ({ id }) => id !== label?.id,
-  );
+  const name = useWatch({ control, name: 'name' });
+  const [namesake] = useLabelsNamed(name) ?? [];
+  // By name and not by id, since a merge can give the label's name to another row meanwhile.
+  const twin = label && nameKey(label.name) === nameKey(name) ? undefined : namesake;
 
   return (
     <FormSheet

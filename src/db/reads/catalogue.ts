@@ -5,9 +5,9 @@ import type { Db } from '../tables';
 import { countByDueDate, readDuePage } from './due';
 import {
   hasLabels,
-  readLabel,
   readLabelChoices,
   readLabelChoicesById,
+  readLabelOrItsTwin,
   readLabels,
   readLabelsNamed,
 } from './labels';
@@ -36,7 +36,7 @@ const catalogue = {
 
   hasLabels: from(LABELS, hasLabels),
   labels: from(LABELS, readLabels),
-  label: from(LABELS, readLabel),
+  label: from(LABELS, readLabelOrItsTwin),
   labelsNamed: from(LABELS, readLabelsNamed),
   labelChoices: from(LABELS, readLabelChoices),
   labelChoicesById: from(LABELS, async (db: Db, ids: string[]) => ({

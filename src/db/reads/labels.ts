@@ -55,5 +55,13 @@ export const readLabel = async (db: Db, id: string) =>
     .where('id', '=', id)
     .executeTakeFirst()) ?? null;
 
+/** For a screen, where another device can merge the label into its twin at any moment. */
+export async function readLabelOrItsTwin(db: Db, id: string) {
+  const label = await readLabel(db, id);
+  if (label) return label;
+  const [merged] = await readLabelChoicesById(db, [id]);
+  return merged?.mergedInto ? readLabel(db, merged.mergedInto) : null;
+}
+
 export const readLabelsNamed = (db: Db, name: string) =>
   visibleLabels(db).selectAll().where('nameKey', '=', nameKey(name)).orderBy('id').execute();
