@@ -1,6 +1,6 @@
 /** Another device changes, merges or deletes a record while its form is open here. */
 import { deleteLabel } from '@/db/actions/labels';
-import { editPitch } from '@/db/actions/pitches';
+import { deletePitch, editPitch } from '@/db/actions/pitches';
 import { deleteTrack, deleteVersion, editTrack } from '@/db/actions/tracks';
 import { planNewLabel } from '@/domain/labels';
 
@@ -83,6 +83,7 @@ test('the form of a label that is merged away saves to the one that remains', as
 test('a pitch’s form keeps its note, and the other device’s method stays too', async ({ app }) => {
   const account = await app.start(onePitch);
   await app.tap(/^Deep Field/);
+  await app.see('History');
   await app.menu('Edit pitch');
   await app.fill('Note', 'Sent to Mara');
   await meanwhile(app, account, editPitch(account.ids.pitch, { method: 'web_form' }));
@@ -90,4 +91,28 @@ test('a pitch’s form keeps its note, and the other device’s method stays too
   await app.tap('Save');
   await app.see('Sent to Mara');
   await app.see(/^Sent 18 Dec by web form/);
+});
+
+test('saving the form of a deleted pitch brings it back', async ({ app }) => {
+  const account = await app.start(onePitch);
+  await app.tap(/^Deep Field/);
+  await app.see('History');
+  await app.menu('Edit pitch');
+  await app.fill('Note', 'Sent to Mara');
+  await meanwhile(app, account, deletePitch(account.ids.pitch));
+  await app.until(() => app.isBehind('This pitch is not here'), true);
+  await app.tap('Save');
+  await app.see('History');
+  await app.see('Sent to Mara');
+});
+
+test('a response to a pitch that was deleted meanwhile brings it back', async ({ app }) => {
+  const account = await app.start(onePitch);
+  await app.tap('Mark response');
+  await app.fill('Note', 'Send stems');
+  await meanwhile(app, account, deletePitch(account.ids.pitch));
+  await app.until(() => app.isBehind('Nothing to follow up today'), true);
+  await app.tap('Interested');
+  await open(app, 'Pitches', /^Deep Field/);
+  await app.see('Send stems');
 });

@@ -1,6 +1,7 @@
 /** A label answers an EP at once, so a sheet can also act on the pitches sent with its own. */
 import { useState } from 'react';
 
+import { revivingPitch } from '@/commands/revivingPitch';
 import { onEach } from '@/db/actions/compose';
 import type { Action } from '@/db/localCopy';
 import { isOpen, type Pitch } from '@/domain/pitchState';
@@ -36,7 +37,8 @@ export function sentTogether(pitches: SheetPitches, fits: (other: Pitch) => bool
   return {
     ...pitches,
     others,
-    action: (forOne: (id: string) => Action) => onEach(ids, forOne),
+    action: (forOne: (id: string) => Action) =>
+      revivingPitch(pitches.pitch.id, onEach(ids, forOne)),
     message: (forOne: string) => dotted(forOne, ids.length > 1 && pitchCount(ids.length)),
   };
 }

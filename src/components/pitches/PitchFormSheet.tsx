@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { revivingPitch } from '@/commands/revivingPitch';
 import { LabelPicker } from '@/components/labels/LabelPicker';
 import { Hint } from '@/components/ui/blocks';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
@@ -27,6 +28,7 @@ export function PitchFormSheet({ pitch }: { pitch: Pitch }) {
   const versions = useVersions(pitch.trackId) ?? [];
   const opened = { ...pitchForm.parse({ ...pitch, note: '' }), note: pitch.note ?? '' };
   const { form, editing } = useSchemaForm(pitchForm, opened);
+  const edit = editing((changed) => editPitch(pitch.id, changed));
   const [versionId, method, sentDate, followUpDate, respondedAt] = useWatch({
     control: form.control,
     name: CHOICES,
@@ -46,7 +48,7 @@ export function PitchFormSheet({ pitch }: { pitch: Pitch }) {
         title={t('Edit pitch')}
         home={`/pitch/${pitch.id}`}
         form={form}
-        action={editing((changed) => editPitch(pitch.id, changed))}
+        action={(values) => revivingPitch(pitch.id, edit(values))}
         undoMessage={t('Pitch edited')}
         blocked={problems.length > 0}
       >
