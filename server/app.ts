@@ -33,7 +33,7 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   app.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: 'Not found.' }));
 
   if (settings.TRUST_PROXY.length === 0) warnOfUntrustedProxy(app);
-  if (settings.DATABASE_URL) relayWakeUps(app, context, settings.DATABASE_URL);
+  if (settings.DATABASE_URL) relayWakeUps(app, context.wakeUps, settings.DATABASE_URL);
   app.addHook('preClose', async () => context.wakeUps.close());
 
   await app.register(helmet, securityHeaders(settings));

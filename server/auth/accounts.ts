@@ -72,6 +72,7 @@ export async function createAccount(
     row_count: 1,
     byte_count: profile.bytes,
     checkpoint: '',
+    unfiled_checkpoints: '',
   };
   return db.transaction().execute(async (transaction) => {
     if (await isServerFull(transaction, context)) return { refusal: 'serverFull' };

@@ -7,7 +7,7 @@ export const lockAccount = (transaction: Database, userId: string) =>
     .updateTable('accounts')
     .set(({ ref }) => ({ last_stamp: ref('last_stamp') }))
     .where('id', '=', userId)
-    .returning(['id', 'last_stamp', 'row_count', 'byte_count', 'checkpoint'])
+    .returning(['id', 'last_stamp', 'row_count', 'byte_count', 'checkpoint', 'unfiled_checkpoints'])
     .executeTakeFirst();
 
 export type LockedAccount = NonNullable<Awaited<ReturnType<typeof lockAccount>>>;

@@ -111,6 +111,12 @@ async function addKnownBrowsers({ schema }: Kysely<unknown>) {
 const addRecoverySalts = ({ schema }: Kysely<unknown>) =>
   schema.alterTable('grants').addColumn('recovery_salt', 'text').execute();
 
+const addUnfiledCheckpoints = ({ schema }: Kysely<unknown>) =>
+  schema
+    .alterTable('accounts')
+    .addColumn('unfiled_checkpoints', 'text', (column) => column.notNull().defaultTo(''))
+    .execute();
+
 const migrations: Record<string, Migration> = {
   '001-accounts-and-rows': { up: createTables },
   '002-checkpoints': { up: addCheckpoints },
@@ -118,6 +124,7 @@ const migrations: Record<string, Migration> = {
   '004-account-bytes': { up: countBytes },
   '005-known-browsers': { up: addKnownBrowsers },
   '006-recovery-salts': { up: addRecoverySalts },
+  '007-unfiled-checkpoints': { up: addUnfiledCheckpoints },
 };
 
 export async function migrated(db: Database): Promise<Database> {

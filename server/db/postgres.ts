@@ -7,12 +7,19 @@ import type { Database } from './tables';
 
 const QUERY_TIMEOUT_MS = 30_000;
 
-export const connectionOptions = (connectionString: string) => ({
+const untimed = (connectionString: string) => ({
   connectionString,
   connectionTimeoutMillis: 10_000,
   // Finds a connection that died in silence, and keeps a firewall from dropping an idle one.
   keepAlive: true,
   keepAliveInitialDelayMillis: 30_000,
+});
+
+export const connectionOptions = (url: string, queryTimeoutMs = QUERY_TIMEOUT_MS) => ({
+  ...untimed(url),
+  query_timeout: queryTimeoutMs,
+  // Only in this mode does a timeout close the connection. Otherwise it is reused, still stuck.
+  pipeline: true,
 });
 
 function openPool(config: PoolConfig): Database {
@@ -26,13 +33,9 @@ function openPool(config: PoolConfig): Database {
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 
-export async function openPostgres(
-  url: string,
-  queryTimeoutMs = QUERY_TIMEOUT_MS,
-): Promise<Database> {
+export async function openPostgres(url: string, queryTimeoutMs?: number): Promise<Database> {
   // Migrations take as long as the data needs, so they get a pool with no timeout.
-  const upgraded = await migrated(openPool(connectionOptions(url)));
+  const upgraded = await migrated(openPool(untimed(url)));
   await upgraded.destroy();
-  // Only in pipeline mode does a timeout close the connection. Otherwise it is reused, still stuck.
-  return openPool({ ...connectionOptions(url), query_timeout: queryTimeoutMs, pipeline: true });
+  return openPool(connectionOptions(url, queryTimeoutMs));
 }

@@ -16,8 +16,10 @@ interface Tables {
     row_count: number;
     /** Of the rows' JSON text. */
     byte_count: number;
-    /** The latest in `checkpoints`, kept here so that the session check brings it along. */
+    /** The latest, kept here so that the session check brings it along. */
     checkpoint: string;
+    /** Those not yet moved to `checkpoints`, separated by spaces. */
+    unfiled_checkpoints: string;
   };
   checkpoints: {
     user_id: string;

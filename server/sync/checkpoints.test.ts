@@ -63,6 +63,15 @@ onBothEngines((newDatabase) => {
     expect(await isLost(user, ...Array(21).fill(own))).toBe(true);
   });
 
+  test('every checkpoint is found, from the first to the latest', async () => {
+    const user = await signUp((await start()).url);
+    const checkpoints = [latestIn(await user.call('GET', '/sync'))];
+    while (checkpoints.length < 45) {
+      checkpoints.push(await pushOne(user));
+      expect(await isLost(user, checkpoints[0], ...checkpoints.slice(-19))).toBe(false);
+    }
+  });
+
   test('the log keeps the newest 10,000', async () => {
     const { url, db } = await start();
     const user = await signUp(url);

@@ -3,57 +3,76 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
 import type { FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
 import { Client } from 'pg';
 
-import type { ServerContext } from '../context';
+import type { WakeUps } from './wakeUps';
 import { connectionOptions } from '../db/postgres';
 
-const CHANNEL = 'account_changed';
+const LISTEN = 'listen account_changed';
+const NOTIFY = `select pg_notify('account_changed', $1 || ' ' || id) from unnest($2::text[]) as id`;
 const RECONNECT_MS = 1000;
 
-export function relayWakeUps(app: FastifyInstance, { db, wakeUps }: ServerContext, url: string) {
+export function relayWakeUps(app: FastifyInstance, wakeUps: WakeUps, url: string) {
   const serverId = randomUUID();
   const stopping = new AbortController();
-  const { signal } = stopping;
+  const unsent = new Set<string>();
+  /** Settles when the connection has something to do, or has failed. */
+  let work = Promise.withResolvers<void>();
 
-  // Sent after the commit: inside a transaction, NOTIFY makes all accounts commit one at a time.
+  // Sent apart from the push's transaction, where NOTIFY would make all accounts commit in turn.
   wakeUps.relayThrough((userId) => {
-    sql`select pg_notify(${CHANNEL}, ${`${serverId} ${userId}`})`
-      .execute(db)
-      .catch((err: Error) => app.log.warn({ err }, 'could not wake the other servers'));
+    unsent.add(userId);
+    work.resolve();
   });
 
-  /** Answers why the connection ended. */
-  function listen(client: Client) {
+  async function sendUnsent(client: Client) {
+    const userIds = [...unsent];
+    unsent.clear();
+    await client.query(NOTIFY, [serverId, userIds]).catch((error: Error) => {
+      userIds.forEach((userId) => unsent.add(userId));
+      throw error;
+    });
+  }
+
+  /** Listens and sends until the server stops. Throws when the connection fails. */
+  async function relay(client: Client) {
+    let failure: Error | undefined;
+    client.on('error', (error) => {
+      failure = error;
+      work.resolve();
+    });
     client.on('notification', ({ payload = '' }) => {
       const [sender, userId] = payload.split(' ');
       if (userId && sender !== serverId) wakeUps.wake(userId);
     });
-    return new Promise<Error>((resolve) => {
-      client.on('error', resolve);
-      signal.onabort = () => resolve(signal.reason);
-      client
-        .connect()
-        .then(() => client.query(`listen ${CHANNEL}`))
-        // Any account may have changed while nobody listened.
-        .then(wakeUps.wakeAll, resolve);
-    });
+    await client.connect();
+    await client.query(LISTEN);
+    // Any account may have changed while nobody listened.
+    wakeUps.wakeAll();
+    while (!failure) {
+      if (unsent.size > 0) await sendUnsent(client);
+      else if (stopping.signal.aborted) return;
+      else await (work = Promise.withResolvers()).promise;
+    }
+    throw failure;
   }
 
-  async function keepListening() {
+  async function keepRelaying() {
+    const { signal } = stopping;
     while (!signal.aborted) {
-      const client = new Client(connectionOptions(url));
-      const err = await listen(client);
-      if (!signal.aborted) app.log.warn({ err }, 'not hearing the other servers; reconnecting');
+      const client = new Client({ ...connectionOptions(url), application_name: 'pitch-wake-ups' });
+      await relay(client).catch((err: Error) =>
+        app.log.warn({ err }, 'lost touch with the other servers; reconnecting'),
+      );
       await client.end();
       await setTimeout(RECONNECT_MS, undefined, { signal }).catch(() => {});
     }
   }
 
-  const listening = keepListening();
+  const relaying = keepRelaying();
   app.addHook('onClose', async () => {
     stopping.abort();
-    await listening;
+    work.resolve();
+    await relaying;
   });
 }

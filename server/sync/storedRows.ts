@@ -1,7 +1,7 @@
 /** Reads and writes an account's rows, a bounded amount at a time. */
 import type { AnyRow, TableName } from '@/domain/rows';
 
-import { logCheckpoint } from './checkpoints';
+import { nextCheckpoint } from './checkpoints';
 import type { Change } from './items';
 import type { SizedRow } from './room';
 import type { LockedAccount } from '../db/lockAccount';
@@ -89,14 +89,14 @@ export async function storeRows(
       )
       .execute();
   }
-  const checkpoint = await logCheckpoint(transaction, account);
+  const log = await nextCheckpoint(transaction, account);
   const { row_count, byte_count } = account;
   await transaction
     .updateTable('accounts')
-    .set({ last_stamp: firstStamp + rows.length - 1, row_count, byte_count, checkpoint })
+    .set({ last_stamp: firstStamp + rows.length - 1, row_count, byte_count, ...log })
     .where('id', '=', account.id)
     .execute();
-  return checkpoint;
+  return log.checkpoint;
 }
 
 /** In steps, so that no statement nears the query timeout, however large the account. */

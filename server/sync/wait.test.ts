@@ -149,7 +149,8 @@ onBothEngines((newDatabase) => {
 onPostgres((newDatabase) => {
   const start = standInsOn();
   const listeners = sql`from pg_stat_activity
-    where datname = current_database() and query like 'listen %' and state = 'idle'`;
+    where datname = current_database() and application_name = 'pitch-wake-ups'
+      and query <> '' and state = 'idle'`;
 
   async function twoServers() {
     const env = newDatabase();
