@@ -34,6 +34,8 @@ const mockPhone = (globalThis.phone = {
     const endCoordinates = { screenX: 0, screenY: 844 - height, width: 390, height };
     for (const phase of process.env.EXPO_OS === 'ios' ? ['Will', 'Did'] : ['Did'])
       mockPhone.emit(`keyboard${phase}${height ? 'Show' : 'Hide'}`, { endCoordinates });
+    for (const phase of ['Will', 'Did'])
+      mockPhone.emit(`KeyboardController::keyboard${phase}${height ? 'Show' : 'Hide'}`, { height });
   },
   onConnection: (state) => mockPhone.emit('netInfo.networkStatusDidChange', state),
 });
@@ -74,6 +76,24 @@ jest.mock('../../node_modules/expo-web-browser/build/ExpoWebBrowser', () => ({
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+jest.mock('react-native-keyboard-controller/lib/commonjs/specs/NativeKeyboardController', () => ({
+  __esModule: true,
+  default: {
+    getConstants: () => ({}),
+    preload() {},
+    setInputMode() {},
+    setDefaultMode() {},
+    addListener() {},
+    removeListeners() {},
+  },
+}));
+
+// The keyboard's frames go to handlers on the native side, which has no stand-in.
+jest.mock('react-native-keyboard-controller/lib/commonjs/internal', () => ({
+  ...jest.requireActual('react-native-keyboard-controller/lib/commonjs/internal'),
+  useEventHandlerRegistration: () => () => () => {},
+}));
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const tall = () => ({ x: 0, y: 0, width: 390, height: 4000 });

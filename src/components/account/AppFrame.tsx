@@ -3,11 +3,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ThemedPaper } from '@/components/ui/ThemedPaper';
 import { useCovered } from '@/lib/FocusScope';
+import { AboveKeyboard } from '@/lib/keyboard';
 import { readCache } from '@/store/readCache';
 import { COLUMN_WIDTH, palette } from '@/theme/tokens';
 
@@ -32,14 +33,13 @@ export const AppFrame = ({ children }: { children: ReactNode }) => (
     <StatusBar style="light" />
     <QueryClientProvider client={readCache}>
       <ThemeProvider value={navigationTheme}>
-        {/* Android draws edge to edge and does not resize, so both phones need the padding. */}
-        <KeyboardAvoidingView behavior="padding" style={styles.window}>
+        <AboveKeyboard>
           <View style={styles.window}>
             <ThemedPaper>
               <Main>{children}</Main>
             </ThemedPaper>
           </View>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </ThemeProvider>
     </QueryClientProvider>
   </GestureHandlerRootView>

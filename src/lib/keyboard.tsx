@@ -1,0 +1,21 @@
+/** The on-screen keyboard of a phone. */
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardProvider,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
+
+/** Shrinks its content in step with the keyboard. Wrap the whole app in it, once. */
+export const AboveKeyboard = ({ children }: { children: ReactNode }) => (
+  <KeyboardProvider>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      {children}
+    </KeyboardAvoidingView>
+  </KeyboardProvider>
+);
+
+export const useKeyboardHeight = () => useKeyboardState(({ height }) => height);
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
