@@ -1,4 +1,4 @@
-/** The second touch of a double tap can land on a control that the first one brought. */
+/** A double tap is one press, also when its second touch lands on a control that the first brought. */
 import { test } from '../support/driver';
 import { onePitch } from '../support/seeds';
 
@@ -33,4 +33,29 @@ test('a double tap does not save the next form, but a quick tap elsewhere counts
   await app.tab('Pitches');
   await app.tap(/^Deep Field/);
   await app.see(/By email/);
+});
+
+test('a double tap on a version’s Delete deletes it once, and Undo brings it back', async ({
+  app,
+}) => {
+  await app.start(onePitch);
+  await app.tab('Tracks');
+  await app.tap(/^Night Drive/);
+  await app.tap(/^v2.*Dropbox/);
+  await app.doubleTap('Delete version');
+  await app.see('v2 deleted');
+  await app.notSee('v2');
+  await app.tap('Undo');
+  await app.see('v2');
+});
+
+test('a double tap on one control presses it once', async ({ app }) => {
+  await app.start(onePitch);
+  await app.tab('Tracks');
+  await app.tap(/^Night Drive/);
+  await app.touch(/^v2.*Dropbox/, after(20_000));
+  await app.touch(/^v2.*Dropbox/, after(20_200));
+  await app.seeControls('button', 'Delete version', ['Delete version']);
+  await app.touch(/^v2.*Dropbox/, after(21_000));
+  await app.seeControls('button', 'Delete version', []);
 });

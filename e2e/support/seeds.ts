@@ -1,5 +1,6 @@
 /** Invented catalogues that journeys start from. */
 import { markResponse } from '@/db/actions/pitches';
+import { plusDays } from '@/domain/days';
 
 export const V1_LINK = 'https://soundcloud.com/kiro/night-drive/s-Aa11';
 export const V2_LINK = 'https://www.dropbox.com/scl/fi/k2/night-drive.wav?rlkey=Bb22&dl=0';
@@ -47,4 +48,15 @@ export async function fourPitches(device) {
       note: '100% mixed',
     }),
   };
+}
+
+/** Overdue pitches to Label 10, Label 11 and so on, which Today lists in that order. */
+export async function manyDue(device, count = 20) {
+  const version = await device.addVersion(await device.addTrack('Night Drive'), 'v1');
+  const ids = [];
+  for (let n = 0; n < count; n++) {
+    const label = await device.addLabel(`Label ${10 + n}`);
+    ids.push(await device.logPitch(version, label, { sentDate: plusDays('2026-06-01', n) }));
+  }
+  return ids;
 }

@@ -1,4 +1,8 @@
-/** A list reuses its cells in any order, but the Tab key and screen readers follow the page's. */
+/**
+ * A list cell that keeps its place in the DOM in step with its place in the list. FlashList reuses
+ * cells in any order and positions them with CSS, but the Tab key and screen readers follow the DOM.
+ * CSS `reading-order` would replace this file, once browsers other than Chromium have it.
+ */
 import { useImperativeHandle, useLayoutEffect, useRef, type ComponentRef, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
@@ -10,7 +14,7 @@ const precedes = (cell: Element, other: Element) =>
 
 function putInOrder(list: Element) {
   const cells = [...list.children].sort((a, b) => placeOf(a) - placeOf(b));
-  // A cell that is moved loses its focus and any press under way, so the others move around it.
+  // Moving a cell drops its focus and any press under way, so the focused one stays where it is.
   const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
   const fixed = focused >= 0 ? focused : Math.floor(cells.length / 2);
   cells.slice(0, fixed + 1).reduceRight((next, cell) => {

@@ -6,16 +6,20 @@ import { ListCell } from '@/lib/ListCell';
 import { space } from '@/theme/tokens';
 
 import { FLOATING_HEIGHT } from './Screen';
+import { RowId } from './strayTaps';
 
 export type ScrollListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
 const margins = { paddingHorizontal: space.lg, paddingBottom: FLOATING_HEIGHT + space.xl };
-// Otherwise a row added at the top, such as a pitch just logged, would appear out of sight.
+// Holding the visible rows in place would hide one added above them, such as a pitch just logged.
 const noAnchor = { disabled: true };
-// A screenful at once costs less than the default of two rows and a layout at a time.
+// Drawing a screenful at once is faster than FlashList's default of two rows per layout pass.
 const firstDraw = { initialDrawBatchSize: 10 };
 
-export const ScrollList = <Item extends { id: string }>(props: ScrollListProps<Item>) => (
+export const ScrollList = <Item extends { id: string }>({
+  renderItem,
+  ...list
+}: ScrollListProps<Item>) => (
   <FlashList
     keyExtractor={({ id }) => id}
     CellRendererComponent={ListCell}
@@ -24,6 +28,7 @@ export const ScrollList = <Item extends { id: string }>(props: ScrollListProps<I
     drawDistance={150}
     overrideProps={firstDraw}
     contentContainerStyle={margins}
-    {...props}
+    renderItem={(row) => <RowId value={row.item.id}>{renderItem?.(row)}</RowId>}
+    {...list}
   />
 );

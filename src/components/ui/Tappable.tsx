@@ -10,22 +10,25 @@ import {
 import { spaceKeyPresses } from '@/lib/spaceKey';
 import { TOUCH_SIZE } from '@/theme/tokens';
 
-import { unlessStray } from './strayTaps';
+import { usePress, type OnPress } from './strayTaps';
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
-  onPress?: () => void;
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn'> {
+  onPress?: OnPress;
   style?: StyleProp<ViewStyle>;
 }
 
-export const Tappable = ({ style, role = 'button', onPress, ...rest }: TappableProps) => (
-  <Pressable
-    role={role}
-    onPress={unlessStray(onPress)}
-    style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-    {...(role !== 'button' && spaceKeyPresses(onPress))}
-    {...rest}
-  />
-);
+export function Tappable({ style, role = 'button', onPress, ...rest }: TappableProps) {
+  const press = usePress(onPress);
+  return (
+    <Pressable
+      role={role}
+      {...press}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...(role !== 'button' && spaceKeyPresses(press.onPress))}
+      {...rest}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },

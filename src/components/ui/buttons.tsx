@@ -5,7 +5,7 @@ import { Button } from 'react-native-paper';
 import { corner, palette, space, TOUCH_SIZE, typeface, typeSize } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
-import { unlessStray } from './strayTaps';
+import { usePress } from './strayTaps';
 import { Tappable } from './Tappable';
 import { Words, type Tone } from './Words';
 
@@ -24,30 +24,26 @@ interface PillProps extends ButtonProps {
 
 const FILLS = { accent: palette.accent, quiet: palette.control, danger: palette.error };
 
-export const PillButton = ({
-  label,
-  onPress,
-  look = 'accent',
-  busy,
-  style,
-  ...rest
-}: PillProps) => (
-  <Button
-    mode="contained"
-    buttonColor={FILLS[look]}
-    textColor={look === 'quiet' ? palette.text : palette.onAccent}
-    accessibilityLabel={label}
-    loading={busy}
-    onPress={unlessStray(onPress)}
-    maxFontSizeMultiplier={1.5}
-    style={[styles.pill, style]}
-    contentStyle={styles.pillContent}
-    labelStyle={styles.pillLabel}
-    {...rest}
-  >
-    {label}
-  </Button>
-);
+export function PillButton({ label, onPress, look = 'accent', busy, style, ...rest }: PillProps) {
+  const press = usePress(onPress);
+  return (
+    <Button
+      mode="contained"
+      buttonColor={FILLS[look]}
+      textColor={look === 'quiet' ? palette.text : palette.onAccent}
+      accessibilityLabel={label}
+      loading={busy}
+      {...press}
+      maxFontSizeMultiplier={1.5}
+      style={[styles.pill, style]}
+      contentStyle={styles.pillContent}
+      labelStyle={styles.pillLabel}
+      {...rest}
+    >
+      {label}
+    </Button>
+  );
+}
 
 export const TextButton = ({ label, onPress }: ButtonProps) => (
   <Tappable onPress={onPress} style={styles.centred}>

@@ -1,26 +1,63 @@
-/** A tap can put another control under the finger, which must not get a double tap's second touch. */
+/**
+ * Decides which presses count. A press belongs to what it began on, and a double tap is one press,
+ * though the screen may change under the finger in either case.
+ */
+import { createContext, use, useId } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
 import { TOUCH_SIZE } from '@/theme/tokens';
 
 const DOUBLE_TAP_MS = 400;
 
-let last: { control: unknown; x: number; y: number; at: number } | undefined;
+/** The id of the list row around a control. A list reuses a row's controls for other rows. */
+export const RowId = createContext('');
 
-function isStray({ currentTarget: control, nativeEvent, timeStamp: at }: GestureResponderEvent) {
-  const { pageX: x, pageY: y } = nativeEvent;
-  // A keyboard or a screen reader presses at no point.
-  if (!x && !y) return false;
-  const stray =
-    !!last &&
-    control !== last.control &&
-    Math.abs(at - last.at) < DOUBLE_TAP_MS &&
-    Math.hypot(x - last.x, y - last.y) < TOUCH_SIZE / 2;
-  if (!stray) last = { control, x, y, at };
-  return stray;
+/** May answer a promise, and is not called again until that settles. */
+export type OnPress = () => unknown;
+
+// Shared by all controls, since a touch can begin on one and end on another.
+let lastTap: { x: number; y: number; at: number } | undefined;
+let touchedControl: string | undefined;
+const busyControls = new Set<string>();
+
+/** Null for a keyboard, a screen reader or Android's back button, which press at no point. */
+function tapOf(event?: GestureResponderEvent) {
+  const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
+  return event && (x || y) ? { x, y, at: event.timeStamp } : null;
 }
 
-export const unlessStray = (onPress?: () => void) => (event?: GestureResponderEvent) => {
-  // Android's back button brings no event, and a browser's Enter key a bare one.
-  if (!event?.nativeEvent || !isStray(event)) onPress?.();
+/** Ignores the second touch of a double tap, whichever control the first one pressed. */
+export const unlessStray = (onPress?: OnPress) => (event?: GestureResponderEvent) => {
+  const tap = tapOf(event);
+  if (tap) {
+    const repeats =
+      lastTap &&
+      Math.abs(tap.at - lastTap.at) < DOUBLE_TAP_MS &&
+      Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y) < TOUCH_SIZE / 2;
+    if (repeats) return;
+    lastTap = tap;
+  }
+  onPress?.();
 };
+
+function runUnlessBusy(control: string, onPress?: OnPress) {
+  if (busyControls.has(control)) return;
+  const work = onPress?.();
+  if (!(work instanceof Promise)) return;
+  busyControls.add(control);
+  void work.finally(() => busyControls.delete(control));
+}
+
+const pressHandlers = (control: string, onPress?: OnPress) => ({
+  onPressIn() {
+    touchedControl = control;
+  },
+  onPress(event?: GestureResponderEvent) {
+    const beganElsewhere = !!tapOf(event) && (touchedControl ?? control) !== control;
+    touchedControl = undefined;
+    if (!beganElsewhere) unlessStray(() => runUnlessBusy(control, onPress))(event);
+  },
+});
+
+/** The handlers for a pressable. */
+export const usePress = (onPress?: OnPress) => pressHandlers(`${useId()} ${use(RowId)}`, onPress);
