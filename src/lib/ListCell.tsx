@@ -1,3 +1,3 @@
-/** A phone's screen reader takes a list's rows by where they stand, so the list's own cell serves. */
+/** A phone's screen reader orders rows by their place on screen, so the list's default cell is fine. */
 
 export const ListCell = undefined;

@@ -37,7 +37,7 @@ interface SheetProps {
 
 function SheetPanel({ title, onClose, header, children, footer, holdsList }: SheetProps) {
   const insets = useSafeAreaInsets();
-  // On iOS, Paper splits the frame in two views, and only a plain width and height reach both.
+  // On iOS, Paper's modal is two nested views, and `maxWidth` would reach only one of them.
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const followsFocus = useFocusedFieldInSight();
   const drop = useSharedValue(RISE);
