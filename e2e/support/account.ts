@@ -30,5 +30,5 @@ export async function seededAccount(serverUrl, seed) {
       .filter((change) => change.table === table)
       .map(({ row }) => row);
 
-  return { ...account, create: false, ids: await elsewhere(seed), elsewhere, serverRows };
+  return { ...account, create: false, token, ids: await elsewhere(seed), elsewhere, serverRows };
 }

@@ -50,7 +50,7 @@ beforeEach(() => {
 afterEach(async () => {
   phone.failingSql = null;
   await act(async () => phone.setKeyboard(0));
-  await act(() => closeAccount({ keepUnsent: false }));
+  await act(() => closeAccount('remove'));
   await cleanup();
   await act(withdrawQuestion);
   readCache.clear();
@@ -198,8 +198,8 @@ function phoneApp() {
         const insets = { top, bottom, left: 0, right: 0 };
         await fireEvent(provider, 'insetsChange', { nativeEvent: { frame, insets } });
       },
-      async exported() {
-        await app.tap('Export JSON backup');
+      async exported(button = 'Export JSON backup') {
+        await app.tap(button);
         const bytes = await find('the shared file', () => phone.files.get('shared'));
         phone.files.delete('shared');
         return bytes.toString();

@@ -122,9 +122,9 @@ export function browserApp(page, serverUrl) {
       setClipboard: (text) => page.evaluate((value) => navigator.clipboard.writeText(value), text),
       setOffline: (offline) => page.context().setOffline(offline),
       setTime: (time) => page.clock.setSystemTime(time),
-      async exported() {
+      async exported(button = 'Export JSON backup') {
         const download = page.waitForEvent('download');
-        await app.tap('Export JSON backup');
+        await app.tap(button);
         return readFileSync(await (await download).path(), 'utf8');
       },
       async restore(content) {

@@ -2,7 +2,7 @@
 import { getLinkingURL } from 'expo-linking';
 import type { NativeIntent } from 'expo-router';
 
-import { finishSignIn } from '@/account/session';
+import { finishSignIn } from '@/account/signIn';
 import { isSignInLink, resultIn } from '@/lib/signInPage';
 
 export const redirectSystemPath: NativeIntent['redirectSystemPath'] = ({ path, initial }) => {

@@ -1,7 +1,8 @@
 /** Sign-in, before the tabs. */
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 
-import { signIn } from '@/account/session';
+import { signIn } from '@/account/signIn';
+import { OtherCopies } from '@/components/account/OtherCopies';
 import { Hint } from '@/components/ui/blocks';
 import { PillButton } from '@/components/ui/buttons';
 import { Screen } from '@/components/ui/Screen';
@@ -31,6 +32,7 @@ export default function SignInRoute() {
         <Words kind="caption" style={styles.centred}>
           {t('Sign in or create an account in your browser.')}
         </Words>
+        <OtherCopies />
       </ScrollView>
     </Screen>
   );

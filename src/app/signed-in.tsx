@@ -2,7 +2,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
-import { finishSignIn } from '@/account/session';
+import { finishSignIn } from '@/account/signIn';
 import { Interruption } from '@/components/account/Interruption';
 import { t } from '@/i18n';
 import { useAccountStore } from '@/store/account';

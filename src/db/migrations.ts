@@ -89,6 +89,8 @@ const migrations: Record<string, Migration> = {
     alter table submissions add column textEdits text;
 
     create index deletedPitches on submissions (id) where deleted;
+    create index revivedPitches on submissions (id, createdAt)
+      where not deleted and fieldUpdatedAt ->> 'deleted' is not null;
     create index eventsThatCover on events (submissionId)
       where (deleted and type <> 'created') or field = 'respondedAt';
 

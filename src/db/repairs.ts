@@ -20,28 +20,24 @@ const editedSinceDelete = sql<SqlBool>`deleted and fieldUpdatedAt is not null
 const revived = (table: TableName, rows: AnyRow[]) =>
   rows.map((row) => ({ table, row: repair(table, row, { deleted: false }) }) as TableRow);
 
-/** What was deleted with a row has that deletion's stamp, and comes back with it. */
-function deletedWith(table: TableName, parents: AnyRow[], reference: string) {
-  const deletions = parents.map((row) => `${row.id} ${fieldTime(table, row, 'deleted')}`);
-  return sql<SqlBool>`${sql.ref(reference)} in ${listOf(parents.map(({ id }) => id))}
-    and ${sql.ref(reference)} || ' ' || (fieldUpdatedAt ->> 'deleted') in ${listOf(deletions)}`;
-}
-
+/** What was deleted with a track has that deletion's stamp, and comes back with it. */
 async function deletedRowsThatLive(db: Db): Promise<TableRow[]> {
   const tracks = await loadRows(db, 'tracks', editedSinceDelete);
-  const children = sql<SqlBool>`deleted
-    and (${editedSinceDelete} or ${deletedWith('tracks', tracks, 'trackId')})`;
-  const pitches = await loadRows(db, 'submissions', children);
-  const events = sql<SqlBool>`deleted and ${deletedWith('submissions', pitches, 'submissionId')}`;
+  const deletions = tracks.map((track) => `${track.id} ${fieldTime('tracks', track, 'deleted')}`);
+  const children = sql<SqlBool>`deleted and (${editedSinceDelete}
+    or trackId || ' ' || (fieldUpdatedAt ->> 'deleted') in ${listOf(deletions)})`;
   const labels = sql<SqlBool>`${editedSinceDelete} and mergedInto is null`;
   return [
     ...revived('tracks', tracks),
     ...revived('versions', await loadRows(db, 'versions', children)),
     ...revived('labels', await loadRows(db, 'labels', labels)),
-    ...revived('submissions', pitches),
-    ...revived('events', pitches.length > 0 ? await loadRows(db, 'events', events) : []),
+    ...revived('submissions', await loadRows(db, 'submissions', children)),
   ];
 }
+
+/** A pitch that outlived the Undo of logging it needs the events that it began with. */
+const undoneBeginnings = sql<SqlBool>`deleted and (submissionId, at) in (select id, createdAt
+  from submissions where not deleted and fieldUpdatedAt ->> 'deleted' is not null)`;
 
 /** Written to the letter as in the partial index, so that SQLite uses it. */
 const mayBeAtOdds = sql`(select submissionId from events
@@ -61,7 +57,9 @@ async function pitchesAtOddsWithHistory(db: Db): Promise<TableRow[]> {
 }
 
 export async function repairCopy(transaction: Transaction): Promise<void> {
-  await storeAndSend(transaction, await deletedRowsThatLive(transaction.db));
+  const { db } = transaction;
+  await storeAndSend(transaction, await deletedRowsThatLive(db));
+  await storeAndSend(transaction, revived('events', await loadRows(db, 'events', undoneBeginnings)));
   await mergeTwinLabels(transaction);
-  await storeAndSend(transaction, await pitchesAtOddsWithHistory(transaction.db));
+  await storeAndSend(transaction, await pitchesAtOddsWithHistory(db));
 }

@@ -31,6 +31,19 @@ export const BY_METHOD: Record<Method, string> = {
   other: t('another way'),
 };
 
+export const TYPED_FIELD_NAMES: Record<string, string> = {
+  title: t('Title'),
+  genre: t('Genre'),
+  musicalKey: t('Key'),
+  notes: t('Notes'),
+  label: t('Version label'),
+  demoUrl: t('Demo link'),
+  name: t('Label name'),
+  contactNote: t('Contact note'),
+  submissionUrl: t('Submission link'),
+  note: t('Note'),
+};
+
 export const pitchCount = (count: number) => t('{{count}} pitches', { count });
 
 /** The title gives way, because the version is what tells two pitches apart. */

@@ -3,3 +3,6 @@
 export const isSignInPopup = () => false;
 
 export const claimDatabase = async (_onWait: () => void): Promise<void> => {};
+
+/** A phone never clears an app's documents by itself. */
+export const askForLastingStorage = () => {};

@@ -25,3 +25,6 @@ export async function claimDatabase(onWait: () => void): Promise<void> {
   });
   return claim;
 }
+
+/** Otherwise a browser that is short of space may clear the database, unsent changes and all. */
+export const askForLastingStorage = () => void navigator.storage.persist().catch(console.warn);

@@ -1,4 +1,4 @@
-/** The SQLite file of one account on one server. Its caller runs one query at a time. */
+/** The SQLite file of one local copy. Its caller runs one query at a time. */
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import {
   deleteDatabaseAsync,
@@ -8,16 +8,14 @@ import {
 } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
-import { serverUrl } from './serverUrl';
-
 /** Short, because the browser's SQLite takes paths of at most 64 characters. */
-async function fileName(userId: string) {
-  const hash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, `${serverUrl()} ${userId}`);
+export async function databaseFileName(owner: string) {
+  const hash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, owner);
   return `${hash.slice(0, 32)}.db`;
 }
 
-export async function openDatabaseFile(userId: string) {
-  const file = await openDatabaseAsync(await fileName(userId));
+export async function openDatabaseFile(name: string) {
+  const file = await openDatabaseAsync(name);
   // A browser has no WAL. One tab owns the file, and saying so keeps the journal between commits.
   if (Platform.OS === 'web') await file.execAsync('pragma locking_mode = exclusive');
   // A statement is prepared once, which saves two of a query's five trips to SQLite's thread.
@@ -26,17 +24,24 @@ export async function openDatabaseFile(userId: string) {
     async getAllAsync<Row>(source: string, parameters: SQLiteBindParams) {
       const statement = prepared.get(source) ?? (await file.prepareAsync(source));
       prepared.set(source, statement);
-      return (await statement.executeAsync<Row>(parameters)).getAllAsync();
+      try {
+        return await (await statement.executeAsync<Row>(parameters)).getAllAsync();
+      } catch (error) {
+        // A failed statement repeats its error when it is reset or finalized, so it is not used again.
+        prepared.delete(source);
+        await statement.finalizeAsync().catch(() => {});
+        throw error;
+      }
     },
     async closeAsync() {
-      // Finalizing repeats the error of a statement's last run, which was reported then.
-      await Promise.allSettled(
-        [...prepared.values()].map((statement) => statement.finalizeAsync()),
-      );
+      await Promise.all([...prepared.values()].map((statement) => statement.finalizeAsync()));
       await file.closeAsync();
     },
   };
 }
 
-export const deleteDatabaseFile = async (userId: string) =>
-  deleteDatabaseAsync(await fileName(userId));
+/** Opening it first lets this pass for a file that is gone, as after an uninstall on iOS. */
+export async function deleteDatabaseFile(name: string) {
+  await (await openDatabaseAsync(name)).closeAsync();
+  await deleteDatabaseAsync(name);
+}

@@ -1,11 +1,15 @@
 /** Who is signed in, and their open local copy. */
 import { create } from 'zustand';
 
+import type { Api } from '@/api/client';
 import type { LocalCopy } from '@/db/localCopy';
+import type { CopyEntry } from '@/domain/copies';
 import type { SyncLoop } from '@/sync/loop';
 
 export interface Account {
-  token: string;
+  /** Of its local copy, by which it is listed in `copies`. */
+  file: string;
+  api: Api;
   copy: LocalCopy;
   sync: SyncLoop;
 }
@@ -15,6 +19,8 @@ interface AccountState {
   phase: 'starting' | 'elsewhere' | 'started';
   startError: unknown;
   account: Account | null;
+  /** Every copy on this device, the open one too. */
+  copies: CopyEntry[];
   signingIn: boolean;
   signInProblem: string | null;
 }
@@ -23,6 +29,7 @@ export const useAccountStore = create<AccountState>(() => ({
   phase: 'starting',
   startError: null,
   account: null,
+  copies: [],
   signingIn: false,
   signInProblem: null,
 }));

@@ -7,6 +7,8 @@ interface Question {
   yes: string;
   no?: string;
   destructive?: boolean;
+  /** Work is under way that will settle the question unless the user does. */
+  busy?: boolean;
 }
 
 export const useConfirmStore = create<{

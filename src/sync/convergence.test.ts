@@ -126,6 +126,8 @@ test.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(
       seed,
       numRuns: 1,
       unbiased: true,
+      // A failure is shrunk only when its seed is run alone.
+      endOnFailure: SEEDS > 1,
       // Shrinking a long scenario would outlast the test's time limit and hide the failure.
       plugins: [fc.interruptAfterTimeLimit(60_000, { failOnInterrupt: true })],
     }),

@@ -2,8 +2,9 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { restoreFromFile, shareBackup } from '@/account/backup';
-import { deleteAccount, signOut } from '@/account/session';
 import { showFollowUpDaysForm } from '@/commands/sheets';
+import { OtherCopies } from '@/components/account/OtherCopies';
+import { AccountRows } from '@/components/settings/AccountRows';
 import { ReminderRows } from '@/components/settings/ReminderRows';
 import { SyncRows } from '@/components/settings/SyncRows';
 import { TaskRow } from '@/components/settings/TaskRow';
@@ -43,15 +44,8 @@ export default function SettingsRoute() {
           />
         </Card>
         <SectionTitle small title={t('Account')} />
-        <Card>
-          <TaskRow icon="log-out-outline" label={t('Sign out')} run={signOut} />
-          <TaskRow
-            icon="trash-outline"
-            tone="error"
-            label={t('Delete account and data')}
-            run={deleteAccount}
-          />
-        </Card>
+        <AccountRows />
+        <OtherCopies />
       </ScrollView>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { showLabelForm } from '@/commands/sheets';
 import { commit } from '@/commands/writes';
 import { LinkCard } from '@/components/links/LinkCard';
 import { PitchRow } from '@/components/pitches/PitchRow';
+import { OtherTexts } from '@/components/sync/OtherTexts';
 import { LabelCircle } from '@/components/ui/Artwork';
 import { Fact, SectionTitle } from '@/components/ui/blocks';
 import { Hero } from '@/components/ui/Hero';
@@ -68,6 +69,7 @@ export default function LabelRoute() {
       />
       <Fact name={t('Contact note')} value={label.contactNote} />
       {label.submissionUrl && <LinkCard url={label.submissionUrl} of={name} />}
+      <OtherTexts table="labels" row={label} />
       <SectionTitle title={t('Pitches')} />
     </HeroPage>
   );

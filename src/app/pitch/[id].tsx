@@ -10,6 +10,7 @@ import { OldLinkNotice } from '@/components/pitches/OldLinkNotice';
 import { PitchOverview } from '@/components/pitches/PitchOverview';
 import { PitchRow } from '@/components/pitches/PitchRow';
 import { Timeline } from '@/components/pitches/Timeline';
+import { OtherTexts } from '@/components/sync/OtherTexts';
 import { Fact, Hint, SectionTitle } from '@/components/ui/blocks';
 import { AbsentPage, HeroPage } from '@/components/ui/HeroPage';
 import { deletePitch } from '@/db/actions/pitches';
@@ -57,6 +58,7 @@ export default function PitchRoute() {
       )}
       <OldLinkNotice pitches={sameVersion} only={pitch} />
       <Fact name={t('Note')} value={pitch.note} />
+      <OtherTexts table="submissions" row={pitch} />
       <Fact name={t('Contact note')} value={labels[pitch.labelId]?.contactNote} />
       <Holders {...detail} />
       <SectionTitle title={t('History')} />

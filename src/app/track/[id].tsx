@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { showQuickLog } from '@/commands/navigation';
 import { showTrackForm } from '@/commands/sheets';
 import { PitchRow } from '@/components/pitches/PitchRow';
+import { OtherTexts } from '@/components/sync/OtherTexts';
 import { confirmTrackDelete, setArchived } from '@/components/tracks/trackActions';
 import { VersionList } from '@/components/tracks/VersionList';
 import { LABEL_CIRCLE_SIZE, LabelCircle, TrackArtwork } from '@/components/ui/Artwork';
@@ -83,6 +84,10 @@ export default function TrackRoute() {
         onLogPitch={() => showQuickLog({ trackId: id })}
       />
       <Fact name={t('Notes')} value={track.notes} />
+      <OtherTexts table="tracks" row={track} />
+      {versions.map((version) => (
+        <OtherTexts key={version.id} table="versions" row={version} of={version.label} />
+      ))}
       <VersionList {...detail} selectedId={selected?.id} onSelect={setSelectedId} />
       <SectionTitle
         title={selected ? t('Who has {{version}}', { version: selected.label }) : t('Who has what')}

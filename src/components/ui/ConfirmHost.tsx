@@ -1,11 +1,11 @@
 /** Shows the question that waits for a yes or a no. */
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
 import { useConfirmStore, withdrawQuestion } from '@/store/confirm';
-import { space } from '@/theme/tokens';
+import { palette, space } from '@/theme/tokens';
 
 import { PillButton } from './buttons';
 import { Sheet } from './Sheet';
@@ -17,7 +17,7 @@ export function ConfirmHost() {
   const pathname = usePathname();
   useEffect(() => withdrawQuestion, [pathname]);
   if (!question) return null;
-  const { title, body, yes, no = t('Cancel'), destructive, answer } = question;
+  const { title, body, yes, no = t('Cancel'), destructive, busy, answer } = question;
   return (
     <Sheet
       title={title}
@@ -26,7 +26,7 @@ export function ConfirmHost() {
       footer={
         <>
           <PillButton
-            look={destructive ? 'danger' : 'accent'}
+            look={destructive ? 'danger' : busy ? 'quiet' : 'accent'}
             label={yes}
             onPress={() => answer(true)}
           />
@@ -35,6 +35,7 @@ export function ConfirmHost() {
       }
     >
       <View style={styles.question}>
+        {busy && <ActivityIndicator aria-label={title} color={palette.accent} style={styles.busy} />}
         <Words role="heading" kind="heading">
           {title}
         </Words>
@@ -45,5 +46,6 @@ export function ConfirmHost() {
 }
 
 const styles = StyleSheet.create({
+  busy: { alignSelf: 'flex-start' },
   question: { gap: space.sm, paddingTop: space.lg, paddingBottom: space.sm },
 });
