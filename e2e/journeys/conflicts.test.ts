@@ -59,3 +59,18 @@ test('a link and a note that lost are offered on the track and the pitch', async
   await app.notSee(OFFER);
   await app.see('Met at the fair');
 });
+
+test('a note that arrives while the form is open is not overwritten unseen', async ({ app }) => {
+  const account = await app.start(onePitch);
+  await app.tab('Labels');
+  await app.tap(/^Deep Field/);
+  await app.menu('Edit label');
+  await app.fill('Contact note', 'Ask for Mia');
+  await later(account, editLabel(account.ids.deep, { contactNote: 'Closed in August' }));
+  await app.reconnect();
+  await app.seeValue('Contact note', 'Ask for Mia');
+  await app.tap('Save');
+  await app.see(OFFER);
+  await app.see('Ask for Mia');
+  await app.see('Closed in August');
+});

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { editedFrom } from '@/db/actions/compose';
 import type { Action } from '@/db/localCopy';
 import { changedValues } from '@/domain/plan';
 import { describeIssue } from '@/i18n/issues';
@@ -22,7 +23,7 @@ export function useSchemaForm<Typed extends FieldValues, Values extends FieldVal
 
   /** The action of an edit form. It writes only the fields that differ from when the form opened. */
   const editing = (edit: (changed: Partial<Values>) => Action) => (values: Values) =>
-    edit(changedValues(opened, values));
+    editedFrom(opened, edit(changedValues(opened, values)));
 
   return { form, editing };
 }

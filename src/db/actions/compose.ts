@@ -18,7 +18,7 @@ export const onEach = (ids: string[], action: (id: string) => Action) =>
 export const editedFrom =
   (seen: object, action: Action): Action =>
   async (context) => {
-    const plan = await action(context);
+    const plan = await action({ ...context, run: (step) => context.run(editedFrom(seen, step)) });
     const rows = plan.rows.map((change) => ('set' in change ? { ...change, seen } : change));
     return { ...plan, rows };
   };
