@@ -96,6 +96,11 @@ const migrations: Record<string, Migration> = {
 
     create table unconfirmed (
       "table" text not null, rowId text not null, primary key ("table", rowId)) without rowid`),
+
+  '004_sends': statements(`
+    alter table submissions add column playlistUrl text;
+    alter table submissions add column linkKey text;
+    create index pitchesByLink on submissions (linkKey) where linkKey is not null`),
 };
 
 export async function migrate<Tables>(db: Kysely<Tables>, upTo?: string): Promise<void> {

@@ -19,6 +19,7 @@ const KEYS: { [T in TableName]?: Derive<T> } = {
   tracks: { letters: ({ title }) => lettersOf(title) },
   versions: { linkKey: ({ demoUrl }) => demoUrl && linkKey(demoUrl) },
   labels: { letters: ({ name }) => lettersOf(name), nameKey: ({ name }) => nameKey(name) },
+  submissions: { linkKey: ({ playlistUrl }) => playlistUrl && linkKey(playlistUrl) },
 };
 
 function derivedColumns<T extends TableName>(table: T): Derive<T> {

@@ -30,6 +30,7 @@ interface LocalColumns {
   versions: Searched & { linkKey: string | null };
   labels: Named & { nameKey: string };
   submissions: Searched<string | null> & {
+    linkKey: string | null;
     /** Whether it is live and its track, version and label have all arrived. */
     shown: ColumnType<boolean, never, never>;
   };

@@ -16,6 +16,8 @@ export interface Recipient {
 export interface Sending {
   sentDate: Day;
   note: string | null;
+  /** The one link that all of it went out with. */
+  playlistUrl?: string | null;
   /** How an old pitch ended, when it is entered afterwards. */
   outcome: { status: ResponseStatus; respondedAt: Day } | null;
 }
@@ -26,7 +28,7 @@ export const pitchCountProblem = (count: number) =>
     : null;
 
 function planOne(id: string, version: Version, to: Recipient, sending: Sending): Plan {
-  const { sentDate, note, outcome } = sending;
+  const { sentDate, note, playlistUrl = null, outcome } = sending;
   const events: NewEvent[] = [
     { submissionId: id, type: 'created', toValue: 'pending', onDate: sentDate },
   ];
@@ -43,6 +45,7 @@ function planOne(id: string, version: Version, to: Recipient, sending: Sending):
     trackId: version.trackId,
     versionId: version.id,
     sentUrl: version.demoUrl,
+    playlistUrl,
     labelId: to.labelId,
     method: to.method,
     sentDate,

@@ -117,6 +117,7 @@ export const rowSchemas = {
     postponeCount: z.int().min(0),
     note: searched(typed(optional(noteSchema))),
     sentUrl: movesWith('versionId', optional(webLinkSchema)),
+    playlistUrl: typed(newer(webLinkSchema)),
     textEdits,
   }),
   events: z.object({

@@ -42,6 +42,7 @@ export const TYPED_FIELD_NAMES: Record<string, string> = {
   contactNote: t('Contact note'),
   submissionUrl: t('Submission link'),
   note: t('Note'),
+  playlistUrl: t('One link for all'),
 };
 
 export const pitchCount = (count: number) => t('{{count}} pitches', { count });

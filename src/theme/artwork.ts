@@ -1,4 +1,4 @@
-/** A track's colours, chosen by its id: its artwork's gradient, and a tint dark enough for text. */
+/** A track's or label's colours, chosen by its id: its artwork's gradient, and a tint dark enough for text. */
 
 const COLOURS = [
   ['#5B2AA0', '#4E1547', '#381E5C'],

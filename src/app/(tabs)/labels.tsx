@@ -45,7 +45,7 @@ export default function LabelsRoute() {
         }
         renderItem={({ item }) => (
           <Row
-            leading={<LabelCircle name={item.name} size={48} />}
+            leading={<LabelCircle id={item.id} name={item.name} size={48} />}
             title={item.name}
             badge={item.favorite && <FavouriteStar />}
             subtitle={dotted(

@@ -62,7 +62,7 @@ export default function LabelRoute() {
       )}
     >
       <Hero
-        picture={<LabelCircle name={name} size={104} />}
+        picture={<LabelCircle id={label.id} name={name} size={104} />}
         name={name}
         facts={facts}
         onLogPitch={() => showQuickLog({ labelId: id })}

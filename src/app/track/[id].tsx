@@ -72,7 +72,7 @@ export default function TrackRoute() {
           <PitchRow
             pitch={item}
             subtitle={item.versionLabel}
-            leading={<LabelCircle name={item.labelName} />}
+            leading={<LabelCircle id={item.labelId} name={item.labelName} />}
           />
         )
       }

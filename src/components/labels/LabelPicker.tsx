@@ -15,7 +15,7 @@ export function LabelPicker(props: PickerProps<LabelChoice>) {
       rows={rows}
       loadMore={loadMore}
       onSearch={setSearch}
-      describe={({ name }) => ({ title: name, leading: <LabelCircle name={name} /> })}
+      describe={({ id, name }) => ({ title: name, leading: <LabelCircle id={id} name={name} /> })}
     />
   );
 }

@@ -33,7 +33,7 @@ const LabelCheck = ({ label, past, checked, onToggle }: CheckProps) => (
     role="checkbox"
     aria-checked={checked}
     aria-label={dotted(label.name, ...past.map(({ text }) => text))}
-    leading={<LabelCircle name={label.name} />}
+    leading={<LabelCircle id={label.id} name={label.name} />}
     title={label.name}
     badge={label.favorite && <FavouriteStar />}
     mark={

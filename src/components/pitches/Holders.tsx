@@ -33,7 +33,7 @@ export function Holders({ pitch, holders, labels }: PitchDetail) {
           <PitchRow
             pitch={held}
             subtitle={held.versionLabel}
-            leading={<LabelCircle name={held.labelName} />}
+            leading={<LabelCircle id={held.labelId} name={held.labelName} />}
           />
           <Fact name={t('Contact note')} value={labels[held.labelId]?.contactNote} />
           {held.status === 'pending' && (

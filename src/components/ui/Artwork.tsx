@@ -1,11 +1,11 @@
-/** Pictures drawn from a name: a gradient square for a track, a circle for a label. */
+/** Pictures tinted by an id: a square for a track, a collage for a send, a circle for a label. */
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { initialsOf } from '@/domain/text';
 import { decorativeText } from '@/lib/decorativeText';
 import { coloursOf } from '@/theme/artwork';
-import { corner, palette } from '@/theme/tokens';
+import { corner } from '@/theme/tokens';
 
 import { Words } from './Words';
 
@@ -21,6 +21,15 @@ const Initials = ({ name, size }: { name: string; size: number }) => (
   />
 );
 
+const Tint = ({ id, ...view }: ViewProps & { id: string }) => (
+  <LinearGradient
+    colors={[coloursOf(id)[0], coloursOf(id)[1]]}
+    start={{ x: 0, y: 0 }}
+    end={{ x: 1, y: 1 }}
+    {...view}
+  />
+);
+
 export const TrackArtwork = ({
   id,
   title,
@@ -30,32 +39,57 @@ export const TrackArtwork = ({
   title: string;
   size?: number;
 }) => (
-  <LinearGradient
-    colors={[coloursOf(id)[0], coloursOf(id)[1]]}
-    start={{ x: 0, y: 0 }}
-    end={{ x: 1, y: 1 }}
+  <Tint
+    id={id}
     style={[
       styles.picture,
       { width: size, height: size, borderRadius: size > 60 ? corner.md : corner.sm },
     ]}
   >
     <Initials name={title} size={size} />
-  </LinearGradient>
+  </Tint>
 );
 
+interface SendProps {
+  tracks: { id: string; title: string }[];
+  size?: number;
+}
+
+/** The colours of up to four tracks. The first takes the left half unless there are four. */
+export function SendArtwork({ tracks, size = 52 }: SendProps) {
+  const [first] = tracks;
+  if (tracks.length < 2) return first && <TrackArtwork {...first} size={size} />;
+  const leftCount = tracks.length < 4 ? 1 : 2;
+  return (
+    <View style={[styles.collage, { width: size, height: size }]}>
+      {[tracks.slice(0, leftCount), tracks.slice(leftCount, 4)].map((half, side) => (
+        <View key={side} style={styles.part}>
+          {half.map(({ id }, position) => (
+            <Tint key={position} id={id} style={styles.part} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export const LabelCircle = ({
+  id,
   name,
   size = LABEL_CIRCLE_SIZE,
 }: {
+  id: string;
   name: string;
   size?: number;
 }) => (
-  <View style={[styles.picture, styles.circle, { width: size, height: size }]}>
+  <Tint id={id} style={[styles.picture, styles.circle, { width: size, height: size }]}>
     <Initials name={name} size={size} />
-  </View>
+  </Tint>
 );
 
 const styles = StyleSheet.create({
   picture: { alignItems: 'center', justifyContent: 'center' },
-  circle: { borderRadius: corner.pill, backgroundColor: palette.control },
+  circle: { borderRadius: corner.pill },
+  collage: { flexDirection: 'row', overflow: 'hidden', borderRadius: corner.sm },
+  part: { flex: 1 },
 });
