@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 
 import { BACKUP_LISTS, readBackup } from '@/domain/backup';
-import { checkBackup, MAX_KEPT_BYTES } from '@/domain/backupCheck';
+import { checkBackup } from '@/domain/backupCheck';
+import { ONE_PIECE_BYTES } from '@/domain/backupJson';
 import { Refusal } from '@/domain/phrase';
 import { deleteRow, setRow } from '@/domain/plan';
 
@@ -142,9 +143,9 @@ describe('restore', () => {
     const released = JSON.parse(text);
     const childrenFirst = JSON.stringify(Object.fromEntries(Object.entries(released).reverse()));
     expect(countsOf(released)).toEqual([2, 3, 5, 7, 17]);
-    for (const file of [text, childrenFirst]) {
+    for (const file of [fileOf(text), fileOf(text, 500), fileOf(childrenFirst, 500)]) {
       const fresh = await openPulledDevice();
-      await restoreBackup(fresh, await checkBackup(fileOf(file, 500)));
+      await restoreBackup(fresh, await checkBackup(file));
       const again = await exported(fresh);
       for (const list of BACKUP_LISTS) expect(again[list]).toMatchObject(released[list]);
       expect(again.profile).toMatchObject({
@@ -158,7 +159,7 @@ describe('restore', () => {
 
 describe('a file too large to keep in memory', () => {
   const notes = 'ñ'.repeat(2000);
-  const TRACKS = Math.ceil(MAX_KEPT_BYTES / Buffer.byteLength(notes));
+  const TRACKS = Math.ceil(ONE_PIECE_BYTES / Buffer.byteLength(notes));
   let backup;
 
   beforeEach(async () => {
@@ -181,7 +182,7 @@ describe('a file too large to keep in memory', () => {
     const orderOf = ({ createdAt, id }) => createdAt + id;
     backup.tracks.sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
     for (const list of BACKUP_LISTS) expect(again[list]).toEqual(backup[list]);
-    expect(Math.max(...pieces.map(({ length }) => length))).toBeLessThan(MAX_KEPT_BYTES / 5);
+    expect(Math.max(...pieces.map(({ length }) => length))).toBeLessThan(ONE_PIECE_BYTES / 5);
     for (const steps of [restoring, exporting]) {
       expect(Math.max(...steps.map((done, at) => done - (steps[at - 1] ?? 0)))).toBeLessThan(0.25);
       expect(steps.at(-1)).toBe(1);

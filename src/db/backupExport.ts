@@ -3,71 +3,58 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { BACKUP_LISTS, BACKUP_VERSION, type BackupList, type OnProgress } from '@/domain/backup';
 import { writeInPieces, type Append } from '@/domain/backupJson';
+import { FIELDS } from '@/domain/fields';
 import { phrase, Refusal } from '@/domain/phrase';
-import type { AnyRow, RowOf } from '@/domain/rows';
-import { currentVersionOf } from '@/domain/tracks';
+import type { RowOf } from '@/domain/rows';
 
 import type { LocalCopy } from './localCopy';
 import { readProfile } from './reads/profile';
 import { isVisible, pitchIsShown } from './reads/visibility';
-import { listOf, loadRows } from './storedRows';
+import { jsonOf } from './storedRows';
 import { readSyncState } from './syncState';
 import type { Db } from './tables';
 
 /** Bounds the memory in use, and lets the screen draw between batches. */
 const ROWS_PER_BATCH = 1000;
 
-const idsOf = (rows: AnyRow[]) => listOf(rows.map(({ id }) => id));
-
-async function withCurrentVersions(db: Db, tracks: RowOf<'tracks'>[]) {
-  const versions = await db
-    .selectFrom('versions')
-    .select(['id', 'trackId'])
-    .where('trackId', 'in', idsOf(tracks))
-    .where(isVisible('versions'))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .execute();
-  const byTrack = new Map(tracks.map(({ id }) => [id, [] as typeof versions]));
-  for (const version of versions) byTrack.get(version.trackId)?.push(version);
-  return tracks.map((track) => ({
-    ...track,
-    deleted: false,
-    currentVersionId: currentVersionOf(track, byTrack.get(track.id) ?? [])?.id ?? null,
-  }));
-}
-
-async function withPostponeCounts(db: Db, pitches: RowOf<'submissions'>[]) {
-  const { rows } = await sql<{ id: string; count: number }>`
-    select submissionId as id, count(*) as count from events
-    where submissionId in ${idsOf(pitches)} and type = 'postponed' and not deleted
-    group by submissionId`.execute(db);
-  const counts = new Map(rows.map(({ id, count }) => [id, count]));
-  return pitches.map((pitch) => ({ ...pitch, postponeCount: counts.get(pitch.id) ?? 0 }));
-}
-
 interface ListRule<Row> {
   included: Expression<SqlBool>;
-  /** Gives stored rows the values that the app shows. */
-  asShown(db: Db, rows: Row[]): Row[] | Promise<Row[]>;
+  /** The fields for which the app shows something other than the stored value. */
+  shown?: { [Name in keyof Row]?: Expression<unknown> };
 }
 
 const RULES: { [List in BackupList]: ListRule<RowOf<List>> } = {
-  tracks: { included: isVisible('tracks'), asShown: withCurrentVersions },
+  tracks: {
+    included: isVisible('tracks'),
+    shown: {
+      deleted: sql`false`,
+      // The same choice as `currentVersionOf`.
+      currentVersionId: sql`coalesce(
+        (select id from versions
+          where id = tracks.currentVersionId and trackId = tracks.id and ${isVisible('versions')}),
+        (select id from versions where trackId = tracks.id and ${isVisible('versions')}
+          order by createdAt desc, id desc limit 1))`,
+    },
+  },
   versions: {
     included: sql`${isVisible('versions')}
       and exists (select 1 from tracks where id = versions.trackId and ${isVisible('tracks')})`,
-    asShown: (_, versions) => versions.map((version) => ({ ...version, deleted: false })),
+    shown: { deleted: sql`false` },
   },
   labels: {
     included: isVisible('labels'),
-    asShown: (_, labels) => labels.map((label) => ({ ...label, deleted: false, mergedInto: null })),
+    shown: { deleted: sql`false`, mergedInto: sql`null` },
   },
-  submissions: { included: pitchIsShown, asShown: withPostponeCounts },
+  submissions: {
+    included: pitchIsShown,
+    shown: {
+      postponeCount: sql`(select count(*) from events
+        where submissionId = submissions.id and type = 'postponed' and not deleted)`,
+    },
+  },
   events: {
     included: sql`not deleted
       and exists (select 1 from submissions where id = events.submissionId and ${pitchIsShown})`,
-    asShown: (_, events) => events,
   },
 };
 
@@ -79,12 +66,18 @@ async function readRowids(db: Db, list: BackupList) {
   return JSON.parse(rows[0]?.json ?? '[]') as number[];
 }
 
-const oldestFirst = (a: AnyRow, b: AnyRow) =>
-  (a.createdAt === b.createdAt ? a.id < b.id : a.createdAt < b.createdAt) ? -1 : 1;
-
-async function loadBatch<List extends BackupList>(db: Db, list: List, rowids: number[]) {
-  const wanted = sql<SqlBool>`rowid in (select value from json_each(${JSON.stringify(rowids)}))`;
-  return RULES[list].asShown(db, (await loadRows(db, list, wanted)).sort(oldestFirst));
+/** A JSON list of these rows, in this order. SQLite writes the text, so no row becomes an object. */
+async function readAsJson(db: Db, list: BackupList, rowids: number[]) {
+  const table = sql.table(list);
+  const shown: Partial<Record<string, Expression<unknown>>> = RULES[list].shown ?? {};
+  const columns = FIELDS[list].map(
+    ({ name }) => sql`${shown[name] ?? sql.id(list, name)} as ${sql.id(name)}`,
+  );
+  const { rows } = await sql<{ json: string }>`
+    select json_group_array(${jsonOf(list)}) as json from (
+      select ${sql.join(columns)} from json_each(${JSON.stringify(rowids)}) as wanted
+      cross join ${table} on ${table}.rowid = wanted.value order by wanted.rowid)`.execute(db);
+  return rows[0]?.json ?? '[]';
 }
 
 interface ExportOptions {
@@ -105,14 +98,14 @@ export const exportBackup = (
       throw new Refusal(
         phrase('The first sync has not finished, so a backup would be incomplete.'),
       );
-    const lists: Record<string, AsyncIterable<AnyRow[]>> = {};
+    const lists: Record<string, AsyncIterable<string>> = {};
     let [done, total] = [0, 0];
 
     async function* batchesOf(list: BackupList, rowids: number[]) {
       for (let start = 0; start < rowids.length; start += ROWS_PER_BATCH) {
-        const rows = await loadBatch(db, list, rowids.slice(start, start + ROWS_PER_BATCH));
-        yield rows;
-        done += rows.length;
+        const batch = rowids.slice(start, start + ROWS_PER_BATCH);
+        yield await readAsJson(db, list, batch);
+        done += batch.length;
         onProgress?.(done / total);
       }
     }

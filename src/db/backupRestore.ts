@@ -7,12 +7,15 @@ import type { AnyRow, TableName, TableRow } from '@/domain/rows';
 
 import type { LocalCopy } from './localCopy';
 import { readProfile } from './reads/profile';
+import { repairCopy } from './repairs';
 import { loadLookup } from './storedRows';
 import { readSyncState } from './syncState';
 import { storeAndSend, type Transaction } from './transaction';
-import { repairCopy } from './repairs';
 
-async function restoreBatch(
+/** Bounds the size of one statement, and lets the screen draw between them. */
+const ROWS_PER_STEP = 2000;
+
+async function restoreRows(
   transaction: Transaction,
   table: TableName,
   saved: AnyRow[],
@@ -48,9 +51,12 @@ export const restoreBackup = (
     let done = 0;
     let written = profile ? 1 : 0;
     await backup.forEachBatch(async ({ list, rows }) => {
-      written += await restoreBatch(transaction, list, rows, author);
-      done += rows.length;
-      onProgress?.(done / total);
+      for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
+        const saved = rows.slice(start, start + ROWS_PER_STEP);
+        written += await restoreRows(transaction, list, saved, author);
+        done += saved.length;
+        onProgress?.(done / total);
+      }
     });
     if (written > 0) await repairCopy(transaction);
     return written;

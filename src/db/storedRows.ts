@@ -48,7 +48,7 @@ const JSON_OF: Record<Field['kind'], (column: string) => string> = {
 };
 
 /** SQL for a row's JSON. */
-function jsonOf(table: TableName) {
+export function jsonOf(table: TableName) {
   const pairs = FIELDS[table].map(({ name, kind }) => `'${name}', ${JSON_OF[kind](name)}`);
   return sql.raw(`json_object(${pairs.join(', ')})`);
 }

@@ -48,7 +48,7 @@ test('a file saved again by an editor reads the same, wherever its pieces end', 
       fc.shuffledSubarray(keys, { minLength: keys.length }),
       fc.constantFrom('', '\t', '  '),
       fc.constantFrom('', '\uFEFF'),
-      fc.integer({ min: 1, max: 2000 }),
+      fc.oneof(fc.integer({ min: 1, max: 2000 }), fc.constant(Infinity)),
       async (order, indent, mark, pieceBytes) => {
         const saved = JSON.stringify(
           Object.fromEntries(order.map((key) => [key, json[key]])),
@@ -99,6 +99,7 @@ test('the parser holds no more than the record that it is reading', async () => 
 });
 
 test.each([
+  ['is cut short', () => text.slice(0, -40), 'not valid JSON'],
   ['is empty', () => '', 'not valid JSON'],
   ['holds two backups', () => `${text}\n${text}`, 'not valid JSON'],
   ['is other JSON', () => '[1, 2]', 'not a backup'],
@@ -108,7 +109,8 @@ test.each([
   ['was saved as Latin-1', () => Buffer.from(text, 'latin1'), 'not UTF-8'],
   ['was saved as UTF-16', () => Buffer.from(`\uFEFF${text}`, 'utf16le'), 'not UTF-8'],
 ])('a file that %s is refused with the cause', async (_, content, cause) => {
-  expect(await reasonFor(fileOf(content()))).toContain(cause);
+  for (const pieceBytes of [300, Infinity])
+    expect(await reasonFor(fileOf(content(), pieceBytes))).toContain(cause);
 });
 
 test.each([

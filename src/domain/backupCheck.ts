@@ -8,16 +8,13 @@ import {
   type BackupList,
   type OnProgress,
 } from './backup';
-import { readInPieces, type BackupFile } from './backupJson';
+import { ONE_PIECE_BYTES, readInPieces, type BackupFile } from './backupJson';
 import { createReferenceCheck } from './backupReferences';
 import { phrase, Refusal, refuseIf, type Phrase } from './phrase';
 import { rowSchemas, type AnyRow, type Profile } from './rows';
 
-const MEGABYTE = 1024 * 1024;
 /** Far more than the longest record. A file that goes this far without one is not read to its end. */
-const MAX_BYTES_WITHOUT_RECORD = 4 * MEGABYTE;
-/** The records of a file up to this size wait in memory for the restore. A larger one is read twice. */
-export const MAX_KEPT_BYTES = 20 * MEGABYTE;
+const MAX_BYTES_WITHOUT_RECORD = 4 * 1024 * 1024;
 
 interface Batch {
   list: BackupList;
@@ -60,7 +57,8 @@ export async function checkBackup(
   );
   const counts = { tracks: 0, versions: 0, labels: 0, submissions: 0, events: 0 };
   const references = createReferenceCheck();
-  const kept: Batch[] | null = file.size <= MAX_KEPT_BYTES ? [] : null;
+  // A small file's records wait for the restore. A large one is read again.
+  const kept: Batch[] | null = file.size <= ONE_PIECE_BYTES ? [] : null;
   // Reported last, since a newer version or a cut-off end further on is the truer cause.
   let damage: Phrase | null = null;
   let lastRecordAt = 0;

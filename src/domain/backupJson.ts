@@ -4,10 +4,12 @@ import { parseChunked, type ParseChunkedState } from '@discoveryjs/json-ext';
 import { phrase, Refusal } from './phrase';
 
 const PIECE_BYTES = 1024 * 1024;
+/** A file up to this size is one piece, which is faster to read and may be kept in memory. */
+export const ONE_PIECE_BYTES = 20 * PIECE_BYTES;
 
 export interface BackupFile {
   size: number;
-  /** Up to `length` bytes, and none at the end of the file. */
+  /** Gives fewer than `length` bytes only at the end of the file. */
   read(offset: number, length: number): Promise<Uint8Array>;
 }
 
@@ -15,25 +17,25 @@ export interface BackupFile {
 export type Append = (text: string) => Promise<void> | void;
 
 /** Reading takes a bare U+FFFD as the sign of another encoding, so one that was typed is escaped. */
-const toJson = (value: unknown) => JSON.stringify(value).replace(/\uFFFD/g, '\\ufffd');
+const escaped = (json: string) => json.replace(/\uFFFD/g, '\\ufffd');
 
-/** Writes one object: the fields of `header`, then each list as its batches arrive. */
+/** Writes one object: the fields of `header`, then each list, whose batches come as JSON lists. */
 export async function writeInPieces(
   append: Append,
   header: object,
-  lists: Record<string, AsyncIterable<object[]>>,
+  lists: Record<string, AsyncIterable<string>>,
 ): Promise<void> {
-  let before = toJson(header).slice(0, -1);
+  await append(escaped(JSON.stringify(header)).slice(0, -1));
   for (const [name, batches] of Object.entries(lists)) {
-    before += `,${toJson(name)}:[`;
+    await append(`,"${name}":[`);
+    let separator = '';
     for await (const batch of batches) {
-      if (batch.length === 0) continue;
-      await append((before || ',') + toJson(batch).slice(1, -1));
-      before = '';
+      await append(separator + escaped(batch).slice(1, -1));
+      separator = ',';
     }
-    before += ']';
+    await append(']');
   }
-  await append(`${before}}`);
+  await append('}');
 }
 
 interface Piece {
@@ -60,14 +62,20 @@ function takeItems(root: unknown, ended: boolean): Piece['items'] {
 const notJson = () =>
   new Refusal(phrase('This file is not valid JSON in UTF-8. It may be cut short.'));
 
-/**
- * Hands over the items of the file's lists piece by piece, and answers what remains of the file.
- * Throws a `Refusal` unless the whole file is JSON in UTF-8.
- */
-export async function readInPieces(
-  file: BackupFile,
-  onPiece: (piece: Piece) => Promise<void> | void,
-): Promise<unknown> {
+function utf8(text: string) {
+  if (!text.includes('\uFFFD')) return text;
+  throw new Refusal(phrase('This file is not UTF-8 text. Save it as UTF-8 and try again.'));
+}
+
+type OnPiece = (piece: Piece) => Promise<void> | void;
+
+async function parseAtOnce(file: BackupFile, onPiece: OnPiece) {
+  const root: unknown = JSON.parse(utf8(new TextDecoder().decode(await file.read(0, file.size))));
+  await onPiece({ root, items: takeItems(root, true), bytesRead: file.size });
+  return root;
+}
+
+async function parsePieces(file: BackupFile, onPiece: OnPiece) {
   let parser: ParseChunkedState | undefined;
   let whole: { root: unknown } | undefined;
 
@@ -77,10 +85,7 @@ export async function readInPieces(
       const bytes = await file.read(bytesRead, PIECE_BYTES);
       if (bytes.length === 0) return;
       bytesRead += bytes.length;
-      const text = decoder.decode(bytes, { stream: true });
-      if (text.includes('\uFFFD'))
-        throw new Refusal(phrase('This file is not UTF-8 text. Save it as UTF-8 and try again.'));
-      yield text;
+      yield utf8(decoder.decode(bytes, { stream: true }));
       const root: unknown = parser?.currentRootValue;
       await onPiece({ root, items: takeItems(root, !!whole), bytesRead });
     }
@@ -89,10 +94,20 @@ export async function readInPieces(
   await parseChunked(texts(), {
     onChunk: (_parsed, _text, _pending, state) => (parser = state),
     onRootValue: (root: unknown) => (whole = { root }),
-  }).catch((error: unknown) => {
-    throw error instanceof SyntaxError ? notJson() : error;
   });
   // The parser raises no error for a file that is cut just after a bracket.
   if (!whole) throw notJson();
   return whole.root;
+}
+
+/**
+ * Hands over the items of the file's lists piece by piece, and answers what remains of the file.
+ * Throws a `Refusal` unless the whole file is JSON in UTF-8.
+ */
+export async function readInPieces(file: BackupFile, onPiece: OnPiece): Promise<unknown> {
+  try {
+    return await (file.size <= ONE_PIECE_BYTES ? parseAtOnce : parsePieces)(file, onPiece);
+  } catch (error) {
+    throw error instanceof SyntaxError ? notJson() : error;
+  }
 }

@@ -10,11 +10,11 @@ import { restoreBackup } from '../backupRestore';
 import { saveSyncState } from '../syncState';
 import { openDevice } from './device';
 
-/** A file of this text or these bytes, which gives at most `pieceBytes` to each read. */
+/** A file of this text or these bytes. With `pieceBytes` it poses as a large one, in pieces that long. */
 export function fileOf(content, pieceBytes = Infinity) {
   const bytes = Buffer.from(content);
   return {
-    size: bytes.length,
+    size: pieceBytes === Infinity ? bytes.length : Infinity,
     read: async (offset, length) => bytes.subarray(offset, offset + Math.min(length, pieceBytes)),
   };
 }
