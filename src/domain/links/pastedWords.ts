@@ -18,26 +18,39 @@ function splitGluedLinks(word: string): string[] {
   return cuts.map((start, n) => word.slice(start, cuts[n + 1]));
 }
 
+/** These marks also occur inside links, so only a pair around whole words is emphasis. */
+function withoutEmphasis(text: string): string {
+  const pair = /(^|[^\w/=~|-])(_{1,3}|~{1,2}|\|\|)([^\s_].*?)\2(?=[^\w\s]*(?:\s|$)|[^ -~])/g;
+  const plain = text.replace(pair, (whole, before: string, _mark, inside: string, at: number) =>
+    /\.\w+\/\S*$/.test(text.slice(0, at + before.length)) ? whole : before + inside,
+  );
+  return plain === text ? text : withoutEmphasis(plain);
+}
+
 /** Splits at whatever cannot be part of a link, after mending schemes as people mistype them. */
 export const splitWords = (text: string): string[] =>
-  text
+  withoutEmphasis(text)
+    .replace(/\\+(?=[_*~-])/g, '')
+    .replace(/&(?:amp;)+/g, '&')
     .replace(/(^|[\s(<["'])(https?)(?::? ?\/\/ ?|:\/(?!\/))/gi, '$1$2://')
     .replace(/(^|\s)(?:https?:\/\/)+(https?:\/\/)/gi, '$1$2')
     .replace(/(^|\s)(?:\/\/|(?:link|url|demo|here):)(?=\w)/gi, '$1')
     .split(/[\s<>"“”«»「」『』（）【】。，、！]+|\]\(/)
     .flatMap(splitGluedLinks);
 
+/** Drops what stands before a word, such as a bracket, a bullet or an emoji, unless it may be a code's. */
+export const trimStart = (word: string) =>
+  /^[-_][\w-]*\w(?:[/?]|$)/.test(word)
+    ? word
+    : word.replace(/^(?:.\uFE0F|[^\p{L}\p{N}/?&=%#])+/u, '');
+
 /** Drops the sentence's punctuation and emoji, and brackets that the link itself did not open. */
-export function trimPunctuation(word: string): string {
-  let link = word.replace(/^[([{'‘`*]+/, '');
-  for (;;) {
-    const last = link.slice(-1);
-    const opener = OPENERS[last];
-    const stray = opener
-      ? link.split(last).length > link.split(opener).length
-      : /[.,;:!?'’`*…\uFE0F\u2600-\u27BF]/.test(last);
-    const emoji = /[\uD83C-\uD83E][\uDC00-\uDFFF]$/.test(link);
-    if (!stray && !emoji) return link;
-    link = link.slice(0, emoji ? -2 : -1);
-  }
+export function trimEnd(word: string): string {
+  const last = word.slice(-1);
+  const opener = OPENERS[last];
+  const shorter =
+    opener && word.split(last).length > word.split(opener).length
+      ? word.replace(/(?:[:;]-?)?.$/, '')
+      : word.replace(/(?:.\uFE0F\u20E3?|[.,;:!?'`*|^\\([{]|[^ -~\p{L}\p{N}\p{M}])+$/u, '');
+  return shorter === word ? word : trimEnd(shorter);
 }
