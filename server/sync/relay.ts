@@ -11,6 +11,8 @@ import { connectionOptions } from '../db/postgres';
 const LISTEN = 'listen account_changed';
 const NOTIFY = `select pg_notify('account_changed', $1 || ' ' || id) from unnest($2::text[]) as id`;
 const RECONNECT_MS = 1000;
+/** A lone change goes out at once. In a burst, those of this long share one query. */
+const SEND_GAP_MS = 20;
 
 export function relayWakeUps(app: FastifyInstance, wakeUps: WakeUps, url: string) {
   const serverId = randomUUID();
@@ -32,6 +34,7 @@ export function relayWakeUps(app: FastifyInstance, wakeUps: WakeUps, url: string
       userIds.forEach((userId) => unsent.add(userId));
       throw error;
     });
+    await setTimeout(SEND_GAP_MS);
   }
 
   /** Listens and sends until the server stops. Throws when the connection fails. */
