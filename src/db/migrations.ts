@@ -4,6 +4,8 @@ import { Migrator, type Migration } from 'kysely/migration';
 
 import { squeezed } from '@/domain/text';
 
+import { rebuildColumns } from './derivedColumns';
+
 const statements = (source: string): Migration => ({
   async up(db) {
     for (const statement of source.split(';')) await sql.raw(statement).execute(db);
@@ -101,6 +103,31 @@ const migrations: Record<string, Migration> = {
     alter table submissions add column playlistUrl text;
     alter table submissions add column linkKey text;
     create index pitchesByLink on submissions (linkKey) where linkKey is not null`),
+
+  '005_one_search': {
+    async up(db) {
+      await statements(`
+        alter table tracks rename column searchText to sortName;
+        alter table tracks rename column letters to searchText;
+        alter table tracks add column detailText text;
+        alter table labels rename column searchText to sortName;
+        alter table labels rename column letters to searchText;
+        alter table labels add column detailText text;
+        alter table versions add column detailText text`).up(db);
+      const named = ['sortName', 'searchText', 'detailText'];
+      await rebuildColumns(db, 'tracks', { columns: named, from: ['title', 'genre', 'notes'] });
+      await rebuildColumns(db, 'labels', { columns: named, from: ['name', 'contactNote'] });
+      await rebuildColumns(db, 'versions', {
+        columns: ['searchText', 'detailText', 'linkKey'],
+        from: ['label', 'notes', 'demoUrl'],
+      });
+      await rebuildColumns(db, 'submissions', {
+        columns: ['searchText', 'linkKey'],
+        from: ['note', 'playlistUrl'],
+      });
+      await rebuildColumns(db, 'events', { columns: ['searchText'], from: ['note'] });
+    },
+  },
 };
 
 export async function migrate<Tables>(db: Kysely<Tables>, upTo?: string): Promise<void> {

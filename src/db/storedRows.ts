@@ -6,31 +6,10 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 import type { RowLookup } from '@/domain/applyPlan';
 import { FIELDS, PARENTS, valueOf, type Field } from '@/domain/fields';
-import { linkKey } from '@/domain/links/services';
 import { TABLES, type AnyRow, type RowOf, type TableName, type TableRow } from '@/domain/rows';
-import { lettersOf, nameKey, searchable } from '@/domain/text';
 
+import { DERIVED } from './derivedColumns';
 import type { Db } from './tables';
-
-type Derive<T extends TableName> = Record<string, (row: RowOf<T>) => string | null>;
-
-/** Columns that exist only here, to compare by. */
-const KEYS: { [T in TableName]?: Derive<T> } = {
-  tracks: { letters: ({ title }) => lettersOf(title) },
-  versions: { linkKey: ({ demoUrl }) => demoUrl && linkKey(demoUrl) },
-  labels: { letters: ({ name }) => lettersOf(name), nameKey: ({ name }) => nameKey(name) },
-  submissions: { linkKey: ({ playlistUrl }) => playlistUrl && linkKey(playlistUrl) },
-};
-
-function derivedColumns<T extends TableName>(table: T): Derive<T> {
-  const searched = FIELDS[table].find((field) => field.searched);
-  if (!searched) return { ...KEYS[table] };
-  function searchText(row: RowOf<T>) {
-    const text = searched && valueOf(row, searched.name);
-    return typeof text === 'string' ? searchable(text) : null;
-  }
-  return { ...KEYS[table], searchText };
-}
 
 /** Bounds the size of one statement, and lets the screen draw between them. */
 const ROWS_PER_STEP = 2000;
@@ -107,7 +86,7 @@ const canShow = sql.raw(
 
 async function storeTable<T extends TableName>(db: Db, table: T, rows: RowOf<T>[]) {
   const fields = FIELDS[table].map(({ name }) => name);
-  const derived = Object.entries(derivedColumns(table));
+  const derived = Object.entries(DERIVED[table]);
   const records = rows.map((row) => [
     ...fields.map((field) => valueOf(row, field)),
     ...derived.map(([, derive]) => derive(row)),

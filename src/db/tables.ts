@@ -4,13 +4,15 @@ import type { ColumnType, Generated, Kysely, KyselyPlugin, UnknownRow } from 'ky
 import { FIELDS, type Field } from '@/domain/fields';
 import { TABLES, type RowOf, type TableName } from '@/domain/rows';
 
-/** Text without case or accents. Like `linkKey` and `nameKey`, it is derived when a row is stored. */
+/** The terms of a row's name, or of its note where it has no name. See `derivedColumns.ts`. */
 interface Searched<Text = string> {
   searchText: Text;
 }
 
-/** `letters` is `searchText` without spaces or punctuation. */
-type Named = Searched & { letters: string };
+/** `detailText` has the terms of what else was typed about it. */
+type Detailed = Searched & { detailText: string | null };
+
+type Named = Detailed & { sortName: string };
 
 export interface OutboxItem {
   id: Generated<number>;
@@ -27,7 +29,7 @@ export interface OutboxItem {
 /** Columns that exist only here, beside a row's own fields. */
 interface LocalColumns {
   tracks: Named;
-  versions: Searched & { linkKey: string | null };
+  versions: Detailed & { linkKey: string | null };
   labels: Named & { nameKey: string };
   submissions: Searched<string | null> & {
     linkKey: string | null;

@@ -6,8 +6,6 @@ export interface FieldTraits {
   newer?: boolean;
   /** A user types it, so a text that loses a merge is kept. */
   typed?: boolean;
-  /** Search looks in it. A table has at most one such field. */
-  searched?: boolean;
   /** It only makes sense with this other field, and shares its stamp. */
   movesWith?: string;
   /** It holds the id of the row's parent in this table. */

@@ -38,7 +38,6 @@ const optional = <T extends z.ZodType>(schema: T) => schema.nullable().default(n
 const followUpDays = z.int().min(1).max(90);
 
 const typed = <T extends z.ZodType>(schema: T) => withTraits(schema, { typed: true });
-const searched = <T extends z.ZodType>(schema: T) => withTraits(schema, { searched: true });
 const parentIn = (table: string) => withTraits(idSchema, { parentIn: table });
 const movesWith = <T extends z.ZodType>(field: string, schema: T) =>
   withTraits(schema, { movesWith: field });
@@ -76,7 +75,7 @@ export const rowSchemas = {
   }),
   tracks: z.object({
     ...bookkeeping,
-    title: searched(typed(text(120))),
+    title: typed(text(120)),
     genre: typed(optional(z.string().max(60))),
     bpm: optional(z.int().min(40).max(250)),
     musicalKey: typed(optional(z.string().max(10))),
@@ -88,14 +87,14 @@ export const rowSchemas = {
   versions: z.object({
     ...bookkeeping,
     trackId: parentIn('tracks'),
-    label: searched(typed(text(60))),
+    label: typed(text(60)),
     demoUrl: typed(optional(webLinkSchema)),
     notes: typed(optional(noteSchema)),
     textEdits,
   }),
   labels: z.object({
     ...bookkeeping,
-    name: searched(typed(text(120))),
+    name: typed(text(120)),
     preferredMethod: optional(z.enum(METHODS)),
     contactNote: typed(optional(noteSchema)),
     submissionUrl: typed(optional(webLinkSchema)),
@@ -115,7 +114,7 @@ export const rowSchemas = {
     status: z.enum(STATUSES),
     respondedAt: movesWith('status', optional(daySchema)),
     postponeCount: z.int().min(0),
-    note: searched(typed(optional(noteSchema))),
+    note: typed(optional(noteSchema)),
     sentUrl: movesWith('versionId', optional(webLinkSchema)),
     playlistUrl: typed(newer(webLinkSchema)),
     textEdits,
@@ -127,7 +126,7 @@ export const rowSchemas = {
     fromValue: optional(noteSchema),
     toValue: optional(noteSchema),
     at: timestampSchema,
-    note: searched(optional(noteSchema)),
+    note: optional(noteSchema),
     onDate: optional(daySchema),
     field: optional(z.string().max(40)),
   }),

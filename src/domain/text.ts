@@ -17,6 +17,7 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
   '’': "'",
   '‘': "'",
+  ʼ: "'",
 };
 
 export const cleanNote = (typed: string) =>
@@ -33,15 +34,15 @@ export const cleanLine = (typed: string) => cleanNote(typed).replace(/\s+/g, ' '
 export const nameKey = (name: string) =>
   cleanLine(name).normalize('NFKC').toLowerCase().toUpperCase().toLowerCase().normalize('NFC');
 
-/** Text as search sees it: without case or accents. */
+/** Text without case or accents. Most is plain ASCII, which needs no Unicode tables. */
 export const searchable = (text: string) =>
-  nameKey(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .replace(/[øłđðħæœþς’‘]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .normalize('NFC');
-
-export const searchWords = (query: string) => searchable(query).split(' ').filter(Boolean);
+  /^[ -~]*$/.test(text)
+    ? text.trim().replace(/ {2,}/g, ' ').toLowerCase()
+    : nameKey(text)
+        .normalize('NFD')
+        .replace(/[\u0300-\u036F]|\uFE0F/g, '')
+        .replace(/[øłđðħæœþς’‘ʼ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+        .normalize('NFC');
 
 /** Searchable text without spaces or punctuation, unless it has nothing else. */
 export const squeezed = (searchText: string) =>

@@ -11,6 +11,6 @@ export const useLabelChoices = (search: string) => useList('labelChoices', searc
 export const useLabelChoicesById = (ids: string[]) =>
   useRead('labelChoicesById', ids.length > 0 ? [ids] : null, { keepPrevious: true });
 
-export const useLabel = (id: string) => useRead('label', [id]);
+export const useLabel = (id: string | undefined) => useRead('label', id ? [id] : null);
 
 export const useLabelsNamed = (name: string) => useRead('labelsNamed', [name]);

@@ -41,7 +41,8 @@ export function useReadOnce<Name extends ReadName>(name: Name, args: ArgumentsOf
   return first;
 }
 
-type ListName = 'labels' | 'labelChoices' | 'tracks' | 'trackChoices' | 'pitches' | 'due';
+type ListName =
+  'labels' | 'labelChoices' | 'tracks' | 'trackChoices' | 'allTrackChoices' | 'pitches' | 'due';
 type FilterOf<Name extends ListName> = NonNullable<ArgumentsOf<Name>[0]>;
 
 /**

@@ -6,7 +6,8 @@ export const useTrackKinds = () => useRead('trackKinds', []);
 export const useTracks = (search: string, archived: boolean) =>
   useList('tracks', { search, archived });
 
-export const useTrackChoices = (search: string) => useList('trackChoices', search);
+export const useTrackChoices = (search: string, withArchived = false) =>
+  useList(withArchived ? 'allTrackChoices' : 'trackChoices', search);
 
 export const RECENT_TRACKS = 4;
 const FOUND_TRACKS = 8;

@@ -21,7 +21,10 @@ test('a copy from 0.1.0 opens unchanged, and sends its unsent changes and the re
     Promise.all(
       [...TABLES, 'outbox'].map((table) => file.getAllAsync(`select * from ${table}`, [])),
     );
-  const written = await records();
+  // The columns that search derives are made anew.
+  const written = (await records()).map((rows) =>
+    rows.map(({ searchText, letters, ...stored }) => stored),
+  );
 
   const phone = await account.openPhone({ file });
   expect(await records()).toMatchObject(written);

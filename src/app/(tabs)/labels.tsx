@@ -1,19 +1,15 @@
 /** Labels: the saved ones, favourites first. */
 import { useState } from 'react';
 
-import { showLabel } from '@/commands/navigation';
 import { showLabelForm } from '@/commands/sheets';
-import { FavouriteStar } from '@/components/labels/FavouriteStar';
-import { LabelCircle } from '@/components/ui/Artwork';
+import { LabelRow } from '@/components/labels/LabelRow';
 import { PillButton } from '@/components/ui/buttons';
 import { TabTitle } from '@/components/ui/headers';
 import { SearchBox } from '@/components/ui/inputs';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { TabList } from '@/components/ui/TabList';
 import { useHasLabels, useLabels } from '@/hooks/labels';
-import { dotted, t } from '@/i18n';
-import { METHOD_NAMES, pitchCount } from '@/i18n/terms';
+import { t } from '@/i18n';
 
 export default function LabelsRoute() {
   const [query, setQuery] = useState('');
@@ -24,7 +20,13 @@ export default function LabelsRoute() {
   const header = (
     <>
       <TabTitle title={t('Labels')} />
-      {(any || !!query) && <SearchBox name={t('Search labels')} onChange={setQuery} />}
+      {(any || !!query) && (
+        <SearchBox
+          name={t('Search labels')}
+          placeholder={t('Name or contact note')}
+          onChange={setQuery}
+        />
+      )}
     </>
   );
   return (
@@ -43,18 +45,7 @@ export default function LabelsRoute() {
                 action: add,
               }
         }
-        renderItem={({ item }) => (
-          <Row
-            leading={<LabelCircle id={item.id} name={item.name} size={48} />}
-            title={item.name}
-            badge={item.favorite && <FavouriteStar />}
-            subtitle={dotted(
-              item.preferredMethod && METHOD_NAMES[item.preferredMethod],
-              pitchCount(item.pitchCount),
-            )}
-            onPress={() => showLabel(item.id)}
-          />
-        )}
+        renderItem={({ item }) => <LabelRow label={item} search={readFor} />}
       />
     </Screen>
   );

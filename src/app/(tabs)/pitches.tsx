@@ -10,6 +10,7 @@ import type { SearchBoxHandle } from '@/components/ui/inputs';
 import { Screen } from '@/components/ui/Screen';
 import { TabList } from '@/components/ui/TabList';
 import type { PitchFilter } from '@/db/reads/pitches';
+import { useLabel } from '@/hooks/labels';
 import { usePitches, useStatusCounts } from '@/hooks/pitches';
 import { t } from '@/i18n';
 
@@ -28,6 +29,9 @@ const NO_MATCH: EmptyStateProps = {
 export default function PitchesRoute() {
   const search = useRef<SearchBoxHandle>(null);
   const [filter, setFilter] = useState<PitchFilter>({});
+  // Another device can merge the label into its twin, which then has its pitches.
+  const label = useLabel(filter.labelId);
+  if (label && label.id !== filter.labelId) setFilter({ ...filter, labelId: label.id });
   const { rows, readFor, loadMore } = usePitches(filter);
   const counts = useStatusCounts(filter);
   const totals = useStatusCounts({});
@@ -61,7 +65,7 @@ export default function PitchesRoute() {
         filterKey={JSON.stringify(readFor)}
         onEndReached={loadMore}
         empty={none ? NO_PITCHES : NO_MATCH}
-        renderItem={({ item }) => <PitchRow pitch={item} />}
+        renderItem={({ item }) => <PitchRow pitch={item} search={readFor.search} />}
       />
     </Screen>
   );

@@ -3,32 +3,37 @@ import { useState } from 'react';
 
 import { showTrack } from '@/commands/navigation';
 import { showTrackForm } from '@/commands/sheets';
-import { TrackArtwork } from '@/components/ui/Artwork';
+import { TrackRow } from '@/components/tracks/TrackRow';
 import { PillButton } from '@/components/ui/buttons';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { TabTitle } from '@/components/ui/headers';
 import { SearchBox } from '@/components/ui/inputs';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { TabList } from '@/components/ui/TabList';
 import { useTrackKinds, useTracks } from '@/hooks/tracks';
-import { dotted, t } from '@/i18n';
-import { pitchCount, trackAndVersion } from '@/i18n/terms';
+import { t } from '@/i18n';
 
 export default function TracksRoute() {
   const kinds = useTrackKinds();
   const [query, setQuery] = useState('');
-  const [wantsArchived, setWantsArchived] = useState(false);
+  const [showArchived, setShowArchived] = useState(false);
   const anyArchived = !!kinds?.anyArchived;
   const any = anyArchived || !!kinds?.anyActive;
-  const showArchived = wantsArchived && anyArchived;
+  // The chip leaves with the last archived track, and its tick with it.
+  if (showArchived && !anyArchived) setShowArchived(false);
   const { rows, readFor, loadMore } = useTracks(query, showArchived);
   const add = { label: t('Add track'), onPress: () => showTrackForm({}, showTrack) };
 
   const header = (
     <>
       <TabTitle title={t('Tracks')} />
-      {(any || !!query) && <SearchBox name={t('Search tracks')} onChange={setQuery} />}
+      {(any || !!query) && (
+        <SearchBox
+          name={t('Search tracks')}
+          placeholder={t('Title, genre, version or note')}
+          onChange={setQuery}
+        />
+      )}
       {anyArchived && (
         <ChipWrap>
           <Chip
@@ -36,7 +41,7 @@ export default function TracksRoute() {
             icon="archive-outline"
             label={t('Archived')}
             checked={showArchived}
-            onPress={() => setWantsArchived(!showArchived)}
+            onPress={() => setShowArchived(!showArchived)}
           />
         </ChipWrap>
       )}
@@ -61,18 +66,7 @@ export default function TracksRoute() {
                 action: add,
               }
         }
-        renderItem={({ item }) => (
-          <Row
-            leading={<TrackArtwork id={item.id} title={item.title} />}
-            title={trackAndVersion(item.title, item.versionLabel)}
-            titleLines={4}
-            subtitle={dotted(
-              item.genre,
-              item.versionLabel ? pitchCount(item.pitchCount) : t('No version'),
-            )}
-            onPress={() => showTrack(item.id)}
-          />
-        )}
+        renderItem={({ item }) => <TrackRow track={item} search={readFor.search} />}
       />
     </Screen>
   );

@@ -7,6 +7,8 @@ import { Chip, ChipStrip, ChipWrap } from '@/components/ui/Chip';
 import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
 import type { PitchFilter, StatusCounts } from '@/db/reads/pitches';
 import { STATUSES, type Status } from '@/domain/rows';
+import { useLabel } from '@/hooks/labels';
+import { useTrackChoicesById } from '@/hooks/tracks';
 import { t } from '@/i18n';
 import { STATUS_NAMES } from '@/i18n/terms';
 
@@ -32,29 +34,34 @@ function StatusChip({ status, count, checked, onChange }: StatusChipProps) {
   return <Chip label={label} checked={checked} onPress={() => onChange({ status })} />;
 }
 
+interface PickerChipProps {
+  kind: string;
+  isSet: boolean;
+  /** The present name of what is chosen, once it is read. */
+  name: string | undefined;
+  onOpen: () => void;
+  onRemove: () => void;
+}
+
+function PickerChip({ kind, isSet, name = kind, onOpen, onRemove }: PickerChipProps) {
+  if (!isSet) return <Chip opens label={kind} onPress={onOpen} />;
+  return (
+    <Chip
+      filled
+      icon="close"
+      label={name}
+      name={t('Remove filter: {{name}}', { name })}
+      onPress={onRemove}
+    />
+  );
+}
+
 export function PitchFilters({ filter, counts, onChange, onClear, searchRef }: Props) {
   const [picking, setPicking] = useState<'track' | 'label' | null>(null);
-  const [names, setNames] = useState({ track: '', label: '' });
   const { status, trackId, labelId } = filter;
+  const track = useTrackChoicesById(trackId ? [trackId] : [])?.find(({ id }) => id === trackId);
+  const label = useLabel(labelId);
   const total = Object.values(counts ?? {}).reduce((sum, count) => sum + count, 0);
-
-  const pickerChip = (
-    kind: 'track' | 'label',
-    name: string,
-    id: string | undefined,
-    clear: PitchFilter,
-  ) =>
-    id ? (
-      <Chip
-        filled
-        icon="close"
-        label={names[kind]}
-        name={t('Remove filter: {{name}}', { name: names[kind] })}
-        onPress={() => onChange(clear)}
-      />
-    ) : (
-      <Chip opens label={name} onPress={() => setPicking(kind)} />
-    );
 
   return (
     <>
@@ -77,18 +84,28 @@ export function PitchFilters({ filter, counts, onChange, onClear, searchRef }: P
         ))}
       </ChipStrip>
       <ChipWrap>
-        {pickerChip('track', t('Track'), trackId, { trackId: undefined })}
-        {pickerChip('label', t('Label'), labelId, { labelId: undefined })}
+        <PickerChip
+          kind={t('Track')}
+          isSet={!!trackId}
+          name={track?.title}
+          onOpen={() => setPicking('track')}
+          onRemove={() => onChange({ trackId: undefined })}
+        />
+        <PickerChip
+          kind={t('Label')}
+          isSet={!!labelId}
+          name={label?.name}
+          onOpen={() => setPicking('label')}
+          onRemove={() => onChange({ labelId: undefined })}
+        />
         {onClear && <Chip label={t('Clear filters')} tone="accent" onPress={onClear} />}
       </ChipWrap>
       {picking === 'track' && (
         <TrackPicker
+          withArchived
           title={t('Track')}
           chosenIds={[]}
-          onPick={({ id, title }) => {
-            setNames({ ...names, track: title });
-            onChange({ trackId: id });
-          }}
+          onPick={({ id }) => onChange({ trackId: id })}
           onClose={() => setPicking(null)}
         />
       )}
@@ -96,10 +113,7 @@ export function PitchFilters({ filter, counts, onChange, onClear, searchRef }: P
         <LabelPicker
           title={t('Label')}
           chosenIds={[]}
-          onPick={({ id, name }) => {
-            setNames({ ...names, label: name });
-            onChange({ labelId: id });
-          }}
+          onPick={({ id }) => onChange({ labelId: id })}
           onClose={() => setPicking(null)}
         />
       )}

@@ -40,6 +40,7 @@ beforeAll(async () => {
     tracks: [{ search: 'low' }, 40],
     track: [track],
     trackChoices: ['low', 40],
+    allTrackChoices: ['low', 40],
     trackChoicesById: [[track]],
     trackWork: [[track]],
     versions: [[track]],

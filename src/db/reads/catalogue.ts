@@ -14,6 +14,7 @@ import {
 import { countByStatus, readPitchDetail, readPitchPage, readSentTogether } from './pitches';
 import { readProfile } from './profile';
 import {
+  readAllTrackChoices,
   readTrackChoices,
   readTrackChoicesById,
   readTrackDetail,
@@ -48,6 +49,7 @@ const catalogue = {
   tracks: from(TRACKS, readTracks),
   track: from(PITCHES, readTrackDetail),
   trackChoices: from(TRACKS, readTrackChoices),
+  allTrackChoices: from(TRACKS, readAllTrackChoices),
   trackChoicesById: from(TRACKS, readTrackChoicesById),
   trackWork: from(PITCHES, readTrackWork),
   versions: from(['versions', 'submissions'], readVersions),

@@ -5,8 +5,11 @@ import { nameKey } from '@/domain/text';
 import { listOf } from '../storedRows';
 import type { Db } from '../tables';
 import { FIRST_ROWS } from './firstRows';
+import { inDetails } from './matching';
 import { pageByName } from './nameSearch';
 import { isVisible, lastPitchOf, pitchCountOf } from './visibility';
+
+export type ListedLabel = Awaited<ReturnType<typeof readLabels>>[number];
 
 const visibleLabels = (db: Db) => db.selectFrom('labels').where(isVisible('labels'));
 
@@ -22,12 +25,13 @@ const labelChoices = (db: Db) =>
 
 export const hasLabels = async (db: Db) => !!(await listedLabels(db).limit(1).executeTakeFirst());
 
-/** Favourites first, then by name. */
+/** Favourites first, then by name. A search also looks in contact notes. */
 export const readLabels = (db: Db, search = '', limit = FIRST_ROWS) =>
-  pageByName(listedLabels(db), search, limit)
+  pageByName(listedLabels(db), search, limit, [inDetails])
+    .select('contactNote')
     .select(pitchCountOf('labels').as('pitchCount'))
     .orderBy('favorite', 'desc')
-    .orderBy('searchText')
+    .orderBy('sortName')
     .orderBy('id')
     .execute();
 
@@ -36,7 +40,7 @@ export const readLabelChoices = (db: Db, search = '', limit = FIRST_ROWS) =>
   pageByName(labelChoices(db).where(isVisible('labels')), search, limit)
     .orderBy('favorite', 'desc')
     .orderBy(lastPitchOf('labels', 'createdAt'), 'desc')
-    .orderBy('searchText')
+    .orderBy('sortName')
     .orderBy('id')
     .execute();
 

@@ -1,30 +1,45 @@
 /** Searching a list of tracks or labels. */
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 
-import { searchWords, squeezed } from '@/domain/text';
+import { searchWords } from '@/domain/search';
 
 import type { LocalTables } from '../tables';
+import { allOf, anyOf, foundNotes, inDetails, inText, type Place } from './matching';
+import { isVisible } from './visibility';
+
+const inVersion: Place = (word) => anyOf([inText(word), inDetails(word)]);
+
+export const inVersions: Place = (word) =>
+  sql`id in (select trackId from versions where ${inVersion(word)} and ${isVisible('versions')})`;
+
+/** A track's versions that match, newest first. */
+export const foundInVersions = (search: string) =>
+  foundNotes(
+    search,
+    inVersion,
+    (hasAny) => sql`(select json_group_array(
+      json_object('name', label, 'text', notes) order by createdAt desc)
+    from versions where trackId = tracks.id and ${isVisible('versions')} and ${hasAny})`,
+  );
 
 /**
- * Rows with every word of the search, or with its letters under other spacing and punctuation
- * ("anjuna deep" for "Anjunadeep"). Whole matches come first, then those at a word's start, so call
- * it before `orderBy`.
+ * Rows that have each word in their name or in one of the other `places`. Whole names come first,
+ * then matches at a word's start, then the rest of the names, so call it before `orderBy`.
  */
 export function pageByName<Table extends 'tracks' | 'labels', Row>(
   query: SelectQueryBuilder<LocalTables, Table, Row>,
   search: string,
   limit: number,
+  places: Place[] = [],
 ) {
   const page = query.limit(limit);
   const words = searchWords(search);
   if (words.length === 0) return page;
-  const letters = squeezed(words.join(' '));
-  const everyWord = sql.join(
-    words.map((word) => sql`instr(searchText, ${word})`),
-    sql` and `,
-  );
-  return page
-    .where(sql<SqlBool>`(instr(letters, ${letters}) or (${everyWord}))`)
-    .orderBy(sql`letters = ${letters}`, 'desc')
-    .orderBy(sql`instr(' ' || searchText, ${` ${words[0]}`}) > 0`, 'desc');
+  const anywhere = (word: string) => anyOf([inText, ...places].map((place) => place(word)));
+  return page.where(allOf(words.map(anywhere))).orderBy(sql`case
+    when not ${allOf(words.map(inText))} then 4
+    when instr(searchText || ' ', ${`${words.join('')} `}) = 1 then 0
+    when instr(' ' || sortName, ${` ${words[0]}`}) then 1
+    when instr(searchText, ${words[0]}) = 1 then 2
+    else 3 end`);
 }

@@ -4,10 +4,12 @@ import { sql, type SqlBool } from 'kysely';
 import { historyOf } from '@/domain/history';
 import { hasOldLink, isOpen, type Pitch } from '@/domain/pitchState';
 import type { Status } from '@/domain/rows';
-import { searchWords } from '@/domain/text';
+import { searchWords } from '@/domain/search';
 
 import { listOf, loadRows } from '../storedRows';
 import type { Db } from '../tables';
+import { withFoundNotes } from './matching';
+import { foundInHistory, mentions } from './pitchSearch';
 import { pitchIsShown } from './visibility';
 
 export interface PitchFilter {
@@ -23,21 +25,6 @@ export type PitchDetail = NonNullable<Awaited<ReturnType<typeof readPitchDetail>
 
 const shownPitches = (db: Db) => db.selectFrom('submissions').where(pitchIsShown);
 type PitchQuery = ReturnType<typeof shownPitches>;
-
-/** `instr` has no wildcards, so % and _ are plain text. */
-function mentions(word: string, byIndex: boolean) {
-  const has = sql`searchText is not null and instr(searchText, ${word})`;
-  const ways = [
-    sql`trackId in (select id from tracks where ${has})`,
-    sql`labelId in (select id from labels where ${has})`,
-    sql`versionId in (select id from versions where ${has})`,
-    sql`id in (select submissionId from events where ${has} and not deleted)`,
-    has,
-  ];
-  if (!byIndex) return sql<SqlBool>`(${sql.join(ways, sql` or `)})`;
-  const found = ways.map((way) => sql`select rowid from submissions where shown and ${way}`);
-  return sql<SqlBool>`rowid in (${sql.join(found, sql` union all `)})`;
-}
 
 /**
  * A page scans in order and stops when it is full. A count finds the pitches of its longest word
@@ -70,7 +57,11 @@ const newestFirst = (query: PitchQuery) =>
   withNames(query).orderBy('sentDate', 'desc').orderBy('createdAt', 'desc').orderBy('id', 'desc');
 
 export const readPitchPage = (db: Db, filter: PitchFilter, limit: number) =>
-  newestFirst(matching(db, filter)).limit(limit).execute();
+  newestFirst(matching(db, filter))
+    .select(foundInHistory(filter.search ?? '').as('found'))
+    .limit(limit)
+    .execute()
+    .then(withFoundNotes);
 
 /** How many pitches of each status match the rest of the filter. */
 export async function countByStatus(db: Db, filter: Omit<PitchFilter, 'status'>) {

@@ -6,11 +6,13 @@ import { linkKey } from '@/domain/links/services';
 import { listOf } from '../storedRows';
 import type { Db } from '../tables';
 import { FIRST_ROWS } from './firstRows';
-import { pageByName } from './nameSearch';
+import { inDetails, withFoundNotes } from './matching';
+import { foundInVersions, inVersions, pageByName } from './nameSearch';
 import { readPitchesOfTracks } from './pitches';
 import { isAccepted, isVisible, lastPitchOf, pitchCountOf } from './visibility';
 
 export type TrackChoice = Awaited<ReturnType<typeof readTrackChoices>>[number];
+export type ListedTrack = Awaited<ReturnType<typeof readTracks>>[number];
 export type CountedVersion = Awaited<ReturnType<typeof readVersions>>[number];
 
 /** The same choice as `currentVersionOf`, for lists that do not load every version. */
@@ -29,11 +31,10 @@ const listedTracks = (db: Db) =>
     'archived',
     'currentVersionId',
     currentVersionLabel.as('versionLabel'),
+    isAccepted.as('accepted'),
   ]);
 
 const isArchived = (archived: boolean) => sql<SqlBool>`archived = ${Number(archived)}`;
-
-const trackChoices = (db: Db) => listedTracks(db).select(isAccepted.as('accepted'));
 
 /** Whether there is any track on each side of the "Archived" chip. */
 export function readTrackKinds(db: Db) {
@@ -46,24 +47,34 @@ export function readTrackKinds(db: Db) {
     .executeTakeFirstOrThrow();
 }
 
-/** Newest first. */
+/** Newest first. A search also looks in the genre, the notes and the versions. */
 export const readTracks = (db: Db, { search = '', archived = false } = {}, limit = FIRST_ROWS) =>
-  pageByName(listedTracks(db).where(isArchived(archived)), search, limit)
-    .select(pitchCountOf('tracks').as('pitchCount'))
+  pageByName(listedTracks(db).where(isArchived(archived)), search, limit, [inDetails, inVersions])
+    .select(['notes', pitchCountOf('tracks').as('pitchCount'), foundInVersions(search).as('found')])
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
-    .execute();
+    .execute()
+    .then(withFoundNotes);
 
-/** Those that are not archived, with the ones pitched or worked on last first. */
-export const readTrackChoices = (db: Db, search = '', limit = FIRST_ROWS) =>
-  pageByName(trackChoices(db).where(isArchived(false)), search, limit)
+/** The ones pitched or worked on last come first, and archived ones last. */
+const choicesAmong = (tracks: ReturnType<typeof listedTracks>, search: string, limit: number) =>
+  pageByName(tracks, search, limit)
+    // Without the plus, SQLite sorts along an index and reads each row whole before it drops it.
+    .orderBy(sql`+archived`)
     .orderBy(sql`max(updatedAt, coalesce(${lastPitchOf('tracks', 'createdAt')}, ''))`, 'desc')
-    .orderBy('searchText')
+    .orderBy('sortName')
     .orderBy('id')
     .execute();
 
+/** Those that can be pitched: all but the archived. */
+export const readTrackChoices = (db: Db, search = '', limit = FIRST_ROWS) =>
+  choicesAmong(listedTracks(db).where(isArchived(false)), search, limit);
+
+export const readAllTrackChoices = (db: Db, search = '', limit = FIRST_ROWS) =>
+  choicesAmong(listedTracks(db), search, limit);
+
 export const readTrackChoicesById = (db: Db, ids: string[]) =>
-  trackChoices(db).where('id', 'in', listOf(ids)).execute();
+  listedTracks(db).where('id', 'in', listOf(ids)).execute();
 
 const readTrack = async (db: Db, id: string) =>
   (await visibleTracks(db).selectAll().where('id', '=', id).executeTakeFirst()) ?? null;
