@@ -18,9 +18,12 @@ const FORMS = [
   ['Mark response', (app) => app.tap('Mark response'), 'Note', 'Overdue', 'History'],
   [
     'I followed up',
-    async (app) => [await app.tap('More actions'), await app.tap('I followed up')],
+    async (app) => [
+      await app.tap(/^Deep Field/),
+      await app.see('History'),
+      await app.tap('I followed up'),
+    ],
     'Note',
-    'Overdue',
     'History',
   ],
   [

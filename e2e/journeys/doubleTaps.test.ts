@@ -24,14 +24,15 @@ test('a double tap does not save the next form, but a quick tap elsewhere counts
   app,
 }) => {
   await app.start(onePitch);
-  await app.touch('More actions', after(10_000, 300));
+  await app.tap(/^Deep Field/);
+  await app.see('History');
+  await app.touch('Postpone', after(10_000, 300));
+  await app.touch('Close', after(10_100, 100));
   await app.touch('I followed up', after(10_200));
   await app.touch('Save', after(10_400));
   await app.fill('Note', 'By email');
   await app.touch('Save', after(12_000));
   await app.see('Follow-up recorded');
-  await app.tab('Pitches');
-  await app.tap(/^Deep Field/);
   await app.see(/By email/);
 });
 

@@ -13,9 +13,18 @@ test('Today has the overdue first, and moves on at midnight with the app open', 
     const { v2, fourth } = await fourPitches(device);
     await device.logPitch(v2, fourth, { sentDate: '2026-12-31' });
   });
-  const order = /^(Overdue|Due today|Deep Field|Salt Cellar|Fourth Wall)$/;
+  const order = /^(Overdue|Due today|Coming up|Deep Field|Salt Cellar|Fourth Wall)$/;
   await app.see(/6 January · 2 to follow up$/);
-  await app.seeInOrder(order, ['Overdue', 'Deep Field', 'Overdue', 'Due today', 'Salt Cellar']);
+  await app.seeInOrder(order, [
+    'Overdue',
+    'Deep Field',
+    'Overdue',
+    'Due today',
+    'Salt Cellar',
+    'Coming up',
+    'Fourth Wall',
+    'Deep Field',
+  ]);
   await app.setTime(new Date(2027, 0, 7, 0, 0, 1));
   await app.see(/7 January · 3 to follow up$/);
   await app.seeInOrder(order, [
@@ -26,6 +35,8 @@ test('Today has the overdue first, and moves on at midnight with the app open', 
     'Overdue',
     'Due today',
     'Fourth Wall',
+    'Coming up',
+    'Deep Field',
   ]);
 });
 

@@ -175,7 +175,9 @@ test('after a link is reset, open pitches keep the old one until they are re-sen
   await app.see(/s-Aa11$/);
 });
 
-test('a pitch logged before its version had a link shows the present one', async ({ app }) => {
+test('a pitch logged before its version had a link shows the present one, to be sent', async ({
+  app,
+}) => {
   await app.start(async (device) => {
     const { tideV1 } = await fourPitches(device);
     await device.write(editVersion(tideV1, { demoUrl: V2_LINK }));
@@ -183,7 +185,7 @@ test('a pitch logged before its version had a link shows the present one', async
   await app.tap(/^Salt Cellar/);
   await app.tap(/^Dropbox/, { role: 'link' });
   await app.until(() => app.opened, [V2_LINK]);
-  await app.notSee(/old link/);
+  await app.see('Send the new link to Salt Cellar.');
 });
 
 test('who has what lists each label’s versions, open ones first, and narrows to a version', async ({

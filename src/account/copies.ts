@@ -7,7 +7,7 @@ import { phrase, Refusal } from '@/domain/phrase';
 import { t } from '@/i18n';
 import { databaseFileName, deleteDatabaseFile, openDatabaseFile } from '@/lib/databaseFile';
 import { newRowId } from '@/lib/rowId';
-import { keepSecret, readSecret } from '@/lib/secrets';
+import { forgetSecret, keepSecret, readSecret } from '@/lib/secrets';
 import { useAccountStore } from '@/store/account';
 import { askToConfirm } from '@/store/confirm';
 
@@ -24,7 +24,7 @@ export async function loadCopies() {
 
 function saveCopies(copies: CopyEntry[]) {
   useAccountStore.setState({ copies });
-  return keepSecret(COPIES, JSON.stringify(copies));
+  return copies.length > 0 ? keepSecret(COPIES, JSON.stringify(copies)) : forgetSecret(COPIES);
 }
 
 const without = (file: string) => listed().filter((entry) => entry.file !== file);

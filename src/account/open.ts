@@ -16,7 +16,7 @@ import { withdrawQuestion } from '@/store/confirm';
 import { clearNotice, showNotice } from '@/store/notices';
 import { readCache, readOptions } from '@/store/readCache';
 import { useSyncStatus } from '@/store/syncStatus';
-import { useTappedPitch } from '@/store/tappedPitch';
+import { useTappedPitches } from '@/store/tappedPitches';
 import { startSync } from '@/sync/loop';
 import type { SyncStatus } from '@/sync/status';
 
@@ -112,7 +112,7 @@ export async function closeAccount(fate: 'remove' | 'keep' | 'strand') {
   useAccountStore.setState({ account: null });
   clearNotice();
   withdrawQuestion();
-  useTappedPitch.setState({ pitch: undefined });
+  useTappedPitches.setState({ pitches: [] });
   try {
     // Marked first, so that no crash leaves a signed-out copy for another account to take.
     if (fate !== 'strand') await changeCopy(account.file, { signedOut: true });

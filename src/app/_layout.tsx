@@ -26,7 +26,7 @@ void SplashScreen.preventAutoHideAsync();
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, ...Ionicons.font };
 
-const SHEETS = ['track', 'version', 'label', 'pitch', 'follow-up-days', 'action'];
+const SHEETS = ['track', 'version', 'label', 'pitch', 'reply', 'follow-up-days', 'action'];
 
 /** A sheet draws and animates itself above the stack. iOS would put an uncontained modal over it. */
 const OVER_THE_SCREEN = { presentation: 'containedTransparentModal', animation: 'none' } as const;

@@ -14,6 +14,11 @@ export async function openLink(url: string) {
   }
 }
 
+export const writeTo = (address: string) =>
+  Linking.openURL(`mailto:${encodeURIComponent(address).replace('%40', '@')}`).catch(() =>
+    showNotice(t('Could not open a mail app.')),
+  );
+
 export async function copyLink(url: string) {
   const copied = await setStringAsync(url).catch(() => false);
   showNotice(copied ? t('Link copied') : t('Could not copy this link.'));

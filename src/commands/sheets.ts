@@ -2,12 +2,12 @@
 import { router, type Href } from 'expo-router';
 
 import type { Pitch } from '@/domain/pitchState';
+import type { PitchAction } from '@/domain/sheetChoice';
 import { useFormOpener, type OnAdded } from '@/store/formOpener';
-import { useTappedPitch } from '@/store/tappedPitch';
+import { useTappedPitches } from '@/store/tappedPitches';
 
 export type TrackFormParams = { id?: string; title?: string };
 export type VersionFormParams = { trackId: string; id?: string };
-export type PitchAction = 'response' | 'postpone' | 'chase' | 'followedUp' | 'reopen';
 
 function showAddingForm(href: Href, onAdded?: OnAdded) {
   useFormOpener.setState({ onAdded });
@@ -28,7 +28,17 @@ export const showPitchForm = (id: string) =>
 
 export const showFollowUpDaysForm = () => router.navigate('/sheet/follow-up-days');
 
+export const showReplyForm = (pitchId: string, id: string) =>
+  router.navigate({ pathname: '/sheet/reply', params: { pitchId, id } });
+
 export function showPitchAction(kind: PitchAction, pitch: Pitch) {
-  useTappedPitch.setState({ pitch });
+  useTappedPitches.setState({ pitches: [pitch] });
   router.navigate({ pathname: '/sheet/action', params: { kind, id: pitch.id } });
+}
+
+/** The sheet acts on all of a card's pitches, unless some are ticked. */
+export function showCardAction(kind: PitchAction, pitches: [Pitch, ...Pitch[]]) {
+  useTappedPitches.setState({ pitches });
+  const card = pitches.map(({ id }) => id).join(',');
+  router.navigate({ pathname: '/sheet/action', params: { kind, id: pitches[0].id, card } });
 }

@@ -14,7 +14,8 @@ import { deletePitch, editPitch, markResponse } from './actions/pitches';
 import { deleteTrack, deleteVersion, editTrack } from './actions/tracks';
 import { undo } from './localCopy';
 import { readLabels } from './reads/labels';
-import { readPitchDetail, readPitchPage } from './reads/pitches';
+import { readPitchDetail } from './reads/pitchDetail';
+import { readPitchPage } from './reads/pitches';
 import { readTracks } from './reads/tracks';
 import { loadRows } from './storedRows';
 import { openDevice } from './testing/device';
@@ -93,7 +94,6 @@ test('joined actions each see the one before, and one Undo takes all of them bac
   expect(after.pitch).toMatchObject({ status: 'accepted', method: 'other' });
   expect(after.history.map(({ kind, status }) => status ?? kind)).toEqual([
     'accepted',
-    'edited',
     'interested',
     'sent',
   ]);

@@ -42,12 +42,13 @@ interface Options {
   newId: () => string;
 }
 
-async function prepare(db: Db, clock: () => Date) {
+async function prepare(db: Db, feed: Feed, clock: () => Date) {
   try {
     await sql`pragma journal_mode = wal`.execute(db);
     await sql`pragma synchronous = full`.execute(db);
     await sql`pragma cache_size = -65536`.execute(db);
-    await migrate(db);
+    // A newer release may know more repairs, and the first sync may be far off.
+    if (await migrate(db)) await feed.transact(repairCopy);
     return await openServerClock(db, clock);
   } catch (error) {
     await db.destroy();
@@ -57,8 +58,8 @@ async function prepare(db: Db, clock: () => Date) {
 
 export async function openLocalCopy({ file, userId, clock, newId }: Options): Promise<LocalCopy> {
   const db = new Kysely<LocalTables>({ dialect: sqliteDialect(file), plugins: [decodeColumns] });
-  const serverClock = await prepare(db, clock);
   const feed = createFeed(db);
+  const serverClock = await prepare(db, feed, clock);
 
   const write = (action: Action) =>
     feed.transact(async (transaction) => {

@@ -128,10 +128,22 @@ const migrations: Record<string, Migration> = {
       await rebuildColumns(db, 'events', { columns: ['searchText'], from: ['note'] });
     },
   },
+
+  '006_closings': statements(`
+    alter table submissions add column closeReason text;
+    alter table submissions add column exclusiveUntil text;
+    drop index eventsThatCover;
+    create index eventsInDoubt on events (submissionId)
+      where (deleted and type <> 'created') or field in ('respondedAt', 'replyDay')
+        or (toValue = 'no_response' and (note glob 'Withdrawn, *' or note glob 'Retirado, *'))`),
 };
 
-export async function migrate<Tables>(db: Kysely<Tables>, upTo?: string): Promise<void> {
+/** Answers whether the file had an earlier schema. */
+export async function migrate<Tables>(db: Kysely<Tables>, upTo?: string): Promise<boolean> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
+  const { error, results = [] } = await (upTo
+    ? migrator.migrateTo(upTo)
+    : migrator.migrateToLatest());
   if (error) throw error;
+  return results.length > 0 && results.length < Object.keys(migrations).length;
 }

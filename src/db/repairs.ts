@@ -41,7 +41,8 @@ const undoneBeginnings = sql<SqlBool>`deleted and (submissionId, at) in (select 
 
 /** Written to the letter as in the partial index, so that SQLite uses it. */
 const mayBeAtOdds = sql`(select submissionId from events
-  where (deleted and type <> 'created') or field = 'respondedAt')`;
+  where (deleted and type <> 'created') or field in ('respondedAt', 'replyDay')
+    or (toValue = 'no_response' and (note glob 'Withdrawn, *' or note glob 'Retirado, *')))`;
 
 async function pitchesAtOddsWithHistory(db: Db): Promise<TableRow[]> {
   const pitches = await loadRows(db, 'submissions', sql`not deleted and id in ${mayBeAtOdds}`);
@@ -59,7 +60,10 @@ async function pitchesAtOddsWithHistory(db: Db): Promise<TableRow[]> {
 export async function repairCopy(transaction: Transaction): Promise<void> {
   const { db } = transaction;
   await storeAndSend(transaction, await deletedRowsThatLive(db));
-  await storeAndSend(transaction, revived('events', await loadRows(db, 'events', undoneBeginnings)));
+  await storeAndSend(
+    transaction,
+    revived('events', await loadRows(db, 'events', undoneBeginnings)),
+  );
   await mergeTwinLabels(transaction);
   await storeAndSend(transaction, await pitchesAtOddsWithHistory(db));
 }

@@ -5,7 +5,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 import type { RowLookup } from '@/domain/applyPlan';
-import { FIELDS, PARENTS, valueOf, type Field } from '@/domain/fields';
+import { FIELDS, PARENTS, valueOf, type FieldFacts } from '@/domain/fields';
 import { TABLES, type AnyRow, type RowOf, type TableName, type TableRow } from '@/domain/rows';
 
 import { DERIVED } from './derivedColumns';
@@ -20,7 +20,7 @@ const quoted = (columns: string[]) => sql.raw(columns.map((name) => `"${name}"`)
 export const listOf = (values: readonly string[]) =>
   sql<string>`(select value from json_each(${JSON.stringify(values)}))`;
 
-const JSON_OF: Record<Field['kind'], (column: string) => string> = {
+const JSON_OF: Record<FieldFacts['kind'], (column: string) => string> = {
   boolean: (column) => `json(iif("${column}", 'true', 'false'))`,
   object: (column) => `json("${column}")`,
   plain: (column) => `"${column}"`,

@@ -1,7 +1,7 @@
 /** The local copy's tables as Kysely sees them, and how a stored record becomes a row again. */
 import type { ColumnType, Generated, Kysely, KyselyPlugin, UnknownRow } from 'kysely';
 
-import { FIELDS, type Field } from '@/domain/fields';
+import { FIELDS, type FieldFacts } from '@/domain/fields';
 import { TABLES, type RowOf, type TableName } from '@/domain/rows';
 
 /** The terms of a row's name, or of its note where it has no name. See `derivedColumns.ts`. */
@@ -51,7 +51,7 @@ export interface LocalTables extends SyncedTables {
 
 export type Db = Kysely<LocalTables>;
 
-const columnsOf = (kind: Field['kind']) => [
+const columnsOf = (kind: FieldFacts['kind']) => [
   ...new Set(
     TABLES.flatMap((table) => FIELDS[table]).flatMap((field) =>
       field.kind === kind ? field.name : [],

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { traitsOf, type FieldTraits } from './fieldTraits';
 import { rowSchemas, TABLES, type TableName } from './rows';
 
-export interface Field extends FieldTraits {
+export interface FieldFacts extends FieldTraits {
   name: string;
   /** SQLite has no booleans or objects, so those two are converted. */
   kind: 'boolean' | 'object' | 'plain';
@@ -20,7 +20,7 @@ export interface StampGroup {
 /** These are merged by rules of their own. */
 const UNSTAMPED = ['id', 'userId', 'createdAt', 'updatedAt', 'fieldUpdatedAt', 'textEdits'];
 
-function kindOf(schema: z.core.$ZodType): Field['kind'] {
+function kindOf(schema: z.core.$ZodType): FieldFacts['kind'] {
   if (schema instanceof z.ZodDefault || schema instanceof z.ZodNullable) {
     return kindOf(schema.unwrap());
   }
@@ -32,14 +32,14 @@ const perTable = <Value>(derive: (table: TableName) => Value) =>
   Object.fromEntries(TABLES.map((table) => [table, derive(table)])) as Record<TableName, Value>;
 
 export const FIELDS = perTable((table) =>
-  Object.entries<z.ZodType>(rowSchemas[table].shape).map(([name, schema]): Field => ({
+  Object.entries<z.ZodType>(rowSchemas[table].shape).map(([name, schema]): FieldFacts => ({
     name,
     kind: kindOf(schema),
     ...traitsOf(schema),
   })),
 );
 
-const namesOf = (fields: Field[]) => fields.map(({ name }) => name);
+const namesOf = (fields: FieldFacts[]) => fields.map(({ name }) => name);
 
 export const STAMP_GROUPS = perTable((table) =>
   FIELDS[table]

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { readPastedLink } from './links/pastedLink';
 import { phrase, type Phrase } from './phrase';
-import { noteSchema, rowSchemas } from './rows';
+import { daySchema, noteSchema, rowSchemas } from './rows';
 import { cleanLine, cleanNote } from './text';
 
 /** An issue whose message is a phrase; the form's error map translates it. */
@@ -20,7 +20,7 @@ const optionalText = (clean: (typed: string) => string, field: z.ZodType<string 
 
 export const noteInput = optionalText(cleanNote, noteSchema.nullable());
 
-const linkInput = z.string().transform((typed, context) => {
+export const linkInput = z.string().transform((typed, context) => {
   const { url, problem } = readPastedLink(typed);
   if (!problem) return url;
   context.issues.push(phraseIssue(problem, typed));
@@ -73,6 +73,10 @@ export const labelForm = z.object({
 });
 
 export const noteForm = z.object({ note: noteInput });
+
+export const saidForm = z.object({ note: z.string().transform(cleanNote).pipe(noteSchema.min(1)) });
+
+export const replyForm = z.object({ note: noteInput, onDate: daySchema.nullable() });
 
 export const followUpDaysForm = z.object({
   defaultFollowUpDays: wholeNumber(label.followUpDays).pipe(

@@ -3,33 +3,37 @@
  * can therefore cover another device's answer. The history is then the truth.
  */
 import { repair } from './edits';
-import { oldestFirst } from './history';
+import {
+  closeReasonIn,
+  CORRECTED,
+  FOLLOWED_UP,
+  oldestFirst,
+  setsStatus,
+  statusIn,
+} from './eventKinds';
 import type { Edits } from './plan';
-import { FOLLOWED_UP } from './responses';
-import { daySchema, RESPONSES, type Submission, type SubmissionEvent } from './rows';
+import { daySchema, type Submission, type SubmissionEvent } from './rows';
 import { fieldTime, latestOf, stampAfter, STEP_MS } from './stamps';
-
-const responseIn = ({ type, toValue }: SubmissionEvent) =>
-  type === 'status_changed' ? RESPONSES.find((status) => status === toValue) : undefined;
-
-const setsStatus = ({ type }: SubmissionEvent) => type === 'created' || type === 'status_changed';
 
 const setsFollowUp = ({ type, field }: SubmissionEvent) =>
   type === 'postponed' || field === FOLLOWED_UP || field === 'followUpDate';
 
-const coversAnswers = ({ type, field, deleted }: SubmissionEvent) =>
-  field === 'respondedAt' || (deleted && type === 'status_changed');
+/** The first release's withdrawals count too, since their pitches lack the reason. */
+const leavesDoubt = (event: SubmissionEvent) =>
+  event.field === 'respondedAt' ||
+  event.field === CORRECTED.onDate ||
+  (event.type === 'status_changed' && (event.deleted || closeReasonIn(event) !== null));
 
 function statusByHistory(pitch: Submission, events: SubmissionEvent[]): Edits<'submissions'> {
   const newest = events.filter((event) => !event.deleted && setsStatus(event)).at(-1);
-  if (!newest || !events.some(coversAnswers)) return {};
+  if (!newest || !events.some(leavesDoubt)) return {};
   // A status well after the last event is one whose own event is still on its way.
   const lastEvent = events.reduce((last, { updatedAt }) => latestOf(last, updatedAt), '');
-  const settledUntil = stampAfter(lastEvent, 2 * STEP_MS.edit);
-  const status = responseIn(newest) ?? 'pending';
-  if (status === pitch.status || fieldTime('submissions', pitch, 'status') > settledUntil)
+  if (fieldTime('submissions', pitch, 'status') > stampAfter(lastEvent, 2 * STEP_MS.edit))
     return {};
-  return { status, respondedAt: status === 'pending' ? null : newest.onDate };
+  const [status, closeReason] = [statusIn(newest), closeReasonIn(newest)];
+  if (status === pitch.status) return { closeReason };
+  return { status, closeReason, respondedAt: status === 'pending' ? null : newest.onDate };
 }
 
 function followUpByHistory(pitch: Submission, events: SubmissionEvent[]): Edits<'submissions'> {
@@ -38,9 +42,11 @@ function followUpByHistory(pitch: Submission, events: SubmissionEvent[]): Edits<
   const newest = events
     .filter((event) => !event.deleted && (setsStatus(event) || setsFollowUp(event)))
     .at(-1);
-  if (!newest) return {};
+  if (!newest || newest.at === pitch.createdAt) return {};
   if (setsFollowUp(newest)) return { followUpDate: daySchema.safeParse(newest.toValue).data };
-  return responseIn(newest) && newest.fromValue !== newest.toValue ? { followUpDate: null } : {};
+  // What a repeat or a reopening did to the date cannot be told from its event.
+  const isNewAnswer = statusIn(newest) !== 'pending' && newest.fromValue !== newest.toValue;
+  return isNewAnswer || closeReasonIn(newest) ? { followUpDate: null } : {};
 }
 
 /** Takes all of the pitch's events, undone ones too. Answers the same pitch if it agrees with them. */

@@ -48,6 +48,14 @@ test('without field times the later row is kept whole', () => {
   expect(merge(pitch({ updatedAt: time(4), note: 'earlier' }), later)).toEqual(later);
 });
 
+test('a later row with no field times keeps a newer field, unless what it moves with changes', () => {
+  const newer = { closeReason: 'withdrawn', playlistUrl: 'https://example.org/ep' };
+  const closed = edit(pitch(), { status: 'interested', ...newer }, 1);
+  const whole = (status) => pitch({ status, updatedAt: time(5) });
+  expect(merge(closed, whole('interested'))).toMatchObject(newer);
+  expect(merge(whole('rejected'), closed)).toMatchObject({ ...newer, closeReason: null });
+});
+
 test('on a tie a value beats null', () => {
   for (const note of ['a', '"', '']) {
     expect(merge(pitch(), pitch({ note })).note).toBe(note);

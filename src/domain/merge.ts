@@ -1,6 +1,6 @@
 /** Last write wins, field by field. The order or repetition of merges never changes a value. */
 import { logsOf, withLog, wordingOf } from './edits';
-import { valueOf } from './fields';
+import { FIELDS, valueOf } from './fields';
 import type { AnyRow, RowOf, TableName } from './rows';
 import { groupsOf, groupTime, latestOf, withFieldTimes } from './stamps';
 import { afterMerge } from './textLog';
@@ -17,6 +17,13 @@ const differIn = (a: object, b: object, field: string) =>
 function winsTie(row: object, other: object, fields: string[]) {
   const field = fields.find((name) => differIn(row, other, name));
   return field !== undefined && sortKey(row, field) > sortKey(other, field);
+}
+
+/** A row with no field times keeps a newer field that it lacks, while the one it moves with is the same. */
+function saysNothingOf(table: TableName, field: string, row: AnyRow, other: AnyRow) {
+  if (row.fieldUpdatedAt || (valueOf(row, field) ?? null) !== null) return false;
+  const { newer, movesWith } = FIELDS[table].find(({ name }) => name === field) ?? {};
+  return !!newer && !!movesWith && !differIn(row, other, movesWith);
 }
 
 function mergeTextLogs<Row extends AnyRow>(table: TableName, merged: Row, copies: Row[]): Row {
@@ -41,9 +48,12 @@ export function mergeRows<T extends TableName>(table: T, a: RowOf<T>, b: RowOf<T
     const timeIn = (row: AnyRow) => (group.name in row ? groupTime(row, group) : '');
     const [timeA, timeB] = [timeIn(a), timeIn(b)];
     const takeB = timeA === timeB ? winsTie(b, a, group.fields) : timeB > timeA;
-    if (!takeB) return [group, timeA || merged.createdAt];
-    for (const field of group.fields) Object.assign(merged, { [field]: valueOf(b, field) });
-    return [group, timeB];
+    const [winner, loser] = takeB ? [b, a] : [a, b];
+    for (const field of group.fields) {
+      const source = saysNothingOf(table, field, winner, loser) ? loser : winner;
+      Object.assign(merged, { [field]: valueOf(source, field) });
+    }
+    return [group, (takeB ? timeB : timeA) || merged.createdAt];
   });
   return mergeTextLogs(table, withFieldTimes(merged, times), [a, b]);
 }

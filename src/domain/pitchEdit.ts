@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import type { Day } from './days';
-import { noteInput } from './forms';
+import { linkInput, noteInput } from './forms';
 import { reviveLabel } from './labels';
 import { refuseIf } from './phrase';
 import { followUpProblem, replyDateProblem, sentDateProblem } from './pitchDates';
@@ -21,6 +21,7 @@ export const pitchForm = z.object({
   followUpDate: followUpDate.unwrap(),
   respondedAt: respondedAt.unwrap(),
   note: noteInput,
+  playlistUrl: linkInput,
 });
 
 export type PitchValues = z.output<typeof pitchForm>;

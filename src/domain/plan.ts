@@ -3,7 +3,10 @@ import type { FieldsOf, OtherText, RowOf, TableName } from './rows';
 
 export type Edits<T extends TableName> = Partial<FieldsOf<T> & { deleted: boolean }>;
 
-type NewRow = { [T in TableName]: { table: T; id: string; create: FieldsOf<T> } }[TableName];
+/** A field that is left out takes its schema's default, and one that has none fails the write. */
+type NewRow = {
+  [T in TableName]: { table: T; id: string; create: Partial<FieldsOf<T>> };
+}[TableName];
 
 /** `setRow` makes one whose values are checked against its table. */
 export interface RowEdit {

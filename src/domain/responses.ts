@@ -1,15 +1,13 @@
-/** What happens to a pitch after it is sent: responses, follow-ups and a re-sent link. */
+/** What happens to a pitch after it is sent: responses, notes, follow-ups and its closing. */
 import { laterDay, plusDays, type Day } from './days';
+import { FOLLOWED_UP, SAID } from './eventKinds';
 import { phrase, refuseIf } from './phrase';
 import { nextFollowUpProblem, replyDateProblem } from './pitchDates';
-import { dueDateOf, hasOldLink, isOpen, type Pitch } from './pitchState';
-import { NO_CHANGE, type Edits, type NewEvent, type Plan } from './plan';
-import type { ResponseStatus, Submission } from './rows';
+import { dueDateOf, exclusivityOf, hasOldLink, isOpen, type Pitch } from './pitchState';
+import { changedValues, NO_CHANGE, type Edits, type NewEvent, type Plan } from './plan';
+import type { CloseReason, ResponseStatus, Submission } from './rows';
 
 export const POSTPONE_PRESETS = [3, 7, 14];
-
-/** The `field` of the `edited` event that says the producer really chased. */
-export const FOLLOWED_UP = 'followedUp';
 
 export interface Reply {
   status: ResponseStatus;
@@ -18,41 +16,107 @@ export interface Reply {
   onDate: Day | null;
 }
 
-const withEvent = (
+const withEvents = (
   { id }: Submission,
   set: Edits<'submissions'>,
-  event: Omit<NewEvent, 'submissionId'>,
+  ...events: Omit<NewEvent, 'submissionId'>[]
 ): Plan => ({
   rows: [{ table: 'submissions', id, set }],
-  events: [{ ...event, submissionId: id }],
+  events: events.map((event) => ({ ...event, submissionId: id })),
 });
+
+/** Today is before the sent date for a pitch just logged in a zone further east. */
+const dayFor = (pitch: Submission, today: Day) => laterDay(today, pitch.sentDate);
+
+const endOfExclusivity = (pitch: Submission) =>
+  pitch.exclusiveUntil ? { exclusiveUntil: null } : {};
 
 function checkNextFollowUp(pitch: Submission, day: Day, today: Day) {
   refuseIf(isOpen(pitch) ? null : phrase('This pitch is closed. Reopen it to follow up.'));
   refuseIf(nextFollowUpProblem(day, pitch.sentDate, today));
 }
 
+/** The same response again is a response too. A running exclusivity outlasts only Interested. */
 export function planResponse(pitch: Submission, { status, note, onDate }: Reply, today: Day): Plan {
   refuseIf(replyDateProblem(onDate, pitch.sentDate, today));
-  const repeated = status === pitch.status;
-  if (repeated && !note) return NO_CHANGE;
-  // Today is before the sent date for a pitch just logged in a zone further east.
-  const day = onDate ?? laterDay(today, pitch.sentDate);
-  return withEvent(
+  const day = onDate ?? dayFor(pitch, today);
+  const exclusive = status === 'interested' ? exclusivityOf(pitch, today) : null;
+  return withEvents(
     pitch,
-    // A repeat stamps the status too, so that after a merge it agrees with the newest event.
-    repeated ? { status } : { status, respondedAt: day, followUpDate: null },
+    {
+      status,
+      respondedAt: day,
+      closeReason: null,
+      followUpDate: exclusive,
+      ...(!exclusive && endOfExclusivity(pitch)),
+    },
     { type: 'status_changed', fromValue: pitch.status, toValue: status, note, onDate: day },
+  );
+}
+
+/** No field changes, but the pitch is stamped, so that the note outlives an earlier delete. */
+export function planNote(pitch: Submission, note: string, onDate: Day | null, today: Day): Plan {
+  refuseIf(replyDateProblem(onDate, pitch.sentDate, today));
+  const day = onDate ?? dayFor(pitch, today);
+  return withEvents(pitch, { deleted: false }, { type: 'edited', field: SAID, note, onDate: day });
+}
+
+/** The producer ends it, not the label. So Interested keeps its status, and Pending had no response. */
+export function planClosing(pitch: Submission, closeReason: CloseReason, today: Day): Plan {
+  if (!isOpen(pitch)) return NO_CHANGE;
+  const onDate = dayFor(pitch, today);
+  const unanswered =
+    pitch.status === 'pending' && ({ status: 'no_response', respondedAt: onDate } as const);
+  const set = { status: pitch.status, ...unanswered, closeReason, followUpDate: null };
+  return withEvents(
+    pitch,
+    { ...set, ...endOfExclusivity(pitch) },
+    {
+      type: 'status_changed',
+      field: closeReason,
+      fromValue: pitch.status,
+      toValue: set.status,
+      onDate,
+    },
   );
 }
 
 export function planReopen(pitch: Submission, followUpDate: Day, note: string | null, today: Day) {
   if (pitch.status === 'pending') return NO_CHANGE;
   refuseIf(nextFollowUpProblem(followUpDate, pitch.sentDate, today));
-  return withEvent(
+  return withEvents(
     pitch,
-    { status: 'pending', respondedAt: null, followUpDate },
+    {
+      status: 'pending',
+      respondedAt: null,
+      closeReason: null,
+      followUpDate,
+      ...endOfExclusivity(pitch),
+    },
     { type: 'status_changed', fromValue: pitch.status, toValue: 'pending', note, onDate: today },
+  );
+}
+
+export const exclusivityProblem = (until: Day, today: Day) =>
+  until < today ? phrase('An exclusivity cannot end in the past.') : null;
+
+/** Its last day is the follow-up date, unless the pitch has an earlier one of its own. */
+export function planExclusivity(pitch: Submission, until: Day | null, today: Day): Plan {
+  const { exclusiveUntil, followUpDate: from } = pitch;
+  if (until === exclusiveUntil) return NO_CHANGE;
+  if (until) {
+    const isLive = pitch.status === 'interested' && isOpen(pitch);
+    refuseIf(isLive ? null : phrase('Only an Interested pitch can be exclusive.'));
+    refuseIf(exclusivityProblem(until, today));
+  }
+  const own = from === exclusiveUntil ? null : from;
+  const to = own && (!until || own < until) ? own : until;
+  const edited = { type: 'edited', onDate: today } as const;
+  return withEvents(
+    pitch,
+    changedValues(pitch, { exclusiveUntil: until, followUpDate: to }),
+    { ...edited, field: 'exclusiveUntil', fromValue: exclusiveUntil, toValue: until },
+    ...(to === from ? [] : [{ ...edited, field: 'followUpDate', fromValue: from, toValue: to }]),
   );
 }
 
@@ -63,24 +127,24 @@ export function planPostpone(pitch: Submission, to: Day, defaultDays: number, to
   checkNextFollowUp(pitch, to, today);
   const from = dueDateOf(pitch, defaultDays);
   if (to === from) return NO_CHANGE;
-  // An Interested pitch that gets its first date has not been put off.
-  if (from === null) {
-    return withEvent(
+  const change = { fromValue: from, toValue: to, onDate: today };
+  // A first date, or an earlier one, puts nothing off.
+  if (from === null || to < from)
+    return withEvents(
       pitch,
       { followUpDate: to },
-      { type: 'edited', field: 'followUpDate', toValue: to, onDate: today },
+      { type: 'edited', field: 'followUpDate', ...change },
     );
-  }
-  return withEvent(
-    pitch,
-    { followUpDate: to, postponeCount: pitch.postponeCount + 1 },
-    { type: 'postponed', fromValue: from, toValue: to, onDate: today },
-  );
+  const postponeCount = pitch.postponeCount + 1;
+  return withEvents(pitch, { followUpDate: to, postponeCount }, { type: 'postponed', ...change });
 }
+
+export const nextFollowUp = (pitch: Submission, days: number, today: Day) =>
+  plusDays(dayFor(pitch, today), days);
 
 export function planFollowedUp(pitch: Submission, next: Day, note: string | null, today: Day) {
   checkNextFollowUp(pitch, next, today);
-  return withEvent(
+  return withEvents(
     pitch,
     { followUpDate: next },
     {
@@ -96,7 +160,7 @@ export function planFollowedUp(pitch: Submission, next: Day, note: string | null
 
 export function planResent(pitch: Pitch, today: Day): Plan {
   if (!hasOldLink(pitch)) return NO_CHANGE;
-  return withEvent(
+  return withEvents(
     pitch,
     { sentUrl: pitch.demoUrl },
     {

@@ -17,6 +17,9 @@ export const METHODS = [
 export const RESPONSES = ['interested', 'accepted', 'rejected', 'no_response'] as const;
 export const STATUSES = ['pending', ...RESPONSES] as const;
 
+export const CLOSE_REASONS = ['withdrawn', 'replaced'] as const;
+
+export type CloseReason = (typeof CLOSE_REASONS)[number];
 export type Method = (typeof METHODS)[number];
 export type ResponseStatus = (typeof RESPONSES)[number];
 export type Status = (typeof STATUSES)[number];
@@ -117,6 +120,8 @@ export const rowSchemas = {
     note: typed(optional(noteSchema)),
     sentUrl: movesWith('versionId', optional(webLinkSchema)),
     playlistUrl: typed(newer(webLinkSchema)),
+    closeReason: movesWith('status', newer(z.enum(CLOSE_REASONS))),
+    exclusiveUntil: newer(daySchema),
     textEdits,
   }),
   events: z.object({

@@ -1,15 +1,17 @@
 /** The names of the data model's enums. */
-import type { Method, Status } from '@/domain/rows';
+import type { CloseReason, Method, Status } from '@/domain/rows';
 import { shortened } from '@/domain/text';
 
 import { dotted, t } from '.';
 
-export const STATUS_NAMES: Record<Status, string> = {
+export const STATUS_NAMES: Record<Status | CloseReason, string> = {
   pending: t('Pending'),
   interested: t('Interested'),
   accepted: t('Accepted'),
   rejected: t('Rejected'),
   no_response: t('No Response'),
+  withdrawn: t('Withdrawn'),
+  replaced: t('Replaced'),
 };
 
 export const METHOD_NAMES: Record<Method, string> = {

@@ -5,7 +5,8 @@ import { dismissText, restoreText } from '@/db/actions/otherTexts';
 import { deletePitch, editPitch, markResponse, postponePitch } from '@/db/actions/pitches';
 import { deleteTrack, editTrack, editVersion } from '@/db/actions/tracks';
 import { undo } from '@/db/localCopy';
-import { readPitchDetail, readPitchPage } from '@/db/reads/pitches';
+import { readPitchDetail } from '@/db/reads/pitchDetail';
+import { readPitchPage } from '@/db/reads/pitches';
 import { readTracks, readVersions } from '@/db/reads/tracks';
 import { otherTextsOf } from '@/domain/edits';
 

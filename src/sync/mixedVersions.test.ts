@@ -6,9 +6,10 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 
 import { editLabel } from '@/db/actions/labels';
-import { markResponse } from '@/db/actions/pitches';
+import { closePitch, editPitch, markResponse } from '@/db/actions/pitches';
 import { openNodeFile } from '@/db/testing/nodeFile';
 import { otherTextsOf } from '@/domain/edits';
+import { isOpen } from '@/domain/pitchState';
 
 import { meet, withAccount } from './testing/account';
 import { firstRelease, firstReleaseApp, hasFirstRelease } from './testing/firstRelease';
@@ -72,6 +73,34 @@ test("an older app's edit erases no newer field, and its upgrade brings that fie
   await meet(upgraded, laptop);
   expect(await upgraded.stored('labels', id)).toMatchObject({ favorite: true });
   expect(await notesOf(upgraded, id)).toEqual(['No MP3s', 'Ask Mia']);
+});
+
+test("a withdrawal outlasts an older app's edits, until it gives the pitch a date or an answer", async () => {
+  const laptop = await account.syncedPhone();
+  const version = await laptop.addVersion(await laptop.addTrack('Low Tide'), 'v1');
+  const id = await laptop.logPitch(version, await laptop.addLabel('Deep Field'));
+  const playlistUrl = 'https://example.org/ep';
+  await laptop.write(editPitch(id, { playlistUrl }));
+  await laptop.write(markResponse(id, { status: 'interested' }));
+  await laptop.write(closePitch(id, 'withdrawn'));
+  await laptop.sync();
+  const { older, phone } = await startOlderPhone();
+  async function after(action) {
+    await phone.write(action);
+    for (const device of [phone, laptop, laptop, phone]) await device.sync();
+    return laptop.stored('submissions', id);
+  }
+
+  const withdrawn = { closeReason: 'withdrawn', playlistUrl };
+  expect(await after(older.editPitch(id, { note: 'Too late' }))).toMatchObject(withdrawn);
+  expect(await after(older.editPitch(id, { respondedAt: '2027-01-07' }))).toMatchObject(withdrawn);
+  expect(isOpen(await after(older.postponePitch(id, '2099-01-01')))).toBe(true);
+  const answer = { status: 'accepted', note: null, onDate: null };
+  expect(await after(older.markResponse(id, answer))).toMatchObject({
+    closeReason: null,
+    playlistUrl,
+  });
+  await phone.shutDown();
 });
 
 test("an older app's edits in a row leave no kept texts", async () => {

@@ -3,7 +3,8 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { readLabels } from '@/db/reads/labels';
-import { readPitchDetail, readPitchPage } from '@/db/reads/pitches';
+import { readPitchDetail } from '@/db/reads/pitchDetail';
+import { readPitchPage } from '@/db/reads/pitches';
 import { readTracks } from '@/db/reads/tracks';
 import { openNodeFile } from '@/db/testing/nodeFile';
 import { TABLES } from '@/domain/rows';

@@ -1,48 +1,58 @@
-/** Today: the pitches to chase, overdue first. */
-import { DueCard } from '@/components/pitches/DueCard';
+/** Today: the sends to chase, overdue first, then what has no date and what comes next. */
 import { logPitchAction, LogPitchButton } from '@/components/pitches/LogPitchButton';
+import { DueCard } from '@/components/today/DueCard';
+import { ComingRow, LeadRow } from '@/components/today/LaterRows';
 import { SectionTitle } from '@/components/ui/blocks';
+import { TextButton } from '@/components/ui/buttons';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { TabTitle } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/Screen';
-import { TabList } from '@/components/ui/TabList';
-import { isOverdue } from '@/domain/pitchState';
-import { useDueCount, useDuePitches } from '@/hooks/pitches';
-import { useDefaultDays } from '@/hooks/profile';
+import { EmptyOrSyncing, TabList } from '@/components/ui/TabList';
+import { useTodayItems, type TodayItem } from '@/hooks/today';
 import { dotted, t } from '@/i18n';
 import { longDay } from '@/i18n/dates';
 import { useToday } from '@/store/today';
 
+const NOTHING_DUE: EmptyStateProps = {
+  icon: 'checkmark-done',
+  title: t('Nothing to follow up today'),
+  body: t('A pitch shows up here when its follow-up date comes.'),
+  action: logPitchAction,
+};
+
+function renderItem({ item }: { item: TodayItem }) {
+  switch (item.kind) {
+    case 'nothingDue':
+      return <EmptyOrSyncing {...NOTHING_DUE} />;
+    case 'heading':
+      return <SectionTitle title={item.title} />;
+    case 'due':
+      return <DueCard send={item.send} overdue={item.overdue} />;
+    case 'lead':
+      return <LeadRow send={item.send} />;
+    case 'coming':
+      return <ComingRow send={item.send} />;
+    case 'fold':
+      return <TextButton label={item.label} onPress={item.onPress} />;
+  }
+}
+
 export default function TodayRoute() {
   const today = useToday();
-  const defaultDays = useDefaultDays();
-  const { rows, loadMore } = useDuePitches(today);
-  const count = useDueCount(today);
-  const overdue = rows?.map((pitch) => isOverdue(pitch, defaultDays, today)) ?? [];
+  const { items, count, anyDue, loadMore } = useTodayItems(today);
   const subtitle = dotted(longDay(today), !!count && t('{{count}} to follow up', { count }));
-
   return (
     <Screen
       inTabs
       header={<TabTitle title={t('Today')} subtitle={subtitle} />}
-      floating={!!rows?.length && <LogPitchButton />}
+      floating={anyDue && <LogPitchButton />}
     >
       <TabList
-        data={rows}
+        data={items}
+        getItemType={({ kind }) => kind}
         onEndReached={loadMore}
-        empty={{
-          icon: 'checkmark-done',
-          title: t('Nothing to follow up today'),
-          body: t('A pitch shows up here when its follow-up date comes.'),
-          action: logPitchAction,
-        }}
-        renderItem={({ item, index }) => (
-          <>
-            {overdue[index] !== overdue[index - 1] && (
-              <SectionTitle title={overdue[index] ? t('Overdue') : t('Due today')} />
-            )}
-            <DueCard pitch={item} overdue={!!overdue[index]} />
-          </>
-        )}
+        empty={NOTHING_DUE}
+        renderItem={renderItem}
       />
     </Screen>
   );

@@ -1,39 +1,42 @@
-/** The sheets that act on a pitch. One can lead to another without leaving the route. */
+/** The sheets that act on a pitch or a card. One can lead to another without leaving the route. */
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import type { PitchAction } from '@/commands/sheets';
-import { ChaseSheet } from '@/components/pitches/ChaseSheet';
 import { NextFollowUpSheet } from '@/components/pitches/NextFollowUpSheet';
+import { NoteSheet } from '@/components/pitches/NoteSheet';
 import { PostponeSheet } from '@/components/pitches/PostponeSheet';
 import { ResponseSheet } from '@/components/pitches/ResponseSheet';
-import { useSheetPitches } from '@/hooks/sentTogether';
+import type { PitchAction } from '@/domain/sheetChoice';
+import { useSheetPitches } from '@/hooks/sheetPitches';
 
-function ActionSheet({ kind, id }: { kind?: PitchAction; id: string }) {
-  const pitches = useSheetPitches(id);
+/** `card` has the ids of a card's pitches, separated by commas. */
+type Params = { kind?: PitchAction; id?: string; card?: string };
+
+function ActionSheet({ kind = 'response', id = '', card }: Params) {
+  const pitches = useSheetPitches(kind, id, card?.split(','));
   const [note, setNote] = useState('');
   if (pitches === null) return <Redirect href={`/pitch/${id}`} />;
   if (!pitches) return null;
 
-  function leadTo(next: PitchAction, typedNote = '') {
+  function reopenWith(typedNote: string) {
     setNote(typedNote);
-    router.setParams({ kind: next });
+    router.setParams({ kind: 'reopen' });
   }
 
   switch (kind) {
     case 'postpone':
       return <PostponeSheet pitches={pitches} />;
-    case 'chase':
-      return <ChaseSheet pitch={pitches.pitch} onFollowedUp={() => leadTo('followedUp')} />;
+    case 'note':
+      return <NoteSheet pitches={pitches} />;
     case 'followedUp':
     case 'reopen':
       return <NextFollowUpSheet kind={kind} pitches={pitches} note={note} />;
     default:
-      return <ResponseSheet pitches={pitches} onReopen={(typed) => leadTo('reopen', typed)} />;
+      return <ResponseSheet pitches={pitches} onReopen={reopenWith} />;
   }
 }
 
 export default function PitchActionRoute() {
-  const { kind, id = '' } = useLocalSearchParams<{ kind?: PitchAction; id?: string }>();
-  return <ActionSheet key={id} kind={kind} id={id} />;
+  const params = useLocalSearchParams<Params>();
+  return <ActionSheet key={params.id} {...params} />;
 }

@@ -5,9 +5,11 @@ import { View } from 'react-native';
 
 import { showQuickLog } from '@/commands/navigation';
 import { showTrackForm } from '@/commands/sheets';
+import { Holders } from '@/components/pitches/Holders';
 import { PitchRow } from '@/components/pitches/PitchRow';
 import { OtherTexts } from '@/components/sync/OtherTexts';
 import { confirmTrackDelete, setArchived } from '@/components/tracks/trackActions';
+import { TrackStanding } from '@/components/tracks/TrackStanding';
 import { VersionList } from '@/components/tracks/VersionList';
 import { LABEL_CIRCLE_SIZE, LabelCircle, TrackArtwork } from '@/components/ui/Artwork';
 import { Fact, SectionTitle } from '@/components/ui/blocks';
@@ -83,6 +85,8 @@ export default function TrackRoute() {
         facts={facts}
         onLogPitch={() => showQuickLog({ trackId: id })}
       />
+      <TrackStanding pitches={pitches} />
+      <Holders {...detail} />
       <Fact name={t('Notes')} value={track.notes} />
       <OtherTexts table="tracks" row={track} />
       {versions.map((version) => (

@@ -18,7 +18,7 @@ export interface PastLine {
 const NO_TRACK: PastLine[] = [];
 const NOT_SENT: PastLine[] = [{ text: t('Not sent') }];
 
-function duplicateWarning({ sentDate }: Pitch, version: string, today: Day) {
+export function duplicateWarning({ sentDate }: Pitch, version: string, today: Day) {
   return sentDate === today
     ? t('{{version}} was already sent here today', { version })
     : t('{{version}} was already sent here on {{day}}', {

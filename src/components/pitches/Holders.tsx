@@ -1,42 +1,50 @@
-/** On an accepted pitch: the other labels that are still deciding on the track. */
+/** For an accepted track: the other labels that are still deciding on it, and how to tell them. */
 import { View } from 'react-native';
 
 import { commit } from '@/commands/writes';
+import { ContactLine } from '@/components/labels/ContactLine';
 import { LabelCircle } from '@/components/ui/Artwork';
-import { Card, Fact, SectionTitle } from '@/components/ui/blocks';
+import { Card, SectionTitle } from '@/components/ui/blocks';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
-import { markResponse } from '@/db/actions/pitches';
-import type { PitchDetail } from '@/db/reads/pitches';
+import { closePitch } from '@/db/actions/pitches';
+import { withdrawAll } from '@/db/actions/sends';
+import type { Contact } from '@/domain/contact';
 import type { Pitch } from '@/domain/pitchState';
 import { t } from '@/i18n';
 
 import { PitchRow } from './PitchRow';
 
-export function Holders({ pitch, holders, labels }: PitchDetail) {
-  if (holders.length === 0) return null;
+export const withdraw = ({ id, labelName }: Pitch) =>
+  commit(closePitch(id, 'withdrawn'), t('Withdrawn from {{label}}', { label: labelName }));
 
-  const withdraw = ({ id, labelName }: Pitch) =>
-    commit(
-      markResponse(id, {
-        status: 'no_response',
-        note: t('Withdrawn, because {{label}} accepted the track.', { label: pitch.labelName }),
-        onDate: null,
-      }),
-      t('Withdrawn from {{label}}', { label: labelName }),
-    );
+interface Props {
+  holders: Pitch[];
+  contacts: Record<string, Contact>;
+}
+
+export function Holders({ holders, contacts }: Props) {
+  const [first] = holders;
+  if (!first) return null;
+  const count = new Set(holders.map(({ labelId }) => labelId)).size;
+  const withdrawFromAll = () =>
+    commit(withdrawAll(first.trackId), t('Withdrawn from {{count}} labels', { count }));
 
   return (
     <View>
-      <SectionTitle title={t('Still holding this track')} />
-      {holders.map((held) => (
-        <Card key={held.id}>
-          <PitchRow
-            pitch={held}
-            subtitle={held.versionLabel}
-            leading={<LabelCircle id={held.labelId} name={held.labelName} />}
-          />
-          <Fact name={t('Contact note')} value={labels[held.labelId]?.contactNote} />
-          {held.status === 'pending' && (
+      <SectionTitle
+        title={t('Still holding this track')}
+        action={<Chip filled label={t('Withdraw all')} onPress={withdrawFromAll} />}
+      />
+      {holders.map((held) => {
+        const contact = contacts[held.labelId];
+        return (
+          <Card key={held.id}>
+            <PitchRow
+              pitch={held}
+              subtitle={held.versionLabel}
+              leading={<LabelCircle id={held.labelId} name={held.labelName} />}
+            />
+            {contact && <ContactLine name={held.labelName} contact={contact} />}
             <ChipWrap>
               <Chip
                 label={t('Close as withdrawn')}
@@ -44,9 +52,9 @@ export function Holders({ pitch, holders, labels }: PitchDetail) {
                 onPress={() => withdraw(held)}
               />
             </ChipWrap>
-          )}
-        </Card>
-      ))}
+          </Card>
+        );
+      })}
     </View>
   );
 }

@@ -6,20 +6,20 @@ import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Words } from '@/components/ui/Words';
 import { markFollowedUp, reopenPitch } from '@/db/actions/pitches';
-import { laterDay, plusDays, type Day } from '@/domain/days';
+import type { Day } from '@/domain/days';
 import { noteForm } from '@/domain/forms';
 import { nextFollowUpProblem } from '@/domain/pitchDates';
-import { shortened } from '@/domain/text';
+import { nextFollowUp } from '@/domain/responses';
 import { useSchemaForm } from '@/hooks/forms';
 import { useLabel } from '@/hooks/labels';
 import { useDefaultDays } from '@/hooks/profile';
-import { sentTogether, type SheetPitches } from '@/hooks/sentTogether';
+import { forEachPitch, withCount, type SheetPitches } from '@/hooks/sheetPitches';
 import { dotted, t } from '@/i18n';
-import { trackAndVersion } from '@/i18n/terms';
 import { useToday } from '@/store/today';
 
 import { FollowUpField } from './dateFields';
-import { SentTogetherSwitch } from './SentTogetherSwitch';
+import { whatWasSent } from './sendLooks';
+import { TrackTicks } from './TrackTicks';
 
 const KINDS = {
   followedUp: { title: t('I followed up'), done: t('Follow-up recorded'), action: markFollowedUp },
@@ -34,33 +34,27 @@ interface Props {
 }
 
 export function NextFollowUpSheet({ kind, pitches, note }: Props) {
-  const { pitch } = pitches;
+  const { first: pitch } = pitches;
   const { title, done, action } = KINDS[kind];
   const today = useToday();
   const defaultDays = useDefaultDays();
   const label = useLabel(pitch.labelId);
-  const together = sentTogether(pitches);
   const { form } = useSchemaForm(noteForm, { note });
   const [chosen, setChosen] = useState<Day | null>(null);
-  const next =
-    chosen ?? plusDays(laterDay(today, pitch.sentDate), label?.followUpDays ?? defaultDays);
+  const next = chosen ?? nextFollowUp(pitch, label?.followUpDays ?? defaultDays, today);
 
   return (
     <FormSheet
       title={title}
       home={`/pitch/${pitch.id}`}
       form={form}
-      action={(values) => together.action((id) => action(id, next, values.note))}
-      undoMessage={together.message(done)}
+      action={(values) => forEachPitch(pitches.chosen, (id) => action(id, next, values.note))}
+      undoMessage={withCount(done, pitches.chosen)}
       blocked={label === undefined}
       carriesInput={note !== ''}
     >
-      <Words tone="textSoft">
-        {dotted(
-          shortened(pitch.labelName, 40),
-          trackAndVersion(pitch.trackTitle, pitch.versionLabel),
-        )}
-      </Words>
+      <Words tone="textSoft">{dotted(pitch.labelName, whatWasSent(pitches.offered))}</Words>
+      <TrackTicks {...pitches} />
       <FormField
         control={form.control}
         field="note"
@@ -76,7 +70,6 @@ export function NextFollowUpSheet({ kind, pitches, note }: Props) {
           onChange={setChosen}
         />
       </ChipWrap>
-      <SentTogetherSwitch {...together} />
     </FormSheet>
   );
 }

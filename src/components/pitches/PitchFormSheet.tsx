@@ -1,20 +1,24 @@
-/** Corrects a pitch's version, label, method, dates or note. */
+/** Corrects a pitch's version, label, method, dates or note, and its send's one link. */
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { revivingPitch } from '@/commands/revivingPitch';
 import { LabelPicker } from '@/components/labels/LabelPicker';
+import { LinkField } from '@/components/links/LinkField';
+import { duplicateWarning } from '@/components/log/labelPast';
 import { Hint } from '@/components/ui/blocks';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { FieldFrame, FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
+import { inTurn } from '@/db/actions/compose';
 import { editPitch } from '@/db/actions/pitches';
+import { setPlaylistLink } from '@/db/actions/sends';
 import { followUpProblem } from '@/domain/pitchDates';
 import { dateProblems, pitchForm, type PitchValues } from '@/domain/pitchEdit';
 import { isOpen, type Pitch } from '@/domain/pitchState';
 import { useSchemaForm } from '@/hooks/forms';
-import { useVersions } from '@/hooks/tracks';
+import { useTrackWork } from '@/hooks/tracks';
 import { say, t } from '@/i18n';
 import { useToday } from '@/store/today';
 
@@ -23,18 +27,32 @@ import { MethodChip } from './MethodChip';
 
 const CHOICES = ['versionId', 'method', 'sentDate', 'followUpDate', 'respondedAt'] as const;
 
-export function PitchFormSheet({ pitch }: { pitch: Pitch }) {
+export function PitchFormSheet({ pitch, inSend }: { pitch: Pitch; inSend: boolean }) {
   const today = useToday();
-  const versions = useVersions(pitch.trackId) ?? [];
-  const opened = { ...pitchForm.parse({ ...pitch, note: '' }), note: pitch.note ?? '' };
+  const { versions = [], pitches = [] } = useTrackWork([pitch.trackId]) ?? {};
+  const opened = {
+    ...pitchForm.parse({ ...pitch, note: '', playlistUrl: '' }),
+    note: pitch.note ?? '',
+    playlistUrl: pitch.playlistUrl ?? '',
+  };
   const { form, editing } = useSchemaForm(pitchForm, opened);
-  const edit = editing((changed) => editPitch(pitch.id, changed));
+  const edit = editing(({ playlistUrl, ...changed }) =>
+    inTurn([
+      editPitch(pitch.id, changed),
+      ...(playlistUrl === undefined ? [] : [setPlaylistLink(pitch.id, playlistUrl)]),
+    ]),
+  );
   const [versionId, method, sentDate, followUpDate, respondedAt] = useWatch({
     control: form.control,
     name: CHOICES,
   });
   const [label, setLabel] = useState({ id: pitch.labelId, name: pitch.labelName });
   const [pickingLabel, setPickingLabel] = useState(false);
+
+  const isMoved = versionId !== pitch.versionId || label.id !== pitch.labelId;
+  const twin = pitches.find(
+    (other) => isMoved && other.versionId === versionId && other.labelId === label.id,
+  );
 
   const setter = (field: keyof PitchValues) => (value: string | null) =>
     form.setValue(field, value, { shouldDirty: true, shouldValidate: true });
@@ -68,6 +86,7 @@ export function PitchFormSheet({ pitch }: { pitch: Pitch }) {
             />
             <MethodChip value={method} onChange={setter('method')} />
           </ChipWrap>
+          <Hint tone="warning" text={twin && duplicateWarning(twin, twin.versionLabel, today)} />
         </FieldFrame>
         <FieldFrame label={t('Dates')}>
           <ChipWrap>
@@ -81,9 +100,11 @@ export function PitchFormSheet({ pitch }: { pitch: Pitch }) {
                 onClear={() => setter('followUpDate')(null)}
               />
             )}
-            {respondedAt && (
+            {pitch.status !== 'pending' && (
               <ReplyDateField
                 sentDate={sentDate}
+                silent={pitch.status === 'no_response'}
+                onClear={() => setter('respondedAt')(null)}
                 value={respondedAt}
                 onChange={setter('respondedAt')}
               />
@@ -94,6 +115,9 @@ export function PitchFormSheet({ pitch }: { pitch: Pitch }) {
           ))}
         </FieldFrame>
         <FormField control={form.control} field="note" label={t('Note')} multiline />
+        {(inSend || !!opened.playlistUrl) && (
+          <LinkField control={form.control} field="playlistUrl" label={t('One link for all')} />
+        )}
       </FormSheet>
       {pickingLabel && (
         <LabelPicker

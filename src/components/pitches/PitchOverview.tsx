@@ -7,7 +7,7 @@ import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { useLargeText } from '@/components/ui/largeText';
 import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
-import { dueDateOf, isOpen, type Pitch } from '@/domain/pitchState';
+import { dueDateOf, exclusivityOf, isOpen, type Pitch } from '@/domain/pitchState';
 import { useDefaultDays } from '@/hooks/profile';
 import { dotted, t } from '@/i18n';
 import { dayInSentence } from '@/i18n/dates';
@@ -15,6 +15,7 @@ import { BY_METHOD } from '@/i18n/terms';
 import { useToday } from '@/store/today';
 import { space } from '@/theme/tokens';
 
+import { ExclusivityChip } from './ExclusivityChip';
 import { NewVersionChip } from './NewVersionChip';
 import { PitchArtwork } from './PitchRow';
 import { StatusPill } from './StatusPill';
@@ -23,6 +24,7 @@ export function PitchOverview({ pitch }: { pitch: Pitch }) {
   const today = useToday();
   const large = useLargeText();
   const due = dueDateOf(pitch, useDefaultDays());
+  const exclusive = exclusivityOf(pitch, today);
   const on = (day: string) => dayInSentence(day, today);
   const standing = dotted(
     t('Sent {{day}} {{how}}', { day: on(pitch.sentDate), how: BY_METHOD[pitch.method] }),
@@ -54,6 +56,11 @@ export function PitchOverview({ pitch }: { pitch: Pitch }) {
           {standing}
         </Words>
       </View>
+      {exclusive && (
+        <Words kind="label" tone="warning">
+          {t('Exclusive until {{day}}', { day: on(exclusive) })}
+        </Words>
+      )}
       <ChipWrap>
         <Chip
           filled
@@ -71,7 +78,12 @@ export function PitchOverview({ pitch }: { pitch: Pitch }) {
         ) : (
           <Chip label={t('Reopen')} onPress={() => showPitchAction('reopen', pitch)} />
         )}
-        {pitch.status === 'interested' && <NewVersionChip pitch={pitch} />}
+        {pitch.status === 'interested' && isOpen(pitch) && (
+          <>
+            <NewVersionChip pitch={pitch} />
+            <ExclusivityChip pitch={pitch} />
+          </>
+        )}
       </ChipWrap>
     </View>
   );

@@ -1,4 +1,4 @@
-/** Says which pitch a sheet acts on. */
+/** Says which pitches a sheet is about. */
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/buttons';
@@ -7,22 +7,24 @@ import { Row } from '@/components/ui/Row';
 import type { Pitch } from '@/domain/pitchState';
 import { dotted, t } from '@/i18n';
 import { dayInSentence } from '@/i18n/dates';
-import { trackAndVersion } from '@/i18n/terms';
 import { useToday } from '@/store/today';
 import { palette, space } from '@/theme/tokens';
 
-import { PitchArtwork } from './PitchRow';
+import { PitchesArtwork, whatWasSent } from './sendLooks';
 
-export function PitchSheetHeader({ pitch, onClose }: { pitch: Pitch; onClose: () => void }) {
-  const sent = t('sent {{day}}', { day: dayInSentence(pitch.sentDate, useToday()) });
+export function PitchSheetHeader({ pitches, onClose }: { pitches: Pitch[]; onClose: () => void }) {
+  const today = useToday();
   const large = useLargeText();
+  const [pitch] = pitches;
+  if (!pitch) return null;
+  const sent = t('sent {{day}}', { day: dayInSentence(pitch.sentDate, today) });
   return (
     <View style={styles.header}>
       <View style={styles.about}>
         <Row
-          leading={!large && <PitchArtwork pitch={pitch} size={48} />}
+          leading={!large && <PitchesArtwork pitches={pitches} />}
           title={pitch.labelName}
-          subtitle={dotted(trackAndVersion(pitch.trackTitle, pitch.versionLabel), sent)}
+          subtitle={dotted(whatWasSent(pitches), sent)}
         />
       </View>
       <IconButton icon="close" label={t('Close')} onPress={onClose} />

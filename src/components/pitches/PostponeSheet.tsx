@@ -6,45 +6,41 @@ import { DateSheet } from '@/components/ui/DateField';
 import { MenuRow } from '@/components/ui/MenuSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { postponePitch } from '@/db/actions/pitches';
-import type { Day } from '@/domain/days';
+import { laterDay, type Day } from '@/domain/days';
 import { nextFollowUpProblem } from '@/domain/pitchDates';
 import { POSTPONE_PRESETS, postponedBy } from '@/domain/responses';
-import { useFormExit } from '@/hooks/formExit';
 import { useDefaultDays } from '@/hooks/profile';
-import { useSave } from '@/hooks/save';
-import { sentTogether, type SheetPitches } from '@/hooks/sentTogether';
+import { useSheetAnswer, type SheetPitches } from '@/hooks/sheetPitches';
 import { t } from '@/i18n';
 import { dayInSentence, longDay } from '@/i18n/dates';
 import { useToday } from '@/store/today';
 
 import { PitchSheetHeader } from './PitchSheetHeader';
-import { SentTogetherSwitch } from './SentTogetherSwitch';
+import { TrackTicks, whatComesNext } from './TrackTicks';
 
 export function PostponeSheet({ pitches }: { pitches: SheetPitches }) {
-  const { pitch } = pitches;
+  const { first: pitch, chosen } = pitches;
   const today = useToday();
   const defaultDays = useDefaultDays();
   const [choosing, setChoosing] = useState(false);
-  const { save, problem } = useSave();
-  const { close } = useFormExit(`/pitch/${pitch.id}`, false);
-  // One with a later date of its own would be brought forward.
-  const together = sentTogether(pitches, (other) => other.followUpDate === pitch.followUpDate);
-  const dayAfter = (days: number) => postponedBy(pitch, days, defaultDays, today);
-
-  async function postpone(to: Day) {
-    const done = t('Follow up {{day}}', { day: dayInSentence(to, today) });
-    const action = together.action((id) => postponePitch(id, to));
-    if (await save(action, together.message(done))) close();
-  }
+  const { answer, close, problem } = useSheetAnswer(pitches, false);
+  // From the latest of their dates, so that none is brought forward.
+  const dayAfter = (days: number) =>
+    chosen.map((each) => postponedBy(each, days, defaultDays, today)).reduce(laterDay, today);
+  const postpone = (to: Day) =>
+    answer(
+      (id) => postponePitch(id, to),
+      t('Follow up {{day}}', { day: dayInSentence(to, today) }),
+    );
 
   return (
     <>
       <Sheet
         title={t('Postpone')}
-        header={<PitchSheetHeader pitch={pitch} onClose={close} />}
+        header={<PitchSheetHeader pitches={pitches.offered} onClose={close} />}
         onClose={close}
       >
-        <SentTogetherSwitch {...together} />
+        <TrackTicks {...pitches} />
         <Hint text={problem} />
         {POSTPONE_PRESETS.map((count) => (
           <MenuRow
@@ -60,6 +56,7 @@ export function PostponeSheet({ pitches }: { pitches: SheetPitches }) {
           label={t('Choose a date')}
           onPress={() => setChoosing(true)}
         />
+        <Hint tone="textSoft" text={whatComesNext(pitches)} />
       </Sheet>
       {choosing && (
         <DateSheet

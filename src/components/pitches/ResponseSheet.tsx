@@ -3,26 +3,25 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { Hint } from '@/components/ui/blocks';
-import { ChipWrap } from '@/components/ui/Chip';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
 import { MenuRow } from '@/components/ui/MenuSheet';
 import { Sheet } from '@/components/ui/Sheet';
-import { markResponse } from '@/db/actions/pitches';
+import { addNote, markResponse } from '@/db/actions/pitches';
 import type { Day } from '@/domain/days';
 import { noteForm } from '@/domain/forms';
 import { RESPONSES, type ResponseStatus } from '@/domain/rows';
-import { useFormExit } from '@/hooks/formExit';
+import { sparingLeads } from '@/domain/sheetChoice';
 import { useSchemaForm } from '@/hooks/forms';
-import { useSave } from '@/hooks/save';
-import { sentTogether, type SheetPitches } from '@/hooks/sentTogether';
+import { useSheetAnswer, type SheetPitches } from '@/hooks/sheetPitches';
 import { t } from '@/i18n';
 import { STATUS_NAMES } from '@/i18n/terms';
 import { useToday } from '@/store/today';
 
 import { ReplyDateField } from './dateFields';
 import { PitchSheetHeader } from './PitchSheetHeader';
-import { SentTogetherSwitch } from './SentTogetherSwitch';
 import { STATUS_LOOKS } from './StatusPill';
+import { TrackTicks, whatComesNext } from './TrackTicks';
 
 interface Props {
   pitches: SheetPitches;
@@ -30,31 +29,36 @@ interface Props {
 }
 
 export function ResponseSheet({ pitches, onReopen }: Props) {
-  const { pitch } = pitches;
+  const { first, chosen, isAll } = pitches;
   const today = useToday();
   const { form } = useSchemaForm(noteForm, { note: '' });
   const { isDirty } = useFormState({ control: form.control });
   const [onDate, setOnDate] = useState<Day | null>(null);
-  const { save, problem } = useSave();
-  const together = sentTogether(pitches);
-  const { close, closeSaved } = useFormExit(`/pitch/${pitch.id}`, isDirty);
+  const { answer, close, problem } = useSheetAnswer(pitches, isDirty);
 
   const mark = (status: ResponseStatus) =>
-    form.handleSubmit(async ({ note }) => {
-      const done =
-        status === pitch.status
-          ? t('Note added')
-          : t('{{label}}: {{status}}', { label: pitch.labelName, status: STATUS_NAMES[status] });
-      const action = together.action((id) => markResponse(id, { status, note, onDate }));
-      if (await save(action, together.message(done))) closeSaved();
-    })();
+    form.handleSubmit(({ note }) =>
+      answer(
+        (id) => markResponse(id, { status, note, onDate }),
+        t('{{label}}: {{status}}', { label: first.labelName, status: STATUS_NAMES[status] }),
+        { targets: isAll ? sparingLeads(chosen, status) : chosen },
+      ),
+    )();
+
+  const saveNote = () =>
+    form.handleSubmit(({ note }) =>
+      note
+        ? answer((id) => addNote(id, note, onDate), t('Note added'), { isFinal: true })
+        : form.setError('note', { message: t('Write the note first.') }),
+    )();
 
   return (
     <Sheet
       title={t('Mark response')}
-      header={<PitchSheetHeader pitch={pitch} onClose={close} />}
+      header={<PitchSheetHeader pitches={pitches.offered} onClose={close} />}
       onClose={close}
     >
+      <TrackTicks {...pitches} />
       <FormField
         control={form.control}
         field="note"
@@ -63,26 +67,27 @@ export function ResponseSheet({ pitches, onReopen }: Props) {
         multiline
       />
       <ChipWrap>
-        <ReplyDateField sentDate={pitch.sentDate} value={onDate ?? today} onChange={setOnDate} />
+        <ReplyDateField sentDate={first.sentDate} value={onDate ?? today} onChange={setOnDate} />
+        <Chip label={t('Save note only')} onPress={saveNote} />
       </ChipWrap>
-      <SentTogetherSwitch {...together} />
       <Hint text={problem} />
       {RESPONSES.map((status) => (
         <MenuRow
           key={status}
           {...STATUS_LOOKS[status]}
           label={STATUS_NAMES[status]}
-          current={status === pitch.status}
+          current={chosen.every((pitch) => pitch.status === status)}
           onPress={() => mark(status)}
         />
       ))}
-      {pitch.status !== 'pending' && (
+      {chosen.every(({ status }) => status !== 'pending') && (
         <MenuRow
           icon="refresh"
           label={t('Reopen')}
           onPress={() => onReopen(form.getValues('note'))}
         />
       )}
+      <Hint tone="textSoft" text={whatComesNext(pitches)} />
     </Sheet>
   );
 }

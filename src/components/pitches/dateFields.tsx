@@ -31,20 +31,23 @@ export function SentDateField(props: Props) {
   );
 }
 
-interface ReplyProps extends Props {
+interface ReplyProps extends Props<Day | null> {
   sentDate: Day;
+  onClear?: () => void;
   /** The label never replied, and this is the day that the producer gave up. */
   silent?: boolean;
 }
 
 export function ReplyDateField({ sentDate, silent, ...props }: ReplyProps) {
   const today = useToday();
-  const when = { day: dayInSentence(props.value, today) };
+  const when = props.value && { day: dayInSentence(props.value, today) };
+  const unknown = silent ? t('Closing date unknown') : t('Reply date unknown');
+  const known = when && (silent ? t('Closed {{day}}', when) : t('Replied {{day}}', when));
   return (
     <DateField
       {...props}
       title={silent ? t('Closing date') : t('Reply date')}
-      label={silent ? t('Closed {{day}}', when) : t('Replied {{day}}', when)}
+      label={known || unknown}
       shortcuts={recentDays(today).filter(({ day }) => day >= sentDate)}
       check={(day) => replyDateProblem(day, sentDate, today)}
     />

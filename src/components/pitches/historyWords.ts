@@ -2,9 +2,10 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/components/ui/Words';
 import type { Day } from '@/domain/days';
-import type { HistoryEntry } from '@/domain/history';
+import { CORRECTED } from '@/domain/eventKinds';
+import type { HistoryEntry, ResponseEntry } from '@/domain/history';
 import { daySchema, METHODS } from '@/domain/rows';
-import { t } from '@/i18n';
+import { dotted, t } from '@/i18n';
 import { shortDay } from '@/i18n/dates';
 import { BY_METHOD, METHOD_NAMES, STATUS_NAMES } from '@/i18n/terms';
 
@@ -26,6 +27,9 @@ const FIELD_NAMES: Record<string, string> = {
   followUpDate: t('Follow-up date'),
   respondedAt: t('Reply date'),
   note: t('Note'),
+  playlistUrl: t('One link for all'),
+  [CORRECTED.note]: t('Reply note'),
+  [CORRECTED.onDate]: t('Reply date'),
 };
 
 const asDay = (value: string | null, today: Day) =>
@@ -33,7 +37,7 @@ const asDay = (value: string | null, today: Day) =>
 
 function shownValue(field: string | null, value: string | null, today: Day) {
   if (!value) return null;
-  if (field === 'note') return `“${value}”`;
+  if (field === 'note' || field === CORRECTED.note) return `“${value}”`;
   if (field === 'versionId' || field === 'labelId') return value;
   const method = METHODS.find((known) => known === value);
   return method ? METHOD_NAMES[method] : asDay(value, today);
@@ -58,24 +62,59 @@ function timeTaken(count: number | null) {
   return count === 0 ? t('same day') : t('after {{count}} days', { count });
 }
 
-export function tell(entry: HistoryEntry, today: Day): Told {
+const RESPONSES_TO: Record<ResponseEntry['status'], (version: string) => string> = {
+  interested: (version) => t('Interested in {{version}}', { version }),
+  accepted: (version) => t('Accepted {{version}}', { version }),
+  rejected: (version) => t('Rejected {{version}}', { version }),
+  no_response: (version) => t('No Response to {{version}}', { version }),
+};
+
+function tellResponse(entry: ResponseEntry, namesVersion: boolean): Told {
+  const status = namesVersion
+    ? RESPONSES_TO[entry.status](entry.versionLabel)
+    : STATUS_NAMES[entry.status];
+  return {
+    ...STATUS_LOOKS[entry.status],
+    sentence: entry.repeated ? t('Still {{status}}', { status }) : status,
+    aside: timeTaken(entry.daysTaken),
+  };
+}
+
+function tellSending({
+  versionLabel: version,
+  method,
+  replaces: replaced = [],
+  corrected,
+}: Extract<HistoryEntry, { kind: 'sent' }>): Told {
+  const how = BY_METHOD[method];
+  const replaces = replaced.map(({ versionLabel }) => versionLabel).join(', ');
+  return {
+    icon: 'paper-plane-outline',
+    sentence: replaces
+      ? t('Sent {{version}} {{how}}, replacing {{replaces}}', { version, how, replaces })
+      : t('Sent {{version}} {{how}}', { version, how }),
+    aside: corrected ? t('corrected') : null,
+  };
+}
+
+function tellOther(entry: Exclude<HistoryEntry, { kind: 'sent' | 'response' }>, today: Day): Told {
   switch (entry.kind) {
-    case 'sent':
+    case 'closed':
+      return { ...STATUS_LOOKS[entry.reason], sentence: STATUS_NAMES[entry.reason] };
+    case 'said':
+      return { icon: 'chatbubble-outline', sentence: t('Noted') };
+    case 'exclusive': {
+      const day = asDay(entry.to, today);
       return {
-        icon: 'paper-plane-outline',
-        sentence: t('Sent {{version}} {{how}}', {
-          version: entry.versionLabel,
-          how: BY_METHOD[entry.method],
-        }),
-      };
-    case 'response': {
-      const status = STATUS_NAMES[entry.status];
-      return {
-        ...STATUS_LOOKS[entry.status],
-        sentence: entry.repeated ? t('Still {{status}}', { status }) : status,
-        aside: timeTaken(entry.daysTaken),
+        icon: 'lock-closed-outline',
+        sentence: day ? t('Exclusivity given, until {{day}}', { day }) : t('Exclusivity ended'),
       };
     }
+    case 'redated':
+      return {
+        icon: 'calendar-outline',
+        sentence: editSentence('followUpDate', entry.from, entry.to, today),
+      };
     case 'reopened':
       return { icon: 'refresh', sentence: t('Reopened') };
     case 'postponed': {
@@ -98,7 +137,10 @@ export function tell(entry: HistoryEntry, today: Day): Told {
       return {
         icon: 'link',
         sentence: t('Re-sent with the new link'),
-        aside: t('from {{from}} to {{to}}', { from: entry.from ?? '', to: entry.to ?? '' }),
+        aside:
+          entry.from && entry.to
+            ? t('from {{from}} to {{to}}', { from: entry.from, to: entry.to })
+            : entry.to,
       };
     case 'edited':
       return {
@@ -106,4 +148,11 @@ export function tell(entry: HistoryEntry, today: Day): Told {
         sentence: editSentence(entry.field, entry.from, entry.to, today),
       };
   }
+}
+
+export function tell(entry: HistoryEntry, today: Day, namesVersion: boolean): Told {
+  if (entry.kind === 'sent') return tellSending(entry);
+  if (entry.kind === 'response') return tellResponse(entry, namesVersion);
+  const told = tellOther(entry, today);
+  return { ...told, sentence: dotted(told.sentence, namesVersion && entry.versionLabel) };
 }

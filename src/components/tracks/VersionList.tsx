@@ -11,6 +11,7 @@ import type { CountedVersion } from '@/db/reads/tracks';
 import type { Pitch } from '@/domain/pitchState';
 import type { Track } from '@/domain/rows';
 import { currentVersionOf } from '@/domain/tracks';
+import { acceptancesIn } from '@/domain/trackStanding';
 import { t } from '@/i18n';
 
 import { VersionRow } from './VersionRow';
@@ -28,9 +29,12 @@ interface Props {
 export function VersionList({ track, versions, pitches, selectedId, onSelect }: Props) {
   const [unfolded, setUnfolded] = useState(false);
   const currentId = currentVersionOf(track, versions)?.id;
+  const acceptedIds = acceptancesIn(pitches).map(({ versionId }) => versionId);
+  // Once a track is accepted, its other versions are history.
+  const newest = acceptedIds.length > 0 ? 0 : FOLDED_COUNT;
   const shown = versions.filter(
     ({ id }, position) =>
-      unfolded || position < FOLDED_COUNT || id === currentId || id === selectedId,
+      unfolded || position < newest || [currentId, selectedId, ...acceptedIds].includes(id),
   );
 
   return (

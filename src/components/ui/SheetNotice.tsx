@@ -15,9 +15,7 @@ export function SheetNotice() {
   if (!text) return null;
   return (
     <View aria-live="polite" style={styles.bar}>
-      <Words tone="onAccent" maxFontSizeMultiplier={1.5}>
-        {text}
-      </Words>
+      <Words maxFontSizeMultiplier={1.5}>{text}</Words>
     </View>
   );
 }
@@ -31,7 +29,7 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     paddingHorizontal: space.lg,
     borderRadius: corner.md,
-    backgroundColor: palette.text,
+    backgroundColor: palette.control,
     pointerEvents: 'none',
   },
 });

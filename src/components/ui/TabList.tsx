@@ -17,7 +17,7 @@ type Props<Item> = ScrollListProps<Item> & {
   filterKey?: string;
 };
 
-function EmptyOrSyncing(empty: EmptyStateProps) {
+export function EmptyOrSyncing(empty: EmptyStateProps) {
   const { lastSyncAt, state, pulled } = useSyncStatus();
   if (lastSyncAt) return <EmptyState {...empty} />;
   const stalled = state === 'offline' || state === 'expired';

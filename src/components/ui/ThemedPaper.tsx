@@ -34,9 +34,9 @@ const theme: MD3Theme = {
     outlineVariant: control,
     error: palette.error,
     backdrop: palette.scrim,
-    inverseSurface: text,
-    inverseOnSurface: page,
-    inversePrimary: page,
+    inverseSurface: palette.control,
+    inverseOnSurface: text,
+    inversePrimary: palette.accent,
     elevation: {
       level0: 'transparent',
       level1: card,

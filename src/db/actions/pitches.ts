@@ -1,25 +1,59 @@
 /** What a producer can do to a pitch that is logged. */
 import type { Day } from '@/domain/days';
+import { datingEntry } from '@/domain/history';
+import { refuseIf } from '@/domain/phrase';
 import { planPitchEdit, type PitchValues } from '@/domain/pitchEdit';
 import { deleteRow, joinPlans } from '@/domain/plan';
+import { planReplyCorrection, replyOrderProblem, type ReplyValues } from '@/domain/replyCorrection';
 import {
+  planClosing,
+  planExclusivity,
   planFollowedUp,
+  planNote,
   planPostpone,
   planReopen,
   planResent,
   planResponse,
   type Reply,
 } from '@/domain/responses';
+import type { CloseReason } from '@/domain/rows';
 
 import type { Action } from '../localCopy';
 import { existingPitch, existingRow } from './existing';
+import { readHistory } from '../reads/pitchDetail';
 import { readPitchesById } from '../reads/pitches';
 import { readProfile } from '../reads/profile';
 
 export const markResponse =
   (id: string, reply: Reply): Action =>
+  async ({ db, today }) => {
+    const pitch = await existingPitch(db, id);
+    const plan = planResponse(pitch, reply, today);
+    if (reply.onDate) refuseIf(replyOrderProblem(await readHistory(db, pitch), reply.onDate));
+    return plan;
+  };
+
+export const addNote =
+  (id: string, note: string, onDate: Day | null = null): Action =>
   async ({ db, today }) =>
-    planResponse(await existingPitch(db, id), reply, today);
+    planNote(await existingPitch(db, id), note, onDate, today);
+
+export const correctReply =
+  (id: string, eventId: string, values: Partial<ReplyValues>): Action =>
+  async ({ db, today }) => {
+    const pitch = await existingPitch(db, id);
+    return planReplyCorrection(pitch, await readHistory(db, pitch), eventId, values, today);
+  };
+
+export const closePitch =
+  (id: string, reason: CloseReason): Action =>
+  async ({ db, today }) =>
+    planClosing(await existingPitch(db, id), reason, today);
+
+export const setExclusivity =
+  (id: string, until: Day | null): Action =>
+  async ({ db, today }) =>
+    planExclusivity(await existingPitch(db, id), until, today);
 
 export const reopenPitch =
   (id: string, followUpDate: Day, note: string | null): Action =>
@@ -55,7 +89,12 @@ export const editPitch =
       version: await existingRow(db, 'versions', values.versionId ?? pitch.versionId),
       label: await existingRow(db, 'labels', values.labelId ?? pitch.labelId),
     };
-    return planPitchEdit(pitch, values, parents, today);
+    const plan = planPitchEdit(pitch, values, parents, today);
+    if (values.respondedAt) {
+      const history = await readHistory(db, pitch);
+      refuseIf(replyOrderProblem(history, values.respondedAt, datingEntry(history)?.id));
+    }
+    return plan;
   };
 
 export const deletePitch =

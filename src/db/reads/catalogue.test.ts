@@ -48,7 +48,10 @@ beforeAll(async () => {
     pitches: [filter, 40],
     statusCounts: [filter],
     pitch: [pitch],
-    sentTogether: [pitch],
+    pitchToCorrect: [pitch],
+    send: [pitch],
+    undatedLeads: [4],
+    comingUp: [DAY, 4],
     due: [DAY, 40],
     dueByDay: [DAY],
   };

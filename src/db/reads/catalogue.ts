@@ -2,7 +2,7 @@
 import type { TableName } from '@/domain/rows';
 
 import type { Db } from '../tables';
-import { countByDueDate, readDuePage } from './due';
+import { countByDueDate, readComingUp, readDuePage, readUndatedLeads } from './due';
 import {
   hasLabels,
   readLabelChoices,
@@ -11,7 +11,8 @@ import {
   readLabels,
   readLabelsNamed,
 } from './labels';
-import { countByStatus, readPitchDetail, readPitchPage, readSentTogether } from './pitches';
+import { readPitchDetail, readPitchToCorrect } from './pitchDetail';
+import { countByStatus, readPitchPage, readSend } from './pitches';
 import { readProfile } from './profile';
 import {
   readAllTrackChoices,
@@ -31,6 +32,7 @@ const from = <Read>(tables: TableName[], read: Read) => ({ tables, read });
 const LABELS: TableName[] = ['labels', 'submissions'];
 const TRACKS: TableName[] = ['tracks', 'versions', 'submissions'];
 const PITCHES: TableName[] = ['submissions', 'tracks', 'versions', 'labels'];
+const SENDS: TableName[] = [...PITCHES, 'events', 'profile'];
 
 const catalogue = {
   profile: from(['profile'], readProfile),
@@ -58,8 +60,11 @@ const catalogue = {
   pitches: from([...PITCHES, 'events'], readPitchPage),
   statusCounts: from([...PITCHES, 'events'], countByStatus),
   pitch: from([...PITCHES, 'events'], readPitchDetail),
-  sentTogether: from(PITCHES, readSentTogether),
-  due: from([...PITCHES, 'profile'], readDuePage),
+  pitchToCorrect: from([...PITCHES, 'events'], readPitchToCorrect),
+  send: from(PITCHES, readSend),
+  due: from(SENDS, readDuePage),
+  undatedLeads: from(SENDS, readUndatedLeads),
+  comingUp: from(SENDS, readComingUp),
   dueByDay: from(['submissions', 'profile'], countByDueDate),
 };
 

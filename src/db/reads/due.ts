@@ -1,36 +1,109 @@
-/** The pitches that need attention. This one rule serves Today and the reminder. */
-import { sql } from 'kysely';
+/** The pitches that need attention, now or soon. This one rule serves Today and the reminder. */
+import { sql, type Expression, type SqlBool } from 'kysely';
 
-import type { Day } from '@/domain/days';
+import { plusDays, type Day } from '@/domain/days';
+import { FOLLOWED_UP } from '@/domain/eventKinds';
 
 import type { Db } from '../tables';
+import { lastSaid, lastSaidAt } from './lastSaid';
 import { withNames } from './pitches';
 import { pitchIsShown } from './visibility';
+
+const COMING_UP_DAYS = 7;
 
 /** `dueDateOf` in SQL, so that lists stay short. A test holds the two together. */
 const dueDate = sql<Day>`coalesce(followUpDate, case when status = 'pending' then
   date(sentDate, (select '+' || defaultFollowUpDays || ' days' from profile)) end)`;
 
-const dueBy = (db: Db, day: Day) =>
+const isDueBy = (day: Day) => sql<SqlBool>`${dueDate} <= ${day}`;
+
+/** One that was withdrawn has no date, so only a list of undated ones must leave it out. */
+const openPitches = (db: Db, which: Expression<SqlBool>) =>
   db
     .selectFrom('submissions')
     .where(pitchIsShown)
     .where('status', 'in', ['pending', 'interested'])
-    .where(dueDate, '<=', day);
+    .where(which);
 
-/** Overdue first, then the oldest. */
-export const readDuePage = (db: Db, today: Day, limit: number) =>
-  withNames(dueBy(db, today))
-    .orderBy(sql`${dueDate} = ${today}`)
-    .orderBy('sentDate')
+const timesChased = sql<number>`(select count(*) from events
+  where submissionId = submissions.id and field = ${sql.lit(FOLLOWED_UP)} and not events.deleted)`;
+
+/** The limit counts sends, so that none is split. `total` is how many there are without it. */
+async function readSends(
+  db: Db,
+  which: Expression<SqlBool>,
+  order: Expression<unknown>,
+  limit: number,
+) {
+  const sendOrder = sql`min(${order}), sentDate, min(createdAt), min(id)`;
+  const sends = openPitches(db, which)
+    .select([
+      sql<string>`json_group_array(rowid)`.as('rowids'),
+      sql<number>`row_number() over (order by ${sendOrder})`.as('place'),
+      sql<number>`count(*) over ()`.as('total'),
+    ])
+    .groupBy(['labelId', 'sentDate'])
+    .orderBy(sql`place`)
+    .limit(limit);
+  const placed = sql<{ place: number; total: number }>`(select value as pitchRowid, place, total
+    from ${sends} as sends, json_each(sends.rowids))`.as('placed');
+  const pitches = await withNames(db.selectFrom('submissions'))
+    .innerJoin(placed, (join) => join.on(sql<SqlBool>`submissions.rowid = pitchRowid`))
+    .select([
+      'place',
+      'total',
+      dueDate.as('dueDate'),
+      timesChased.as('timesChased'),
+      lastSaid.as('lastSaid'),
+      lastSaidAt.as('lastSaidAt'),
+      sql<string | null>`(select contactNote from labels where id = labelId)`.as('contactNote'),
+      sql<string | null>`(select submissionUrl from labels where id = labelId)`.as('submissionUrl'),
+    ])
+    .orderBy('place')
     .orderBy('createdAt')
     .orderBy('id')
-    .limit(limit)
     .execute();
+
+  type Listed = (typeof pitches)[number];
+  const groups = new Map<number, [Listed, ...Listed[]]>();
+  for (const pitch of pitches) {
+    const group = groups.get(pitch.place);
+    if (group) group.push(pitch);
+    else groups.set(pitch.place, [pitch]);
+  }
+  return [...groups.values()].map((group) => ({
+    id: `${group[0].labelId} ${group[0].sentDate}`,
+    pitches: group,
+    total: group[0].total,
+  }));
+}
+
+export type ListedSend = Awaited<ReturnType<typeof readSends>>[number];
+
+/** Each send stands where its most urgent pitch would: overdue first, then the oldest. */
+export const readDuePage = (db: Db, today: Day, limit: number) =>
+  readSends(db, isDueBy(today), sql`${dueDate} = ${today}`, limit);
+
+/** Those that have been quiet for longest come first. */
+export const readUndatedLeads = (db: Db, limit: number) =>
+  readSends(
+    db,
+    sql`status = 'interested' and followUpDate is null and closeReason is null`,
+    sql`coalesce(respondedAt, sentDate)`,
+    limit,
+  );
+
+export const readComingUp = (db: Db, today: Day, limit: number) =>
+  readSends(
+    db,
+    sql`${dueDate} > ${today} and ${isDueBy(plusDays(today, COMING_UP_DAYS))}`,
+    dueDate,
+    limit,
+  );
 
 /** How many pitches fall due on each day up to `lastDay`, earliest first. */
 export const countByDueDate = (db: Db, lastDay: Day) =>
-  dueBy(db, lastDay)
+  openPitches(db, isDueBy(lastDay))
     .select((eb) => [dueDate.as('day'), eb.fn.countAll<number>().as('count')])
     .groupBy('day')
     .orderBy('day')

@@ -65,7 +65,8 @@ test('a longer read keeps the order of a shorter one among pitches of one day', 
 });
 
 test('Today has the overdue first, and an undated pitch follows the default days', async () => {
-  const due = async () => positions(await readDuePage(device.db, '2027-01-06', 50));
+  const due = async () =>
+    positions((await readDuePage(device.db, '2027-01-06', 50)).flatMap((send) => send.pitches));
   await device.write(editPitch(pitches[2], { followUpDate: '2027-01-06' }));
   await device.write(editPitch(pitches[0], { followUpDate: null }));
   expect(await due()).toEqual([2, 1]);
@@ -88,7 +89,7 @@ test('Quick log offers recent tracks first, and favourite labels before recent o
   ]);
 });
 
-test('the pitches of one save stand together by label, in Pitches and on Today', async () => {
+test('the pitches of one save stand together by label, and a page of Today splits no send', async () => {
   const names = ['A', 'B', 'C', 'D', 'E', 'F'];
   const terms = { method: 'email', followUpDate: '2026-10-08' };
   await device.write(
@@ -101,7 +102,8 @@ test('the pitches of one save stand together by label, in Pitches and on Today',
     }),
   );
   const labelsOf = (rows) => rows.map(({ labelName }) => labelName).join('');
-  const due = await readDuePage(device.db, '2026-10-09', 50);
-  expect(labelsOf(due)).toBe('AABBCCDDEEFF');
+  const cards = await readDuePage(device.db, '2026-10-09', 5);
+  expect(cards.map((send) => labelsOf(send.pitches))).toEqual(['AA', 'BB', 'CC', 'DD', 'EE']);
+  expect(cards[0].total).toBe(6);
   expect(labelsOf((await readPitchPage(device.db, {}, 50)).slice(3))).toBe('FFEEDDCCBBAA');
 });

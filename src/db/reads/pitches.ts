@@ -1,12 +1,11 @@
-/** Reads of pitches and their history. */
+/** Reads of pitches. */
 import { sql, type SqlBool } from 'kysely';
 
-import { historyOf } from '@/domain/history';
-import { hasOldLink, isOpen, type Pitch } from '@/domain/pitchState';
+import type { Pitch } from '@/domain/pitchState';
 import type { Status } from '@/domain/rows';
 import { searchWords } from '@/domain/search';
 
-import { listOf, loadRows } from '../storedRows';
+import { listOf } from '../storedRows';
 import type { Db } from '../tables';
 import { withFoundNotes } from './matching';
 import { foundInHistory, mentions } from './pitchSearch';
@@ -20,8 +19,6 @@ export interface PitchFilter {
 }
 
 export type StatusCounts = Partial<Record<Status, number>>;
-
-export type PitchDetail = NonNullable<Awaited<ReturnType<typeof readPitchDetail>>>;
 
 const shownPitches = (db: Db) => db.selectFrom('submissions').where(pitchIsShown);
 type PitchQuery = ReturnType<typeof shownPitches>;
@@ -44,14 +41,17 @@ function matching(db: Db, filter: PitchFilter, { byIndex = false } = {}): PitchQ
 
 /** The pitches of a query, with what lists show beside them. */
 export const withNames = (query: PitchQuery) =>
-  query
-    .selectAll('submissions')
-    .select([
-      sql<string>`(select title from tracks where id = submissions.trackId)`.as('trackTitle'),
-      sql<string>`(select label from versions where id = versionId)`.as('versionLabel'),
-      sql<string | null>`(select demoUrl from versions where id = versionId)`.as('demoUrl'),
-      sql<string>`(select name from labels where id = labelId)`.as('labelName'),
-    ]);
+  query.selectAll('submissions').select([
+    sql<string>`(select title from tracks where id = submissions.trackId)`.as('trackTitle'),
+    sql<string>`(select label from versions where id = versionId)`.as('versionLabel'),
+    sql<string | null>`(select demoUrl from versions where id = versionId)`.as('demoUrl'),
+    sql<string>`(select name from labels where id = labelId)`.as('labelName'),
+    sql<string | null>`case when sentUrl is not (select demoUrl from versions where id = versionId)
+        then (select group_concat(other.sentUrl, ' ') from submissions as other where other.shown
+          and other.trackId = submissions.trackId and +other.labelId = submissions.labelId) end`.as(
+      'linksSent',
+    ),
+  ]);
 
 const newestFirst = (query: PitchQuery) =>
   withNames(query).orderBy('sentDate', 'desc').orderBy('createdAt', 'desc').orderBy('id', 'desc');
@@ -78,45 +78,12 @@ export const readPitchesOfTracks = (db: Db, trackIds: string[]): Promise<Pitch[]
 export const readPitchesById = (db: Db, ids: string[]): Promise<Pitch[]> =>
   withNames(shownPitches(db).where('id', 'in', listOf(ids))).execute();
 
-/** A pitch, and those that went to its label on the same day and stand as it does. */
-export const readSentTogether = (db: Db, id: string): Promise<Pitch[]> =>
-  newestFirst(shownPitches(db))
+/** A pitch and all that went to its label on the same day, in the order that they were logged. */
+export const readSend = (db: Db, id: string): Promise<Pitch[]> =>
+  withNames(shownPitches(db))
     .where(
-      sql<SqlBool>`(status, sentDate, labelId) =
-        (select status, sentDate, labelId from submissions where id = ${id})`,
+      sql<SqlBool>`(sentDate, labelId) = (select sentDate, labelId from submissions where id = ${id})`,
     )
+    .orderBy('createdAt')
+    .orderBy('id')
     .execute();
-
-export async function readPitchDetail(db: Db, id: string) {
-  const [pitch] = await readPitchesById(db, [id]);
-  if (!pitch) return null;
-  const events = await db
-    .selectFrom('events')
-    .selectAll()
-    .where('submissionId', '=', id)
-    .where(sql<SqlBool>`not deleted`)
-    .execute();
-  // Other labels' pitches are shown only beside an acceptance or an old link.
-  const accepted = pitch.status === 'accepted';
-  const labelId = accepted || hasOldLink(pitch) ? undefined : pitch.labelId;
-  const others = await newestFirst(matching(db, { trackId: pitch.trackId, labelId }))
-    .where('id', '!=', id)
-    .execute();
-  const holders = others.filter(
-    (other) => accepted && other.labelId !== pitch.labelId && isOpen(other),
-  );
-  const labels = await loadRows(
-    db,
-    'labels',
-    [pitch, ...holders].map((one) => one.labelId),
-  );
-  return {
-    // Events merge without loss where a counter would not.
-    pitch: { ...pitch, postponeCount: events.filter(({ type }) => type === 'postponed').length },
-    history: historyOf(pitch, events),
-    alsoSent: others.filter((other) => other.labelId === pitch.labelId),
-    sameVersion: [pitch, ...others.filter((other) => other.versionId === pitch.versionId)],
-    holders,
-    labels: Object.fromEntries(labels.map((label) => [label.id, label])),
-  };
-}

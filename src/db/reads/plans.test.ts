@@ -1,12 +1,7 @@
 import { countByDueDate, readDuePage } from './due';
 import { readLabelChoices, readLabels } from './labels';
-import {
-  countByStatus,
-  readPitchDetail,
-  readPitchesOfTracks,
-  readPitchPage,
-  readSentTogether,
-} from './pitches';
+import { readPitchDetail } from './pitchDetail';
+import { countByStatus, readPitchesOfTracks, readPitchPage, readSend } from './pitches';
 import { readTrackChoices, readTracks, readVersions, readVersionsWithLink } from './tracks';
 import { openDevice } from '../testing/device';
 import { openNodeFile } from '../testing/nodeFile';
@@ -43,7 +38,7 @@ test.each([
   ['a search', 'eventsWithNotes', (db) => countByStatus(db, { search: 'x' })],
   ['a search’s counts', 'PRIMARY KEY (rowid', (db) => countByStatus(db, { search: 'xy' })],
   ['a pitch', 'eventsByPitch', (db) => readPitchDetail(db, pitch.id)],
-  ['pitches sent together', 'pitchesByStatus', (db) => readSentTogether(db, pitch.id)],
+  ['a send', 'pitchesBy', (db) => readSend(db, pitch.id)],
   ['Today', 'pitchesByStatus', (db) => readDuePage(db, '2027-01-06', 40)],
   ['the due counts', 'pitchesByStatus', (db) => countByDueDate(db, '2027-01-06')],
   ['Tracks', 'pitchesByTrack', readTracks],

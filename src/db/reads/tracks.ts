@@ -2,7 +2,9 @@
 import { sql, type SqlBool } from 'kysely';
 
 import { linkKey } from '@/domain/links/services';
+import { holdersIn } from '@/domain/trackStanding';
 
+import { readContacts } from './pitchDetail';
 import { listOf } from '../storedRows';
 import type { Db } from '../tables';
 import { FIRST_ROWS } from './firstRows';
@@ -109,7 +111,15 @@ const readVersionsAndPitches = async (db: Db, trackIds: string[]) => ({
 
 export async function readTrackDetail(db: Db, id: string) {
   const track = await readTrack(db, id);
-  return track && { track, ...(await readVersionsAndPitches(db, [id])) };
+  if (!track) return null;
+  const work = await readVersionsAndPitches(db, [id]);
+  const holders = holdersIn(work.pitches);
+  return {
+    track,
+    ...work,
+    holders,
+    contacts: holders.length > 0 ? await readContacts(db, holders) : {},
+  };
 }
 
 /** Some tracks with their versions and pitches. `trackIds` in the answer says which were read. */

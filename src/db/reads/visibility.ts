@@ -31,3 +31,7 @@ export const isAccepted = sql<SqlBool>`exists (select 1 ${pitchesOf('tracks')}
 export const lastPitchOf = <Value>(table: Parent, column: 'createdAt' | 'method') =>
   sql<Value | null>`(select pitch.${sql.raw(column)} ${pitchesOf(table)}
     order by pitch.createdAt desc limit 1)`;
+
+/** `closeReasonOf` in SQL: whether the producer withdrew or replaced the pitch. */
+export const isClosedByProducer = sql<SqlBool>`(closeReason is not null
+  and (followUpDate is null or status not in ('pending', 'interested')))`;

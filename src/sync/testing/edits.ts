@@ -15,7 +15,7 @@ const pitchTo = (label, { app, version, text, today }) =>
     outcome: null,
   });
 
-/** Each makes an action of `app` from the chosen ids, or nothing if the device shows no such row. */
+/** Each makes an action of `app` from the chosen ids, or nothing if it lacks the row or the action. */
 export const EDITS = {
   addVersion: ({ app, track, text, pick }) =>
     track && app.addVersion(track, { label: text, makeCurrent: pick([true, false]) }),
@@ -29,6 +29,11 @@ export const EDITS = {
   reopen: ({ app, pitch, text, today }) => pitch && app.reopenPitch(pitch, today, text),
   redateReply: ({ app, pitch, today }) =>
     pitch && app.editPitch(pitch, { respondedAt: plusDays(today, -1) }),
+  withdraw: ({ app, pitch }) => pitch && app.closePitch?.(pitch, 'withdrawn'),
+  giveExclusivity: ({ app, pitch, today }) =>
+    pitch && app.setExclusivity?.(pitch, plusDays(today, 21)),
+  addNote: ({ app, pitch, text }) => pitch && app.addNote?.(pitch, text),
+  linkSend: ({ app, pitch, text }) => pitch && app.setPlaylistLink?.(pitch, linkOf(text)),
   postpone: ({ app, pitch, pick, today }) =>
     pitch && app.postponePitch(pitch, plusDays(today, pick([3, 7, 14]))),
   notePitch: ({ app, pitch, text }) => pitch && app.editPitch(pitch, { note: text }),

@@ -5,6 +5,7 @@ import * as labels from '@/db/actions/labels';
 import * as logPitches from '@/db/actions/logPitches';
 import * as otherTexts from '@/db/actions/otherTexts';
 import * as pitches from '@/db/actions/pitches';
+import * as sends from '@/db/actions/sends';
 import * as tracks from '@/db/actions/tracks';
 import { undo } from '@/db/localCopy';
 import { moveCopy } from '@/db/moveCopy';
@@ -18,7 +19,7 @@ import { createLedger, onScreen } from './ledger';
 import { openPhone } from './phone';
 import { unreliableApi } from './unreliableApi';
 
-const actions = { ...labels, ...logPitches, ...otherTexts, ...pitches, ...tracks, undo };
+const actions = { ...labels, ...logPitches, ...otherTexts, ...pitches, ...sends, ...tracks, undo };
 const PRESENT_APP = { ...actions, openPhone, readVisibleIds, unreliableApi };
 
 /**

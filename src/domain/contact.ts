@@ -1,0 +1,17 @@
+/** The ways to reach a label, found in what the producer noted about it. */
+import { find } from 'linkifyjs';
+
+import { webLinkSchema, type Label } from './rows';
+
+export type Contact = Pick<Label, 'contactNote' | 'submissionUrl'>;
+
+export function waysToReach({ contactNote, submissionUrl }: Contact) {
+  const found = find(contactNote ?? '', { defaultProtocol: 'https' });
+  const page = found.find(
+    ({ type, href }) => type === 'url' && webLinkSchema.safeParse(href).success,
+  );
+  return {
+    address: found.find(({ type }) => type === 'email')?.value ?? null,
+    page: page?.href ?? submissionUrl,
+  };
+}
