@@ -50,14 +50,22 @@ export const squeezed = (searchText: string) =>
 
 export const lettersOf = (name: string) => squeezed(searchable(name));
 
+/** Cuts out the middle and keeps more of the end, where titles differ: "(Extended Dub Mix)". */
 export function shortened(text: string, max: number): string {
   const characters = [...text];
-  return characters.length > max
-    ? `${characters
-        .slice(0, max - 1)
-        .join('')
-        .trim()}…`
-    : text;
+  if (characters.length <= max) return text;
+  const startLength = Math.floor(max / 3);
+  const start = characters.slice(0, startLength).join('');
+  const end = characters.slice(startLength + 1 - max).join('');
+  return `${start.trimEnd()}…${end.trimStart()}`;
+}
+
+/** Leaves a name whole where, shortened, it would read like one of those beside it. */
+export function shortenedAmong(name: string, neighbours: string[], max: number): string {
+  const short = shortened(name, max);
+  return neighbours.some((other) => other !== name && shortened(other, max) === short)
+    ? name
+    : short;
 }
 
 export function initialsOf(name: string): string {

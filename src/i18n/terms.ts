@@ -49,6 +49,6 @@ export const TYPED_FIELD_NAMES: Record<string, string> = {
 
 export const pitchCount = (count: number) => t('{{count}} pitches', { count });
 
-/** The title gives way, because the version is what tells two pitches apart. */
+/** Each is shortened by itself, so that both ends stay. */
 export const trackAndVersion = (title: string, version: string | null) =>
-  dotted(shortened(title, 40), version);
+  dotted(shortened(title, 36), version && shortened(version, 28));

@@ -20,7 +20,6 @@ export function TrackRow({ track, search = '' }: { track: ListedTrack; search?: 
     <Row
       leading={<TrackArtwork id={id} title={title} />}
       title={trackAndVersion(title, versionLabel)}
-      titleLines={4}
       onPress={() => showTrack(id)}
     >
       <Words kind="caption">

@@ -2,12 +2,16 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { shortened } from '@/domain/text';
 import { COLUMN_WIDTH, corner, palette, space } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { useLargeText } from './largeText';
 import { Tappable } from './Tappable';
 import { Words, type Tone } from './Words';
+
+/** A label wraps up to this length. Clipping it would hide the end, where names differ. */
+const LONGEST_LABEL = 60;
 
 interface Props {
   label: string;
@@ -39,8 +43,8 @@ export function Chip({ label, onPress, name, icon, opens, filled, checked, role,
       <View style={[styles.chip, accented && styles.accented]}>
         {icon && <Icon name={icon} size={16} tone={ink} />}
         {!!label && (
-          <Words kind="label" tone={ink} numberOfLines={large ? 2 : 1} style={styles.label}>
-            {label}
+          <Words kind="label" tone={ink} style={styles.label}>
+            {shortened(label, LONGEST_LABEL)}
           </Words>
         )}
         {opens && <Icon name="chevron-down" size={14} tone={ink} />}

@@ -6,6 +6,7 @@ import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-n
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/commands/navigation';
+import { shortened } from '@/domain/text';
 import { t } from '@/i18n';
 import { coloursOf } from '@/theme/artwork';
 import { palette, space, TOUCH_SIZE } from '@/theme/tokens';
@@ -51,8 +52,8 @@ export function HeroPage<Item extends { id: string }>(props: Props<Item>) {
           aria-hidden
           style={[styles.solid, { paddingTop: top, backgroundColor: tint }, barStyle]}
         >
-          <Words kind="name" numberOfLines={1}>
-            {title}
+          <Words kind="name" numberOfLines={1} ellipsizeMode="middle">
+            {shortened(title, 26)}
           </Words>
         </Animated.View>
         <BackButton />

@@ -2,18 +2,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { shortened } from '@/domain/text';
 import { space } from '@/theme/tokens';
 
 import { useLargeText } from './largeText';
 import { Tappable, type TappableProps } from './Tappable';
 import { Words } from './Words';
 
+/** A title wraps up to this length, which holds a track and its version. */
+const LONGEST_TITLE = 68;
+
 interface Props extends Pick<
   TappableProps,
   'onPress' | 'role' | 'aria-checked' | 'aria-label' | 'aria-expanded'
 > {
   title?: string;
-  titleLines?: number;
   /** After the title, such as a favourite's star. */
   badge?: ReactNode;
   subtitle?: string | null;
@@ -30,7 +33,6 @@ interface Props extends Pick<
 
 export function Row({
   title,
-  titleLines = 2,
   badge,
   subtitle,
   detail,
@@ -43,8 +45,8 @@ export function Row({
   const Body = tap.onPress ? Tappable : View;
   const stacked = useLargeText() && !!controls;
   const name = !!title && (
-    <Words kind="name" numberOfLines={titleLines} style={styles.title}>
-      {title}
+    <Words kind="name" style={styles.title}>
+      {shortened(title, LONGEST_TITLE)}
     </Words>
   );
   return (

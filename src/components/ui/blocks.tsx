@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { shortened } from '@/domain/text';
 import { useAnnouncement } from '@/lib/announcement';
 import { corner, palette, space, TOUCH_SIZE } from '@/theme/tokens';
 
@@ -21,11 +22,10 @@ export const SectionTitle = ({ title, action, small }: SectionProps) => (
       role="heading"
       aria-level={2}
       kind={small ? 'caption' : 'heading'}
-      numberOfLines={2}
       maxFontSizeMultiplier={small ? undefined : 1.5}
       style={[styles.title, small && styles.capitals]}
     >
-      {title}
+      {shortened(title, 56)}
     </Words>
     {action}
   </View>

@@ -1,6 +1,7 @@
 /** The big title of a tab, and the bar of a form or sheet. */
 import { StyleSheet, View } from 'react-native';
 
+import { shortened } from '@/domain/text';
 import { t } from '@/i18n';
 import { space, TOUCH_SIZE } from '@/theme/tokens';
 
@@ -19,14 +20,8 @@ export const TabTitle = ({ title, subtitle }: { title: string; subtitle?: string
 export const CloseBar = ({ title, onClose }: { title: string; onClose: () => void }) => (
   <View style={styles.bar}>
     <IconButton icon="close" tone="text" label={t('Close')} onPress={onClose} />
-    <Words
-      role="heading"
-      kind="heading"
-      numberOfLines={2}
-      maxFontSizeMultiplier={1.4}
-      style={styles.barTitle}
-    >
-      {title}
+    <Words role="heading" kind="heading" maxFontSizeMultiplier={1.4} style={styles.barTitle}>
+      {shortened(title, 48)}
     </Words>
   </View>
 );
