@@ -105,7 +105,7 @@ test('a typed label’s offer stays in sight once the keyboard has shrunk Quick 
   });
   await app.tap('Log pitch');
   await app.tick('Night Drive');
-  await app.see(/^Night Drive · Dropbox/);
+  await app.seeControls('radio', /^v/, ['v2', 'v1']);
   await app.fill('Find or add a label', 'Paper Moon');
   await page.setViewportSize({ width: 390, height: 480 });
   await expect(page.getByText('Save label “Paper Moon”')).toBeInViewport({ ratio: 1 });

@@ -6,6 +6,7 @@ import { expect, test } from '../support/driver';
 import { catalogue, fourPitches, respond, V2_LINK } from '../support/seeds';
 
 const ROWS = / · (Night Drive|Low Tide|Glasshouse) · /;
+const FIND_TRACK = 'Find a track, or paste a link';
 const EIGHT = [1, 2, 3, 4, 5, 6, 7, 8].map((n) => `Label ${n}`);
 
 async function openLog(app, seed) {
@@ -120,10 +121,13 @@ test('a label’s row shows its past with the chosen tracks, and an accepted tra
   await app.tick('Night Drive');
   await app.seeControls('checkbox', /^(Salt|Deep|Fourth)/, [
     'Salt Cellar · Not sent',
-    'Deep Field · Pending v2 · 4 Jan · Pending v1 · 18 Dec · v2 was already sent here on 4 Jan',
+    'Deep Field · Pending v2 · 4 Jan',
     'Fourth Wall · Rejected v1 · 14 Dec',
   ]);
+  await app.tick('Deep Field');
+  await app.see('v2 was already sent here on 4 Jan');
   await app.tick('Low Tide · Accepted');
+  await app.see('Already has Night Drive v2');
   await app.see('Low Tide was already accepted by Salt Cellar.');
   await app.see('Low Tide: Accepted v1 · 2 Jan');
 });
@@ -140,9 +144,9 @@ test('ticks stay through a search, a near match comes first, and a typed name be
   });
   const tiles = ['Sketch 4 · v1', 'Sketch 3 · v1', 'Sketch 2 · v1', 'Sketch 1 · v1'];
   await app.seeControls('checkbox', /v\d$/, tiles);
-  await app.fill('Find a track', 'níght');
+  await app.fill(FIND_TRACK, 'níght');
   await app.tick('Night Drive');
-  await app.fill('Find a track', '');
+  await app.fill(FIND_TRACK, '');
   await app.seeControls('checkbox', /v\d$/, [...tiles, 'Night Drive · v2']);
 
   await app.fill('Find or add a label', 'anjuna deep');
@@ -178,6 +182,7 @@ test('a track and a version are added from the form, which comes back as it was'
   await app.see('Ember Dub has no version yet. Add one to pitch it.');
   await app.seeDisabled('Save');
   await app.tap('Add version');
+  await app.seeValue('Version label', 'v1');
   await app.tap('Save');
   await app.seeControls('radio', /^v/, ['v1'], { checked: true });
   await app.tick('Ember Dub');
@@ -245,9 +250,9 @@ test('a label and a track from far down long lists stay in sight once ticked', a
       await device.addTrack(`Sketch ${n}`);
     }
   });
-  await app.fill('Find a track', 'glass house');
+  await app.fill(FIND_TRACK, 'glass house');
   await app.tick('Glasshouse');
-  await app.fill('Find a track', '');
+  await app.fill(FIND_TRACK, '');
   await app.fill('Find or add a label', 'zen');
   await app.tick('Zenith');
   await app.seeValue('Find or add a label', '');

@@ -1,27 +1,38 @@
 /** Quick log: any tracks to any labels, in one save. */
 import { useLocalSearchParams } from 'expo-router';
+import { useRef, useState } from 'react';
 
 import type { LogStart } from '@/commands/navigation';
+import { confirmLeftovers } from '@/components/log/leftovers';
 import { LogFooter } from '@/components/log/LogFooter';
 import { LogList } from '@/components/log/LogList';
 import { CloseBar } from '@/components/ui/headers';
+import type { SearchBoxHandle } from '@/components/ui/inputs';
 import { Screen } from '@/components/ui/Screen';
 import { logPitches } from '@/db/actions/logPitches';
+import { holdsAddress } from '@/domain/sharedTitle';
 import { useFormExit } from '@/hooks/formExit';
+import { useLabelSearch } from '@/hooks/labelSearch';
 import { useQuickLog } from '@/hooks/quickLog';
 import { useSave } from '@/hooks/save';
 import { t } from '@/i18n';
 import { tickLightly } from '@/lib/haptics';
 
 export default function QuickLogRoute() {
-  const log = useQuickLog(useLocalSearchParams<LogStart>());
-  const { toLog, count } = log;
+  const start = useLocalSearchParams<LogStart>();
+  const log = useQuickLog(start);
+  const labels = useLabelSearch(log);
+  const labelBox = useRef<SearchBoxHandle>(null);
+  const [linkUnused, setLinkUnused] = useState(holdsAddress(start.text ?? ''));
   const { save, allowAnother, problem } = useSave();
-  const { close, closeSaved } = useFormExit('/', log.unsaved);
+  const { close, closeSaved } = useFormExit('/', log.unsaved || !!labels.unticked);
 
   async function saveAll() {
-    const done = t('{{count}} pitches logged', { count });
-    const receipt = toLog && (await save(logPitches(toLog), done));
+    if (!(await confirmLeftovers(labels.unticked, linkUnused))) return false;
+    const pitches = log.toLogWith(labels.unticked);
+    if (!pitches) return false;
+    const count = pitches.versionIds.length * pitches.labels.length;
+    const receipt = await save(logPitches(pitches), t('{{count}} pitches logged', { count }));
     if (receipt) tickLightly();
     return !!receipt;
   }
@@ -33,6 +44,7 @@ export default function QuickLogRoute() {
   async function saveAndAdd() {
     if (!(await saveAll())) return;
     log.startAnother();
+    labelBox.current?.clear();
     allowAnother();
   }
 
@@ -43,7 +55,13 @@ export default function QuickLogRoute() {
         <LogFooter log={log} failure={problem} onSave={saveAndClose} onSaveAndAdd={saveAndAdd} />
       }
     >
-      <LogList log={log} />
+      <LogList
+        log={log}
+        labels={labels}
+        labelBox={labelBox}
+        text={start.text}
+        onLinkUnused={setLinkUnused}
+      />
     </Screen>
   );
 }

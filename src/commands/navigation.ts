@@ -5,6 +5,8 @@ export type LogStart = {
   trackId?: string;
   versionId?: string;
   labelId?: string;
+  /** A link or share text, as if it were pasted. */
+  text?: string;
 };
 
 export const showPitch = (id: string) => router.navigate(`/pitch/${id}`);

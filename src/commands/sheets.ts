@@ -7,7 +7,7 @@ import { useFormOpener, type OnAdded } from '@/store/formOpener';
 import { useTappedPitches } from '@/store/tappedPitches';
 
 export type TrackFormParams = { id?: string; title?: string };
-export type VersionFormParams = { trackId: string; id?: string };
+export type VersionFormParams = { trackId: string; id?: string; demoUrl?: string };
 
 function showAddingForm(href: Href, onAdded?: OnAdded) {
   useFormOpener.setState({ onAdded });

@@ -78,6 +78,8 @@ export const saidForm = z.object({ note: z.string().transform(cleanNote).pipe(no
 
 export const replyForm = z.object({ note: noteInput, onDate: daySchema.nullable() });
 
+export const playlistForm = z.object({ playlistUrl: linkInput });
+
 export const followUpDaysForm = z.object({
   defaultFollowUpDays: wholeNumber(label.followUpDays).pipe(
     rowSchemas.profile.shape.defaultFollowUpDays,

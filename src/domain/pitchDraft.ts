@@ -3,6 +3,7 @@ import { plusDays, type Day } from './days';
 import type { Sending } from './newPitches';
 import type { Label, Method, ResponseStatus } from './rows';
 import { nameKey } from './text';
+import type { Playlist, SentVersions, TrackSet } from './trackSets';
 
 /** A saved label, or a typed name that becomes one when the pitch is saved. */
 export interface LabelChoice extends Pick<
@@ -35,6 +36,7 @@ export interface LabelTerms {
 export interface PitchDraft {
   /** Ticked tracks, each with the version that the user picked, or null for the current one. */
   tracks: Record<string, string | null>;
+  playlist: Playlist | null;
   labels: Record<string, LabelTerms>;
   /** Null for today, so that a form left open overnight moves on. */
   sentDate: Day | null;
@@ -45,6 +47,7 @@ export interface PitchDraft {
 
 export const EMPTY_DRAFT: PitchDraft = {
   tracks: {},
+  playlist: null,
   labels: {},
   sentDate: null,
   outcome: null,
@@ -56,6 +59,29 @@ export function toggled<V>(ticked: Record<string, V>, id: string, value: V): Rec
   const { [id]: _removed, ...rest } = ticked;
   return id in ticked ? rest : { ...rest, [id]: value };
 }
+
+/** Ticks a set's current versions and brings its link, or unticks them if they all were. */
+export function withSetToggled(draft: PitchDraft, { trackIds, playlist }: TrackSet): PitchDraft {
+  const others = Object.entries(draft.tracks).filter(([id]) => !trackIds.includes(id));
+  if (trackIds.every((id) => id in draft.tracks))
+    return { ...draft, tracks: Object.fromEntries(others) };
+  const wasTyped = draft.playlist && !draft.playlist.versionIds;
+  return {
+    ...draft,
+    tracks: Object.fromEntries([...others, ...trackIds.map((id) => [id, null] as const)]),
+    playlist: wasTyped ? draft.playlist : playlist,
+  };
+}
+
+/** A playlist is the whole send. A version's own link joins what is ticked, as an EP's links do. */
+export const withLinked = (
+  draft: PitchDraft,
+  versions: SentVersions,
+  playlistUrl: string | null,
+): PitchDraft =>
+  playlistUrl
+    ? { ...draft, tracks: versions, playlist: { url: playlistUrl } }
+    : { ...draft, tracks: { ...draft.tracks, ...versions } };
 
 export const termsFor = (
   label: LabelChoice,
@@ -74,8 +100,9 @@ export function outcomeOf(draft: PitchDraft, today: Day): Sending['outcome'] {
 }
 
 /** What "Save and add another" leaves in the form. */
-export const nextDraft = ({ tracks, sentDate }: PitchDraft): PitchDraft => ({
+export const nextDraft = ({ tracks, playlist, sentDate }: PitchDraft): PitchDraft => ({
   ...EMPTY_DRAFT,
   tracks,
+  playlist,
   sentDate,
 });

@@ -6,7 +6,7 @@ import { goBackOr } from '@/commands/navigation';
 import { t } from '@/i18n';
 import { askToConfirm } from '@/store/confirm';
 
-const confirmDiscard = () =>
+export const confirmDiscard = () =>
   askToConfirm({
     title: t('Discard what you entered?'),
     yes: t('Discard'),

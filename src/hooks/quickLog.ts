@@ -38,21 +38,23 @@ export function useQuickLog(start: LogStart) {
   const [untouched, setUntouched] = useState(() => startingDraft(start));
   const [draft, setDraft] = useState(untouched);
   const { labels, hold, release } = useHeldLabels(start.labelId);
-  const { picks, allRead } = useTrackPicks(draft.tracks);
+  const tracks = useTrackPicks(draft, setDraft);
+  const { picks, versionIds, playlistUrl } = tracks;
 
   const sentDate = draft.sentDate ?? today;
   const outcome = outcomeOf(draft, today);
   const note = noteInput.safeParse(draft.note, { error: describeIssue });
 
-  const recipients = labels.flatMap((label) => {
-    const set = draft.labels[label.id];
-    if (!set) return [];
+  function recipientOf(label: LabelChoice, set: LabelTerms) {
     const terms = termsFor(label, set, sentDate, defaultDays);
     const problem = outcome ? null : followUpProblem(terms.followUpDate, sentDate);
-    return [{ labelId: label.id, name: label.name, ...terms, problem }];
+    return { labelId: label.id, name: label.name, ...terms, problem };
+  }
+  const recipients = labels.flatMap((label) => {
+    const set = draft.labels[label.id];
+    return set ? recipientOf(label, set) : [];
   });
 
-  const versionIds = picks.flatMap(({ version }) => (version ? [version.id] : []));
   const count = picks.length * recipients.length;
   const broken =
     pitchCountProblem(count) ??
@@ -64,10 +66,14 @@ export function useQuickLog(start: LogStart) {
     (misdated?.problem && `${misdated.name}: ${say(misdated.problem)}`) ??
     note.error?.issues[0]?.message;
 
-  const toLog: PitchesToLog | null =
-    count > 0 && allRead && versionIds.length === picks.length && !problem
-      ? { versionIds, labels: recipients, sentDate, outcome, note: note.data ?? null }
-      : null;
+  const ready = count > 0 && !!versionIds && !problem;
+
+  /** What Save stores, for the ticked labels and one that was only typed. */
+  function toLogWith(typed: LabelChoice | null): PitchesToLog | null {
+    if (!ready) return null;
+    const all = typed ? [...recipients, recipientOf(typed, {})] : recipients;
+    return { versionIds, labels: all, sentDate, outcome, playlistUrl, note: note.data ?? null };
+  }
 
   const change = (part: Partial<PitchDraft>) => setDraft((now) => ({ ...now, ...part }));
   const setTerms = (id: string, terms: LabelTerms) =>
@@ -75,10 +81,6 @@ export function useQuickLog(start: LogStart) {
       ...now,
       labels: { ...now.labels, [id]: { ...now.labels[id], ...terms } },
     }));
-  const toggleTrack = (id: string) =>
-    setDraft((now) => ({ ...now, tracks: toggled(now.tracks, id, null) }));
-  const pickVersion = (trackId: string, versionId: string | null) =>
-    setDraft((now) => ({ ...now, tracks: { ...now.tracks, [trackId]: versionId } }));
   /** One that was typed, or found by a search, `leads` the list from then on. */
   const toggleLabel = (label: LabelChoice, { leads }: { leads: boolean }) => {
     hold(label, leads);
@@ -88,20 +90,18 @@ export function useQuickLog(start: LogStart) {
   return {
     draft,
     leading: labels.filter(({ leads }) => leads),
-    picks,
+    tracks,
     recipients,
     sentDate,
     outcome,
     count,
     problem,
-    /** Null until the form can be saved. */
-    toLog,
+    ready,
+    toLogWith,
     unsaved: JSON.stringify(draft) !== JSON.stringify(untouched),
     change,
     setTerms,
-    toggleTrack,
     toggleLabel,
-    pickVersion,
     startAnother() {
       const next = nextDraft(draft);
       setDraft(next);

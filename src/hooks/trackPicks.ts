@@ -1,12 +1,16 @@
 /** The tracks ticked in Quick log, each with the version that goes out and its earlier pitches. */
-import type { PitchDraft } from '@/domain/pitchDraft';
+import { withLinked, withSetToggled, toggled, type PitchDraft } from '@/domain/pitchDraft';
 import { currentVersionOf } from '@/domain/tracks';
+import { playlistUrlFor, type SentVersions, type TrackSet } from '@/domain/trackSets';
 
 import { useTrackWork } from './tracks';
 
-export type TrackPick = ReturnType<typeof useTrackPicks>['picks'][number];
+export type TrackPicks = ReturnType<typeof useTrackPicks>;
+export type TrackPick = TrackPicks['picks'][number];
 
-export function useTrackPicks(ticked: PitchDraft['tracks']) {
+type Update = (next: (now: PitchDraft) => PitchDraft) => void;
+
+function usePicks(ticked: PitchDraft['tracks']) {
   const trackIds = Object.keys(ticked);
   const work = useTrackWork(trackIds);
   const picks = trackIds.flatMap((id) => {
@@ -19,5 +23,26 @@ export function useTrackPicks(ticked: PitchDraft['tracks']) {
     const version = ticked[id] ? versions.find((each) => each.id === ticked[id]) : current;
     return [{ track, versions, current, version, pitches }];
   });
-  return { picks, allRead: trackIds.every((id) => work?.trackIds.includes(id)) };
+  return { trackIds, picks, allRead: trackIds.every((id) => work?.trackIds.includes(id)) };
+}
+
+export function useTrackPicks({ tracks, playlist }: PitchDraft, update: Update) {
+  const { trackIds, picks, allRead } = usePicks(tracks);
+  const versionIds = picks.flatMap(({ version }) => version?.id ?? []);
+  return {
+    ticked: trackIds,
+    picks,
+    /** Null until every ticked track has its version. */
+    versionIds: allRead && versionIds.length === picks.length ? versionIds : null,
+    playlistUrl: playlistUrlFor(playlist, versionIds),
+    toggleTrack: (id: string) =>
+      update((now) => ({ ...now, tracks: toggled(now.tracks, id, null) })),
+    toggleSet: (set: TrackSet) => update((now) => withSetToggled(now, set)),
+    pickVersion: (trackId: string, versionId: string | null) =>
+      update((now) => ({ ...now, tracks: { ...now.tracks, [trackId]: versionId } })),
+    tickLinked: (versions: SentVersions, playlistUrl: string | null) =>
+      update((now) => withLinked(now, versions, playlistUrl)),
+    setPlaylistUrl: (url: string | null) =>
+      update((now) => ({ ...now, playlist: url ? { url } : null })),
+  };
 }

@@ -10,13 +10,16 @@ export const useTrackChoices = (search: string, withArchived = false) =>
   useList(withArchived ? 'allTrackChoices' : 'trackChoices', search);
 
 export const RECENT_TRACKS = 4;
+const RECENT_SETS = 2;
 const FOUND_TRACKS = 8;
 
 /** One more than is shown, which tells whether there are others. */
 export const useRecentTracks = () => useRead('trackChoices', ['', RECENT_TRACKS + 1]);
 
+export const useRecentSets = () => useRead('recentSets', [RECENT_SETS]);
+
 export const useFoundTracks = (search: string) =>
-  useRead('trackChoices', search ? [search, FOUND_TRACKS] : null, { keepPrevious: true });
+  useRead('allTrackChoices', search ? [search, FOUND_TRACKS] : null, { keepPrevious: true });
 
 export const useTrackChoicesById = (ids: string[]) =>
   useRead('trackChoicesById', [ids], { keepPrevious: true });

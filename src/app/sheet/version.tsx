@@ -6,10 +6,17 @@ import { VersionFormSheet } from '@/components/tracks/VersionFormSheet';
 import { useReadOnce } from '@/hooks/reads';
 
 export default function VersionFormRoute() {
-  const { trackId = '', id } = useLocalSearchParams<Partial<VersionFormParams>>();
+  const { trackId = '', id, demoUrl } = useLocalSearchParams<Partial<VersionFormParams>>();
   const detail = useReadOnce('track', [trackId]);
   if (detail === undefined) return null;
   const version = detail?.versions.find((each) => each.id === id);
   if (!detail || (id && !version)) return <Redirect href={`/track/${trackId}`} />;
-  return <VersionFormSheet trackId={trackId} siblings={detail.versions} version={version} />;
+  return (
+    <VersionFormSheet
+      trackId={trackId}
+      siblings={detail.versions}
+      version={version}
+      demoUrl={demoUrl}
+    />
+  );
 }

@@ -19,20 +19,20 @@ import { dotted, say, t } from '@/i18n';
 import { useToday } from '@/store/today';
 import { space } from '@/theme/tokens';
 
-import { pastOf, type PastLine } from './labelPast';
+import { duplicateLine, pastLine, pitchesTo } from './labelPast';
 
 interface Props {
   label: LabelChoice;
   onToggle: (label: LabelChoice) => void;
 }
 
-type CheckProps = Props & { past: PastLine[]; checked: boolean };
+type CheckProps = Props & { line: string; warns: boolean; checked: boolean };
 
-const LabelCheck = ({ label, past, checked, onToggle }: CheckProps) => (
+const LabelCheck = ({ label, line, warns, checked, onToggle }: CheckProps) => (
   <Row
     role="checkbox"
     aria-checked={checked}
-    aria-label={dotted(label.name, ...past.map(({ text }) => text))}
+    aria-label={dotted(label.name, line)}
     leading={<LabelCircle id={label.id} name={label.name} />}
     title={label.name}
     badge={label.favorite && <FavouriteStar />}
@@ -45,21 +45,30 @@ const LabelCheck = ({ label, past, checked, onToggle }: CheckProps) => (
     }
     onPress={() => onToggle(label)}
   >
-    {past.map(({ text, warning }, line) => (
-      <Words key={line} kind="caption" tone={warning ? 'warning' : undefined}>
-        {text}
+    {!!line && (
+      <Words kind="caption" tone={warns ? 'warning' : undefined}>
+        {line}
       </Words>
-    ))}
+    )}
   </Row>
 );
 
 export function LabelChoiceRow({ label, log, onToggle }: Props & { log: QuickLog }) {
   const { id, name, submissionUrl } = label;
-  const past = pastOf(id, log.picks, useToday());
+  const { picks } = log.tracks;
+  const today = useToday();
   const terms = log.recipients.find(({ labelId }) => labelId === id);
+  const sent = pitchesTo(id, picks);
+  const duplicate = terms && duplicateLine(sent, picks, today);
   return (
     <View role="group" aria-label={name}>
-      <LabelCheck label={label} past={past} checked={!!terms} onToggle={onToggle} />
+      <LabelCheck
+        label={label}
+        line={duplicate ?? pastLine(sent, picks, today)}
+        warns={!!duplicate}
+        checked={!!terms}
+        onToggle={onToggle}
+      />
       {terms && (
         <View style={styles.terms}>
           <View style={styles.gutter}>

@@ -30,7 +30,7 @@ interface Props {
 }
 
 export function LogFooter({ log, failure, onSave, onSaveAndAdd }: Props) {
-  const { draft, sentDate, outcome, count, toLog, change } = log;
+  const { draft, sentDate, outcome, count, ready, change } = log;
   const today = useToday();
   const large = useLargeText();
   const [noting, setNoting] = useState(false);
@@ -70,14 +70,14 @@ export function LogFooter({ log, failure, onSave, onSaveAndAdd }: Props) {
       )}
       <Hint text={log.problem ?? failure} />
       <View style={styles.buttons}>
-        {toLog && (
+        {ready && (
           <View style={large ? styles.ownLine : styles.another}>
             <TextButton label={t('Save and add another')} onPress={onSaveAndAdd} />
           </View>
         )}
         <PillButton
           label={count > 1 ? t('Save {{count}} pitches', { count }) : t('Save')}
-          disabled={!toLog}
+          disabled={!ready}
           onPress={onSave}
           style={styles.save}
         />

@@ -1,54 +1,45 @@
 /** Quick log's scrolling part: the tracks on top, then the labels to tick or add. */
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ComponentRef } from 'react';
-import { View } from 'react-native';
+import { useRef, type ComponentRef, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Hint, SectionTitle } from '@/components/ui/blocks';
+import { Hint } from '@/components/ui/blocks';
+import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
+import { useLargeText } from '@/components/ui/largeText';
 import { Row } from '@/components/ui/Row';
 import { ScrollList } from '@/components/ui/ScrollList';
 import { Words } from '@/components/ui/Words';
-import { labelForm } from '@/domain/forms';
 import { typedLabel, type LabelChoice } from '@/domain/pitchDraft';
-import { cleanLine, lettersOf, nameKey } from '@/domain/text';
-import { useLabelChoices } from '@/hooks/labels';
+import type { LabelItem, LabelSearch } from '@/hooks/labelSearch';
 import type { QuickLog } from '@/hooks/quickLog';
-import { useRecentTracks } from '@/hooks/tracks';
+import { useRecentSets, useRecentTracks } from '@/hooks/tracks';
 import { t } from '@/i18n';
-import { describeIssue } from '@/i18n/issues';
+import { space } from '@/theme/tokens';
 
 import { LabelChoiceRow } from './LabelChoiceRow';
 import { TrackSection } from './TrackSection';
+import { TrackWarnings } from './TrackWarnings';
 
-/** Saved labels that match are suggested before the typed name is offered as a new one. */
-const MATCHES_BEFORE_OFFER = 3;
-
-type Item = LabelChoice | { id: 'offer'; offered: string };
-
-function itemsFor(saved: LabelChoice[], leading: LabelChoice[], name: string): Item[] {
-  const key = nameKey(name);
-  const first = leading.filter((label) => lettersOf(label.name).includes(lettersOf(name)));
-  // By name, since a sync can bring the label that was typed.
-  const keys = first.map((label) => label.nameKey);
-  const labels = [...first, ...saved.filter((label) => !keys.includes(label.nameKey))];
-  const isNew = !labels.some((label) => label.nameKey === key);
-  if (!isNew || !labelForm.shape.name.safeParse(name).success) return labels;
-  const offer: Item = { id: 'offer', offered: name };
-  return [...labels.slice(0, MATCHES_BEFORE_OFFER), offer, ...labels.slice(MATCHES_BEFORE_OFFER)];
+interface Props {
+  log: QuickLog;
+  labels: LabelSearch;
+  labelBox: RefObject<SearchBoxHandle | null>;
+  /** Shared with the app, for the tracks' search box. */
+  text?: string;
+  onLinkUnused: (unused: boolean) => void;
 }
 
-export function LogList({ log }: { log: QuickLog }) {
-  const { draft, picks, toggleTrack, toggleLabel, pickVersion } = log;
-  const list = useRef<FlashListRef<Item>>(null);
+export function LogList({ log, labels, labelBox, text, onLinkUnused }: Props) {
+  const { tracks, toggleLabel } = log;
+  const { items, searched, onlyUnsent } = labels;
+  const list = useRef<FlashListRef<LabelItem>>(null);
   const tracksBox = useRef<ComponentRef<typeof View>>(null);
-  const search = useRef<SearchBoxHandle>(null);
-  const [query, setQuery] = useState('');
-  const typed = cleanLine(query);
-  const name = labelForm.shape.name.safeParse(typed, { error: describeIssue });
+  const large = useLargeText();
   const recent = useRecentTracks();
-  const { rows, readFor, loadMore } = useLabelChoices(typed);
-  if (!recent || !rows) return null;
+  const sets = useRecentSets();
+  if (!recent || !sets || !items) return null;
 
   // The keyboard takes half the screen, so the tracks make way for the matches.
   const scrollPastTracks = () =>
@@ -58,44 +49,58 @@ export function LogList({ log }: { log: QuickLog }) {
 
   // A search is for one label, so the box is left ready for the next.
   function toggle(label: LabelChoice) {
-    toggleLabel(label, { leads: !!readFor });
-    if (readFor) search.current?.clear();
+    toggleLabel(label, { leads: searched });
+    if (searched) labelBox.current?.clear();
   }
 
   const header = (
     <>
       <View ref={tracksBox} collapsable={false}>
         <TrackSection
+          key={text}
           recent={recent}
-          tracks={draft.tracks}
-          picks={picks}
-          toggleTrack={toggleTrack}
-          pickVersion={pickVersion}
+          sets={sets}
+          controls={tracks}
+          text={text}
+          onLinkUnused={onLinkUnused}
         />
+        <TrackWarnings picks={tracks.picks} playlistUrl={tracks.playlistUrl} />
       </View>
-      <SectionTitle small title={t('Labels')} />
-      <SearchBox
-        ref={search}
-        name={t('Find or add a label')}
-        onChange={setQuery}
-        onFocus={scrollPastTracks}
-      />
-      {!!typed && <Hint text={name.error?.issues[0]?.message} />}
+      <View style={styles.finder}>
+        <View style={[styles.box, large && styles.wide]}>
+          <SearchBox
+            ref={labelBox}
+            name={t('Find or add a label')}
+            onChange={labels.setQuery}
+            onFocus={scrollPastTracks}
+          />
+        </View>
+        {labels.canHide && (
+          <Chip
+            role="checkbox"
+            label={t('Not sent yet')}
+            checked={onlyUnsent}
+            onPress={() => labels.setOnlyUnsent(!onlyUnsent)}
+          />
+        )}
+      </View>
+      <Hint text={labels.problem} />
     </>
   );
 
+  const advice = labels.hidesAll
+    ? t('Every label has had these. Type a name to add another.')
+    : t('Type a label’s name to add it.');
   return (
     <ScrollList
       ref={list}
-      data={itemsFor(rows, log.leading, readFor)}
-      onEndReached={loadMore}
+      data={items}
+      onEndReached={labels.loadMore}
       // A short list can scroll only once the keyboard has shrunk it.
-      onLayout={() => search.current?.isFocused() && scrollPastTracks()}
+      onLayout={() => labelBox.current?.isFocused() && scrollPastTracks()}
       getItemType={(item) => ('offered' in item ? 'offer' : 'label')}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        readFor ? null : <Words tone="textSoft">{t('Type a label’s name to add it.')}</Words>
-      }
+      ListEmptyComponent={searched ? null : <Words tone="textSoft">{advice}</Words>}
       renderItem={({ item }) =>
         'offered' in item ? (
           <Row
@@ -110,3 +115,15 @@ export function LogList({ log }: { log: QuickLog }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  finder: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: space.sm,
+    marginTop: space.xs,
+  },
+  box: { flexGrow: 1, flexBasis: 220 },
+  wide: { flexBasis: '100%' },
+});

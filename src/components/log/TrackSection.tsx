@@ -1,100 +1,142 @@
-/** The tracks of Quick log: recent ones as tiles, the rest by search, and new ones added in place. */
+/** The tracks of Quick log: recent ones as tiles, the rest by search or link, and new ones in place. */
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { showTrackForm, showVersionForm } from '@/commands/sheets';
 import { TrackPicker } from '@/components/tracks/TrackPicker';
-import { SectionTitle } from '@/components/ui/blocks';
+import { Hint } from '@/components/ui/blocks';
 import { TextButton } from '@/components/ui/buttons';
 import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
 import { Words } from '@/components/ui/Words';
+import type { RecentSet } from '@/db/reads/quickLog';
 import type { TrackChoice } from '@/db/reads/tracks';
-import type { QuickLog } from '@/hooks/quickLog';
-import { RECENT_TRACKS, useFoundTracks, useTrackChoicesById } from '@/hooks/tracks';
-import { t } from '@/i18n';
+import { readPastedLink } from '@/domain/links/pastedLink';
+import { holdsAddress, sharedTitle } from '@/domain/sharedTitle';
+import { shortenedAmong } from '@/domain/text';
+import type { TrackPicks } from '@/hooks/trackPicks';
+import { RECENT_TRACKS, useFoundTracks } from '@/hooks/tracks';
+import { useTrackTiles } from '@/hooks/trackTiles';
+import { say, t } from '@/i18n';
 import { space } from '@/theme/tokens';
 
+import { PastedLink } from './PastedLink';
+import { PlaylistRow } from './PlaylistRow';
+import { SetTile } from './SetTile';
+import { TileGrid } from './Tile';
 import { TrackTile } from './TrackTile';
-import { VersionChoice } from './VersionChoice';
+import { VersionSheet, VersionStrip } from './VersionChoice';
 
-interface Props extends Pick<QuickLog, 'picks' | 'toggleTrack' | 'pickVersion'> {
+/** Longer than any link that can be saved, so that none is cut and then taken for whole. */
+const LONGEST_PASTE = 5001;
+
+interface Props {
   recent: TrackChoice[];
-  tracks: QuickLog['draft']['tracks'];
+  sets: RecentSet[];
+  controls: TrackPicks;
+  /** What the search box starts with. */
+  text?: string;
+  /** Says whether a link stands in the search box. */
+  onLinkUnused: (unused: boolean) => void;
 }
 
-export function TrackSection({ recent, tracks, picks, toggleTrack, pickVersion }: Props) {
+export function TrackSection({ recent, sets, controls, text = '', onLinkUnused }: Props) {
+  const { ticked, picks, playlistUrl, toggleTrack, toggleSet, pickVersion } = controls;
   const search = useRef<SearchBoxHandle>(null);
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(text.trim());
   const [showingAll, setShowingAll] = useState(false);
-  const ticked = Object.keys(tracks);
+  const [choosingFor, setChoosingFor] = useState<string>();
 
-  // A tile that was shown once keeps its place, whatever is ticked, added or synced later.
-  const [placed, setPlaced] = useState<string[]>([]);
-  const recentIds = recent.slice(0, RECENT_TRACKS).map(({ id }) => id);
-  const wanted = [...new Set([...placed, ...recentIds, ...ticked])];
-  if (wanted.length > placed.length) setPlaced(wanted);
-  const known = [...recent, ...(useTrackChoicesById(wanted) ?? [])];
+  const link = holdsAddress(query) ? readPastedLink(query) : null;
+  const found = useFoundTracks(link?.url ? '' : query);
+  const tiles = useTrackTiles(recent, sets, ticked);
+  const searching = !!query && !link?.url;
+  const tracks = searching && found ? found : tiles.tracks;
+  const titles = tracks.map(({ title }) => title);
+  const pickOf = (id?: string) => picks.find(({ track }) => track.id === id);
+  const lone = ticked.length === 1 && picks[0];
+  const choosing = pickOf(choosingFor);
 
-  const searching = query.trim() !== '';
-  const found = useFoundTracks(query.trim());
-  const tiles =
-    searching && found
-      ? found
-      : wanted
-          .flatMap((id) => known.find((track) => track.id === id) ?? [])
-          .filter(({ id, archived }) => !archived || ticked.includes(id));
-  const pickOf = (id: string) => picks.find(({ track }) => track.id === id);
-  const hasMore = recent.length > RECENT_TRACKS;
-
+  function changeQuery(typed: string) {
+    setQuery(typed.trim());
+    onLinkUnused(holdsAddress(typed));
+  }
   const addVersion = (trackId: string) =>
     showVersionForm({ trackId }, (versionId) => pickVersion(trackId, versionId));
   const addTrack = () =>
-    showTrackForm(tiles.length === 0 ? { title: query } : {}, (trackId) => {
-      search.current?.clear();
+    showTrackForm(tracks.length === 0 && !link ? { title: query } : {}, (trackId) => {
+      if (!link) search.current?.clear();
       pickVersion(trackId, null);
       addVersion(trackId);
     });
 
   return (
     <View>
-      <SectionTitle
-        small
-        title={t('Tracks')}
-        action={
-          <>
-            <TextButton label={t('Add track')} onPress={addTrack} />
-            {hasMore && <TextButton label={t('All tracks')} onPress={() => setShowingAll(true)} />}
-          </>
-        }
+      <SearchBox
+        ref={search}
+        name={t('Find a track, or paste a link')}
+        initial={text}
+        maxLength={LONGEST_PASTE}
+        onChange={changeQuery}
       />
-      {hasMore && <SearchBox ref={search} name={t('Find a track')} onChange={setQuery} />}
-      {tiles.length === 0 && (
-        <Words tone="textSoft">
+      {!!link?.url && (
+        <PastedLink
+          {...controls}
+          url={link.url}
+          title={sharedTitle(query, link.url)}
+          onUsed={() => search.current?.clear()}
+        />
+      )}
+      <Hint text={link?.problem && tracks.length === 0 ? say(link.problem) : null} />
+      {tracks.length === 0 && !link && (
+        <Words tone="textSoft" style={styles.empty}>
           {searching ? t('Nothing matches') : t('Add the track that you sent.')}
         </Words>
       )}
-      <View style={styles.grid}>
-        {tiles.map((track) => (
+      <TileGrid>
+        {!searching &&
+          tiles.sets.map((set) => (
+            <SetTile
+              key={set.id}
+              set={set}
+              among={tiles.sets}
+              checked={set.trackIds.every((id) => ticked.includes(id))}
+              onToggle={toggleSet}
+            />
+          ))}
+        {tracks.map((track) => (
           <TrackTile
             key={track.id}
             track={track}
+            shortTitle={shortenedAmong(track.title, titles, 28)}
             versionLabel={pickOf(track.id)?.version?.label}
             checked={ticked.includes(track.id)}
             onToggle={toggleTrack}
+            onVersions={setChoosingFor}
           />
         ))}
+      </TileGrid>
+      {lone && <VersionStrip pick={lone} onPick={pickVersion} onAdd={addVersion} />}
+      <View style={styles.more}>
+        <TextButton label={t('Add track')} onPress={addTrack} />
+        {recent.length > RECENT_TRACKS && (
+          <TextButton label={t('All tracks')} onPress={() => setShowingAll(true)} />
+        )}
       </View>
-      {picks.map((pick) => (
-        <VersionChoice
-          key={pick.track.id}
-          pick={pick}
-          onPick={(versionId) => pickVersion(pick.track.id, versionId)}
-          onAdd={() => addVersion(pick.track.id)}
-        />
-      ))}
+      {(ticked.length > 1 || !!playlistUrl) && (
+        <PlaylistRow url={playlistUrl} onChange={controls.setPlaylistUrl} />
+      )}
 
+      {choosing && (
+        <VersionSheet
+          pick={choosing}
+          onPick={pickVersion}
+          onAdd={addVersion}
+          onClose={() => setChoosingFor(undefined)}
+        />
+      )}
       {showingAll && (
         <TrackPicker
+          withArchived
           title={t('All tracks')}
           chosenIds={ticked}
           onPick={({ id }) => toggleTrack(id)}
@@ -106,5 +148,6 @@ export function TrackSection({ recent, tracks, picks, toggleTrack, pickVersion }
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
+  empty: { marginTop: space.sm },
+  more: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
 });

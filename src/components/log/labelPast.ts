@@ -1,52 +1,47 @@
-/** What a label's row says about the ticked tracks: what it got before, and any duplicate. */
+/** The one line under a label's name: what it has had of the ticked tracks. */
 import type { Day } from '@/domain/days';
 import type { Pitch } from '@/domain/pitchState';
 import { shortened } from '@/domain/text';
 import type { TrackPick } from '@/hooks/trackPicks';
 import { dotted, t } from '@/i18n';
-import { dayAlone, shortDay } from '@/i18n/dates';
+import { dayAlone } from '@/i18n/dates';
+import { duplicateWarning } from '@/i18n/duplicates';
 import { STATUS_NAMES } from '@/i18n/terms';
 
-const LINES_PER_TRACK = 3;
-
-export interface PastLine {
-  text: string;
-  warning?: boolean;
-}
-
-// Most rows get one of these, and need no redraw while it stays the same.
-const NO_TRACK: PastLine[] = [];
-const NOT_SENT: PastLine[] = [{ text: t('Not sent') }];
-
-export function duplicateWarning({ sentDate }: Pitch, version: string, today: Day) {
-  return sentDate === today
-    ? t('{{version}} was already sent here today', { version })
-    : t('{{version}} was already sent here on {{day}}', {
-        version,
-        day: shortDay(sentDate, today),
-      });
-}
-
-export function pastOf(labelId: string, picks: TrackPick[], today: Day): PastLine[] {
-  if (picks.length === 0) return NO_TRACK;
-  const lines = picks.flatMap(({ track, version, pitches }): PastLine[] => {
-    const prefix = picks.length > 1 ? `${shortened(track.title, 24)}: ` : '';
+/** For each ticked track that the label got: its pitch of the chosen version, else its latest. */
+export const pitchesTo = (labelId: string, picks: TrackPick[]) =>
+  picks.flatMap(({ version, pitches }) => {
     const sent = pitches.filter((pitch) => pitch.labelId === labelId);
-    const duplicate = sent.find(({ versionId }) => versionId === version?.id);
-    const told: PastLine[] = sent.slice(0, LINES_PER_TRACK).map((pitch) => ({
-      text: dotted(
-        `${prefix}${STATUS_NAMES[pitch.status]} ${pitch.versionLabel}`,
-        dayAlone(pitch.respondedAt ?? pitch.sentDate, today),
-      ),
-    }));
-    if (sent.length > told.length)
-      told.push({ text: t('and {{count}} more', { count: sent.length - told.length }) });
-    if (duplicate)
-      told.push({
-        warning: true,
-        text: duplicateWarning(duplicate, prefix + duplicate.versionLabel, today),
-      });
-    return told;
+    return sent.find(({ versionId }) => versionId === version?.id) ?? sent[0] ?? [];
   });
-  return lines.length === 0 ? NOT_SENT : lines;
+
+const titleOf = ({ trackTitle }: Pitch) => shortened(trackTitle, 20);
+const versionOf = ({ versionLabel }: Pitch) => shortened(versionLabel, 20);
+const lastDayOf = (pitches: Pitch[]) =>
+  pitches.map(({ respondedAt, sentDate }) => respondedAt ?? sentDate).sort()[pitches.length - 1]!;
+
+export function pastLine(sent: Pitch[], picks: TrackPick[], today: Day): string {
+  const [first] = sent;
+  if (!first) return picks.length > 0 ? t('Not sent') : '';
+  const day = dayAlone(lastDayOf(sent), today);
+  const status = STATUS_NAMES[first.status];
+  if (sent.length === 1) {
+    const track = picks.length > 1 ? `${titleOf(first)}: ` : '';
+    return dotted(`${track}${status} ${versionOf(first)}`, day);
+  }
+  const alike = sent.every((pitch) => STATUS_NAMES[pitch.status] === status);
+  return dotted(t('Got {{count}} of these', { count: sent.length }), alike && status, day);
+}
+
+/** Null unless the label already has a version that is about to go out. */
+export function duplicateLine(sent: Pitch[], picks: TrackPick[], today: Day): string | null {
+  const twins = sent.filter(({ versionId }) =>
+    picks.some(({ version }) => version?.id === versionId),
+  );
+  const [twin] = twins;
+  if (!twin) return null;
+  if (picks.length === 1) return duplicateWarning(twin, today);
+  return twins.length === 1
+    ? t('Already has {{version}}', { version: `${titleOf(twin)} ${versionOf(twin)}` })
+    : t('Already has {{count}} of these versions', { count: twins.length });
 }

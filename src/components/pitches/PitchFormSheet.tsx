@@ -5,7 +5,6 @@ import { useWatch } from 'react-hook-form';
 import { revivingPitch } from '@/commands/revivingPitch';
 import { LabelPicker } from '@/components/labels/LabelPicker';
 import { LinkField } from '@/components/links/LinkField';
-import { duplicateWarning } from '@/components/log/labelPast';
 import { Hint } from '@/components/ui/blocks';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
@@ -20,6 +19,7 @@ import { isOpen, type Pitch } from '@/domain/pitchState';
 import { useSchemaForm } from '@/hooks/forms';
 import { useTrackWork } from '@/hooks/tracks';
 import { say, t } from '@/i18n';
+import { duplicateWarning } from '@/i18n/duplicates';
 import { useToday } from '@/store/today';
 
 import { FollowUpField, ReplyDateField, SentDateField } from './dateFields';
@@ -86,7 +86,7 @@ export function PitchFormSheet({ pitch, inSend }: { pitch: Pitch; inSend: boolea
             />
             <MethodChip value={method} onChange={setter('method')} />
           </ChipWrap>
-          <Hint tone="warning" text={twin && duplicateWarning(twin, twin.versionLabel, today)} />
+          <Hint tone="warning" text={twin && duplicateWarning(twin, today)} />
         </FieldFrame>
         <FieldFrame label={t('Dates')}>
           <ChipWrap>

@@ -1,12 +1,16 @@
 /** Adds or edits a track. */
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { Hint } from '@/components/ui/blocks';
 import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { addTrack, editTrack } from '@/db/actions/tracks';
 import { trackForm } from '@/domain/forms';
 import type { Track } from '@/domain/rows';
+import { cleanLine, nameKey } from '@/domain/text';
 import { useSchemaForm } from '@/hooks/forms';
+import { useFoundTracks } from '@/hooks/tracks';
 import { t } from '@/i18n';
 import { space } from '@/theme/tokens';
 
@@ -14,6 +18,16 @@ interface Props {
   track?: Track;
   /** The title that a new track starts with. */
   title?: string;
+}
+
+function useSameTitleWarning(title: string, ownId?: string) {
+  const namesake = useFoundTracks(cleanLine(title))?.find(
+    (other) => other.id !== ownId && nameKey(other.title) === nameKey(title),
+  );
+  if (!namesake) return null;
+  return namesake.archived
+    ? t('An archived track already has this title.')
+    : t('Another track already has this title.');
 }
 
 export function TrackFormSheet({ track, title = '' }: Props) {
@@ -25,6 +39,7 @@ export function TrackFormSheet({ track, title = '' }: Props) {
     notes: track?.notes ?? '',
   });
   const { control } = form;
+  const warning = useSameTitleWarning(useWatch({ control, name: 'title' }), track?.id);
   return (
     <FormSheet
       title={track ? t('Edit track') : t('Add track')}
@@ -42,6 +57,7 @@ export function TrackFormSheet({ track, title = '' }: Props) {
         autoCapitalize="words"
         autoFocus={!track}
       />
+      <Hint tone="warning" text={warning} />
       <FormField control={control} field="genre" label={t('Genre')} />
       <View style={styles.pair}>
         <View style={styles.half}>

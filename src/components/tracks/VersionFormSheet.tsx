@@ -1,4 +1,6 @@
 /** Adds or edits a version and its demo link. */
+import { useWatch } from 'react-hook-form';
+
 import { LinkField } from '@/components/links/LinkField';
 import { Hint } from '@/components/ui/blocks';
 import { FormField, FormSwitch } from '@/components/ui/FormField';
@@ -6,33 +8,40 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { addVersion, editVersion } from '@/db/actions/tracks';
 import { versionForm } from '@/domain/forms';
 import type { Version } from '@/domain/rows';
+import { nameKey } from '@/domain/text';
 import { nextVersionLabel } from '@/domain/tracks';
 import { useSchemaForm } from '@/hooks/forms';
 import { useVersionsWithLink } from '@/hooks/tracks';
-import { dotted, t } from '@/i18n';
+import { t } from '@/i18n';
+import { trackAndVersion } from '@/i18n/terms';
 
 interface Props {
   trackId: string;
   /** The track's versions. */
   siblings: Version[];
   version?: Version;
+  /** The link that a new version starts with. */
+  demoUrl?: string;
 }
 
 function SameLinkHint({ url, ownId }: { url: string; ownId?: string }) {
   const other = useVersionsWithLink(url)?.find(({ id }) => id !== ownId);
   const text =
-    other && t('{{version}} already has this link.', { version: dotted(other.title, other.label) });
+    other &&
+    t('{{version}} already has this link.', { version: trackAndVersion(other.title, other.label) });
   return <Hint tone="warning" text={text} />;
 }
 
-export function VersionFormSheet({ trackId, siblings, version }: Props) {
+export function VersionFormSheet({ trackId, siblings, version, demoUrl = '' }: Props) {
   const { form, editing } = useSchemaForm(versionForm, {
     label: version?.label ?? nextVersionLabel(siblings.map(({ label }) => label)),
-    demoUrl: version?.demoUrl ?? '',
+    demoUrl: version?.demoUrl ?? demoUrl,
     notes: version?.notes ?? '',
     makeCurrent: !version,
   });
   const { control } = form;
+  const typed = nameKey(useWatch({ control, name: 'label' }));
+  const namesake = siblings.find(({ id, label }) => id !== version?.id && nameKey(label) === typed);
   return (
     <FormSheet
       title={version ? t('Edit version') : t('Add version')}
@@ -52,6 +61,12 @@ export function VersionFormSheet({ trackId, siblings, version }: Props) {
         label={t('Version label')}
         placeholder="v3 master"
         autoCapitalize="none"
+      />
+      <Hint
+        tone="warning"
+        text={
+          namesake && t('This track already has a version “{{name}}”.', { name: namesake.label })
+        }
       />
       <LinkField
         control={control}

@@ -38,15 +38,18 @@ export interface SearchBoxHandle {
 interface SearchProps {
   name: string;
   placeholder?: string;
+  initial?: string;
+  maxLength?: number;
   onChange: (query: string) => void;
   onFocus?: () => void;
   ref?: Ref<SearchBoxHandle>;
 }
 
 /** Holds its own text, so typing never waits for its list. Paper's box is slower to draw. */
-export function SearchBox({ name, placeholder = name, onChange, onFocus, ref }: SearchProps) {
+export function SearchBox(props: SearchProps) {
+  const { name, placeholder = name, initial = '', maxLength = 200, onChange, onFocus, ref } = props;
   const box = useRef<ComponentRef<typeof BareInput>>(null);
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initial);
   const change = (next: string) => {
     setText(next);
     onChange(next);
@@ -65,7 +68,7 @@ export function SearchBox({ name, placeholder = name, onChange, onFocus, ref }: 
         value={text}
         onChangeText={change}
         onFocus={onFocus}
-        maxLength={200}
+        maxLength={maxLength}
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance="dark"

@@ -45,6 +45,8 @@ beforeAll(async () => {
     trackWork: [[track]],
     versions: [[track]],
     versionsWithLink: ['https://example.org'],
+    recentSets: [2],
+    linkedVersions: ['https://example.org'],
     pitches: [filter, 40],
     statusCounts: [filter],
     pitch: [pitch],

@@ -14,6 +14,7 @@ import {
 import { readPitchDetail, readPitchToCorrect } from './pitchDetail';
 import { countByStatus, readPitchPage, readSend } from './pitches';
 import { readProfile } from './profile';
+import { readLinkedVersions, readRecentSets } from './quickLog';
 import {
   readAllTrackChoices,
   readTrackChoices,
@@ -56,6 +57,8 @@ const catalogue = {
   trackWork: from(PITCHES, readTrackWork),
   versions: from(['versions', 'submissions'], readVersions),
   versionsWithLink: from(TRACKS, readVersionsWithLink),
+  recentSets: from(['submissions', 'tracks'], readRecentSets),
+  linkedVersions: from(TRACKS, readLinkedVersions),
 
   pitches: from([...PITCHES, 'events'], readPitchPage),
   statusCounts: from([...PITCHES, 'events'], countByStatus),

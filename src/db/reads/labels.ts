@@ -1,5 +1,4 @@
 /** Reads of labels. */
-import type { Method } from '@/domain/rows';
 import { nameKey } from '@/domain/text';
 
 import { listOf } from '../storedRows';
@@ -7,7 +6,7 @@ import type { Db } from '../tables';
 import { FIRST_ROWS } from './firstRows';
 import { inDetails } from './matching';
 import { pageByName } from './nameSearch';
-import { isVisible, lastPitchOf, pitchCountOf } from './visibility';
+import { isVisible, lastLoggedAt, lastMethodOfLabel, pitchCountOf } from './visibility';
 
 export type ListedLabel = Awaited<ReturnType<typeof readLabels>>[number];
 
@@ -21,7 +20,7 @@ const labelChoices = (db: Db) =>
   db
     .selectFrom('labels')
     .select([...LISTED, 'followUpDays', 'submissionUrl', 'nameKey'])
-    .select(lastPitchOf<Method>('labels', 'method').as('lastMethod'));
+    .select(lastMethodOfLabel.as('lastMethod'));
 
 export const hasLabels = async (db: Db) => !!(await listedLabels(db).limit(1).executeTakeFirst());
 
@@ -39,7 +38,7 @@ export const readLabels = (db: Db, search = '', limit = FIRST_ROWS) =>
 export const readLabelChoices = (db: Db, search = '', limit = FIRST_ROWS) =>
   pageByName(labelChoices(db).where(isVisible('labels')), search, limit)
     .orderBy('favorite', 'desc')
-    .orderBy(lastPitchOf('labels', 'createdAt'), 'desc')
+    .orderBy(lastLoggedAt('labels'), 'desc')
     .orderBy('sortName')
     .orderBy('id')
     .execute();

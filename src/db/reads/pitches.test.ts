@@ -84,7 +84,7 @@ test('Quick log offers recent tracks first, and favourite labels before recent o
   expect(await readLabelChoices(device.db)).toMatchObject([
     { name: 'Zzz favourite' },
     { name: 'Café Müller' },
-    { name: 'Deep Field', lastMethod: 'social_dm' },
+    { name: 'Deep Field', lastMethod: 'email' },
     { name: 'Aaa unused', lastMethod: null },
   ]);
 });

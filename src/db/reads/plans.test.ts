@@ -2,6 +2,7 @@ import { countByDueDate, readDuePage } from './due';
 import { readLabelChoices, readLabels } from './labels';
 import { readPitchDetail } from './pitchDetail';
 import { countByStatus, readPitchesOfTracks, readPitchPage, readSend } from './pitches';
+import { readLinkedVersions, readRecentSets } from './quickLog';
 import { readTrackChoices, readTracks, readVersions, readVersionsWithLink } from './tracks';
 import { openDevice } from '../testing/device';
 import { openNodeFile } from '../testing/nodeFile';
@@ -46,6 +47,8 @@ test.each([
   ['Labels', 'pitchesByLabel', readLabels],
   ['labels to pick', 'pitchesByLabel', readLabelChoices],
   ['versions', 'versionsByTrack', (db) => readVersions(db, ['x'])],
+  ['recent sets', 'pitchesByDate', (db) => readRecentSets(db, 2)],
+  ['a playlist link', 'pitchesByLink', (db) => readLinkedVersions(db, 'https://example.org')],
   ['a link', 'versionsByLink', (db) => readVersionsWithLink(db, 'https://example.org')],
 ])('reading %s uses %s, and scans neither pitches nor events', async (_, index, read) => {
   const steps = await planOf(read);

@@ -11,7 +11,7 @@ import { FIRST_ROWS } from './firstRows';
 import { inDetails, withFoundNotes } from './matching';
 import { foundInVersions, inVersions, pageByName } from './nameSearch';
 import { readPitchesOfTracks } from './pitches';
-import { isAccepted, isVisible, lastPitchOf, pitchCountOf } from './visibility';
+import { isAccepted, isVisible, lastLoggedAt, pitchCountOf } from './visibility';
 
 export type TrackChoice = Awaited<ReturnType<typeof readTrackChoices>>[number];
 export type ListedTrack = Awaited<ReturnType<typeof readTracks>>[number];
@@ -63,7 +63,7 @@ const choicesAmong = (tracks: ReturnType<typeof listedTracks>, search: string, l
   pageByName(tracks, search, limit)
     // Without the plus, SQLite sorts along an index and reads each row whole before it drops it.
     .orderBy(sql`+archived`)
-    .orderBy(sql`max(updatedAt, coalesce(${lastPitchOf('tracks', 'createdAt')}, ''))`, 'desc')
+    .orderBy(sql`max(updatedAt, coalesce(${lastLoggedAt('tracks')}, ''))`, 'desc')
     .orderBy('sortName')
     .orderBy('id')
     .execute();

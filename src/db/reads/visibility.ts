@@ -2,6 +2,7 @@
 import { sql, type SqlBool } from 'kysely';
 
 import { PARENTS } from '@/domain/fields';
+import type { Method } from '@/domain/rows';
 
 type Parent = 'tracks' | 'versions' | 'labels';
 
@@ -27,10 +28,12 @@ export const pitchCountOf = (table: Parent) => sql<number>`(select count(*) ${pi
 export const isAccepted = sql<SqlBool>`exists (select 1 ${pitchesOf('tracks')}
   and +pitch.status = 'accepted')`;
 
-/** A column of the pitch that was logged last. */
-export const lastPitchOf = <Value>(table: Parent, column: 'createdAt' | 'method') =>
-  sql<Value | null>`(select pitch.${sql.raw(column)} ${pitchesOf(table)}
-    order by pitch.createdAt desc limit 1)`;
+export const lastLoggedAt = (table: Parent) =>
+  sql<string | null>`(select max(pitch.createdAt) ${pitchesOf(table)})`;
+
+/** By the day that it was sent, since an old pitch may be entered after a newer one. */
+export const lastMethodOfLabel = sql<Method | null>`(select pitch.method ${pitchesOf('labels')}
+  order by pitch.sentDate desc, pitch.createdAt desc limit 1)`;
 
 /** `closeReasonOf` in SQL: whether the producer withdrew or replaced the pitch. */
 export const isClosedByProducer = sql<SqlBool>`(closeReason is not null
