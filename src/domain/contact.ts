@@ -5,13 +5,15 @@ import { webLinkSchema, type Label } from './rows';
 
 export type Contact = Pick<Label, 'contactNote' | 'submissionUrl'>;
 
+const ADDRESS = /[\p{L}\p{N}][\p{L}\p{N}._%+'-]*@(?:[\p{L}\p{N}-]+\.)+\p{L}{2,}/u;
+
 export function waysToReach({ contactNote, submissionUrl }: Contact) {
   const found = find(contactNote ?? '', { defaultProtocol: 'https' });
   const page = found.find(
     ({ type, href }) => type === 'url' && webLinkSchema.safeParse(href).success,
   );
   return {
-    address: found.find(({ type }) => type === 'email')?.value ?? null,
+    address: ADDRESS.exec(contactNote ?? '')?.[0] ?? null,
     page: page?.href ?? submissionUrl,
   };
 }

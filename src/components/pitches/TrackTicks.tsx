@@ -34,5 +34,8 @@ export function TrackTicks({ offered, chosen, isAll, tickAll, toggle }: SheetPit
   );
 }
 
-export const whatComesNext = ({ comeNext: count }: SheetPitches) =>
-  count > 0 ? t('The other {{count}} tracks come next.', { count }) : null;
+/** A card's sheet always has this line, so that ticking a track moves no button. */
+export function whatComesNext({ isAll, offered, comeNext: count }: SheetPitches) {
+  if (count > 0) return t('The other {{count}} tracks come next.', { count });
+  return isAll && offered.length > 1 ? t('Tick a track to deal with it alone.') : null;
+}

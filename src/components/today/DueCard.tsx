@@ -76,9 +76,13 @@ export function DueCard({ send, overdue }: { send: ListedSend; overdue: boolean 
           <CopySendLink pitches={pitches} />
         </ContactLine>
         <ChipWrap>
-          <Chip label={t('Mark response')} onPress={() => showCardAction('response', pitches)} />
-          <Chip label={t('Postpone')} onPress={() => showCardAction('postpone', pitches)} />
-          <Chip label={t('I followed up')} onPress={chase} />
+          <Chip
+            snug
+            label={t('Mark response')}
+            onPress={() => showCardAction('response', pitches)}
+          />
+          <Chip snug label={t('Postpone')} onPress={() => showCardAction('postpone', pitches)} />
+          <Chip snug label={t('I followed up')} onPress={chase} />
         </ChipWrap>
       </View>
     </Card>

@@ -22,13 +22,26 @@ interface Props {
   /** Marks a chip that opens a list of choices. */
   opens?: boolean;
   filled?: boolean;
+  /** Narrower, for a line of chips that would otherwise just wrap. */
+  snug?: boolean;
   /** Makes it one of a set of choices. */
   checked?: boolean;
   role?: 'radio' | 'checkbox';
   tone?: Tone;
 }
 
-export function Chip({ label, onPress, name, icon, opens, filled, checked, role, tone }: Props) {
+export function Chip({
+  label,
+  onPress,
+  name,
+  icon,
+  opens,
+  filled,
+  snug,
+  checked,
+  role,
+  tone,
+}: Props) {
   const accented = filled || checked;
   const large = useLargeText();
   const ink = accented ? 'onAccent' : (tone ?? 'text');
@@ -40,7 +53,7 @@ export function Chip({ label, onPress, name, icon, opens, filled, checked, role,
       onPress={onPress}
       style={[styles.target, large && styles.wide]}
     >
-      <View style={[styles.chip, accented && styles.accented]}>
+      <View style={[styles.chip, snug && styles.snug, accented && styles.accented]}>
         {icon && <Icon name={icon} size={16} tone={ink} />}
         {!!label && (
           <Words kind="label" tone={ink} style={styles.label}>
@@ -86,6 +99,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.pill,
     backgroundColor: palette.control,
   },
+  snug: { paddingHorizontal: 10 },
   accented: { backgroundColor: palette.accent },
   label: { flexShrink: 1 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },

@@ -4,6 +4,7 @@ import { readPitchDetail } from './pitchDetail';
 import { countByStatus, readPitchesOfTracks, readPitchPage, readSend } from './pitches';
 import { readLinkedVersions, readRecentSets } from './quickLog';
 import { readTrackChoices, readTracks, readVersions, readVersionsWithLink } from './tracks';
+import { repairCopy } from '../repairs';
 import { openDevice } from '../testing/device';
 import { openNodeFile } from '../testing/nodeFile';
 
@@ -53,6 +54,13 @@ test.each([
 ])('reading %s uses %s, and scans neither pitches nor events', async (_, index, read) => {
   const steps = await planOf(read);
   expect(steps).toContain(index);
+  expect(steps).not.toMatch(/^SCAN (submissions|pitch|events)$/m);
+});
+
+test('the repairs after a pull scan neither pitches nor events', async () => {
+  const steps = await planOf(() => device.transact(repairCopy));
+  for (const index of ['deletedPitches', 'revivedPitches', 'eventsInDoubt'])
+    expect(steps).toContain(index);
   expect(steps).not.toMatch(/^SCAN (submissions|pitch|events)$/m);
 });
 
