@@ -1,6 +1,6 @@
 /** A pitch in a list. It opens the pitch, and its pill marks a response. */
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { showPitch } from '@/commands/navigation';
 import { TrackArtwork } from '@/components/ui/Artwork';
@@ -16,6 +16,7 @@ import { dotted, t } from '@/i18n';
 import { dayAlone } from '@/i18n/dates';
 import { METHOD_NAMES, trackAndVersion } from '@/i18n/terms';
 import { useToday } from '@/store/today';
+import { COLUMN_WIDTH } from '@/theme/tokens';
 
 import { StatusPill } from './StatusPill';
 
@@ -33,46 +34,67 @@ export const PitchArtwork = ({ pitch, size }: { pitch: Pitch; size?: number }) =
   <TrackArtwork id={pitch.trackId} title={pitch.trackTitle} size={size} />
 );
 
-/** The note that a search found, else the last that the label said. */
-function noteOf({ found = [], lastSaid, ...pitch }: Props['pitch'], search: string) {
-  const names = [pitch.trackTitle, pitch.versionLabel, pitch.labelName];
-  const match = matchIn([...found, { text: pitch.note }], names, search);
-  return match ?? (lastSaid ? { text: lastSaid, isQuote: true } : null);
+/** What stands beside a row's words: the margins, the artwork and the widest pill. */
+const BESIDE_WORDS = 206;
+const LETTER_WIDTH = 5.9;
+/** A title is not cut below this, even if it must wrap. */
+const SHORTEST_TITLE = 14;
+
+/** About how many letters fit on a line. Under large text the row stacks, and lines are free. */
+function useLettersPerLine() {
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, COLUMN_WIDTH) - BESIDE_WORDS;
+  return useLargeText() ? Infinity : Math.floor(room / (LETTER_WIDTH * fontScale));
+}
+
+function trackWithin(letters: number, { trackTitle, versionLabel }: Pitch) {
+  const left = Math.max(SHORTEST_TITLE, letters - ` · ${versionLabel}`.length);
+  return trackAndVersion(shortened(trackTitle, left), versionLabel);
 }
 
 export function PitchRow({ pitch, search = '', title, subtitle, leading }: Props) {
   const today = useToday();
+  const { trackTitle, versionLabel, labelName, lastSaid, found = [] } = pitch;
   const overdue = isOverdue(pitch, useDefaultDays(), today);
   const warnings = dotted(overdue && t('overdue'), hasOldLink(pitch) && t('old link'));
   const day = dayAlone(pitch.sentDate, today);
-  const what = subtitle ?? trackAndVersion(pitch.trackTitle, pitch.versionLabel);
-  const note = noteOf(pitch, search);
-  const large = useLargeText();
-  const facts = dotted(title || pitch.labelName, what, day, METHOD_NAMES[pitch.method], warnings);
-  const warned = !!warnings && (
+  const match = matchIn(
+    [...found, { text: pitch.note }],
+    [trackTitle, versionLabel, labelName],
+    search,
+  );
+  const note = match ?? (lastSaid ? { text: lastSaid, isQuote: true } : null);
+
+  // A row has three lines. Where a note or a warning takes the last, the day gives way.
+  const room = useLettersPerLine() * (note || warnings ? 1 : 2);
+  const what = subtitle ?? trackWithin(room, pitch);
+  const showsDay = dotted(what, day).length <= room;
+  const warned = !!warnings && !match && (
     <Words kind="caption" tone="warning">
       {warnings}
     </Words>
   );
+
+  const name = dotted(
+    title || labelName,
+    subtitle ?? trackAndVersion(trackTitle, versionLabel),
+    day,
+    METHOD_NAMES[pitch.method],
+    warnings,
+    note?.text && shortened(note.text, 200),
+  );
   return (
     <Row
-      aria-label={dotted(facts, note?.text && shortened(note.text, 200))}
+      aria-label={name}
       leading={leading ?? <PitchArtwork pitch={pitch} />}
-      title={title ?? pitch.labelName}
+      title={title ?? labelName}
       onPress={() => showPitch(pitch.id)}
       controls={<StatusPill pitch={pitch} />}
     >
-      {/* The day gives way where it would make a fourth line. */}
-      <View style={[styles.line, (large || !(note || warned)) && styles.wraps]}>
-        {!!what && (
-          <Words kind="caption" style={styles.what}>
-            {what}
-          </Words>
-        )}
-        <Words kind="caption" numberOfLines={1} style={styles.day}>
-          {what ? `\u00A0· ${day}` : day}
-        </Words>
-      </View>
+      <Words kind="caption">
+        <Words kind="caption">{what}</Words>
+        {showsDay && `${what && ' · '}${day.replaceAll(' ', '\u00A0')}`}
+      </Words>
       {note ? (
         <NoteLine note={note}>
           {warned}
@@ -84,10 +106,3 @@ export function PitchRow({ pitch, search = '', title, subtitle, leading }: Props
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'flex-end' },
-  wraps: { flexWrap: 'wrap' },
-  what: { maxWidth: '100%', flexShrink: 0 },
-  day: { flexShrink: 1 },
-});
