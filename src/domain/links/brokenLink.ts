@@ -7,7 +7,7 @@ const SHOP_TALK = [
   /^(?:v|mk|pt|mp|mix|take)\d+[a-z]?$/i,
   /^\d+(?:bpm|bits?|k|khz|kbps|db|lufs|min|s|st|nd|rd|th|am|pm)$/i,
   /^(?:[A-G]b?(?:m|min|maj)|\d\d?[AB])$/,
-  /^(?:[EL]Ps?|DJs?|DMs?|[DR]nB|B2B|UKG|VIP|WAVs?|BPM|FYI|PS)$/,
+  /^(?:[EL]Ps?|DJs?|DMs?|[DR]nB|B2B|UKG|VIP|WAVs?|BPM|FYI|PS|Mc[A-Z][a-z]+)$/,
   /^(?:and|or|ok|ft|vs|w|x+|thx|pls|btw|pw|bpm|wav|dj|ep|dnb|house|techno|trance|garage|disco|mix|master|edit)$/i,
 ];
 const SHORTEST_SECRET = 4;
@@ -25,20 +25,30 @@ function isScrambled(word: string): boolean {
   });
 }
 
-const readsAsWord = (word: string) => /^\d+$|[aeiou]|.y/i.test(word);
+/** Most runs of two or three letters can be pronounced, so those words are known by name. */
+const SHORT_WORDS =
+  `a i am an as at be by do hi if in is it me my no of on so to up us we yo all any are
+  but can dub for get has hey how its let mix new not now off one our out see the two via was you
+  y de el en es la lo mi por con que una`.split(/\s+/);
+
+function isWord(word: string): boolean {
+  if (!/^(?:[A-Z]?[a-z]+|[A-Z]+)$/.test(word)) return /^\d+$/.test(word);
+  return word.length > 3 ? !/[^aeiouy]{4}/i.test(word) : SHORT_WORDS.includes(word.toLowerCase());
+}
 
 type Secret = ReturnType<typeof secretsOf>[number];
 
 function continuesSecret({ code, lengths }: Secret, [next = '', ...others]: string[]): boolean {
-  const [piece = ''] = next.split(/[/?&]/);
+  const [piece = ''] = next.split(/[/?]/);
   const longest = Math.max(0, ...lengths);
-  if (code.length === longest && longest > 0) return false;
-  if (!/^[\w-]+$/.test(piece)) return false;
+  if (!/^[\w-]+$/.test(piece) || (longest > 0 && code.length === longest)) return false;
   if (isScrambled(piece) || (longest > 0 && code.length < SHORTEST_SECRET)) return true;
-  if (isShopTalk(piece) || lengths.includes(code.length)) return false;
   const joined = code.length + piece.length;
-  const completesIt = lengths.includes(joined) && piece === next && others.length === 0;
-  return completesIt || (joined <= longest && !readsAsWord(piece));
+  if (isShopTalk(piece)) return piece.length === 1 && joined === longest;
+  const isCut = !lengths.includes(code.length);
+  if (!lengths.includes(joined)) return isCut && joined < longest && !/^\d+$|[aeiouy]/i.test(piece);
+  // The piece is just what the secret lacks, so only a word inside a sentence is let pass.
+  return !isWord(piece) || (isCut && piece === next && others.length === 0);
 }
 
 /** "burn/s-4Tg" is the end of a path, and "House/Techno" is not. */

@@ -36,13 +36,17 @@ test.each([
   '–tell me',
   '--tell me',
   '|Demo',
+  ':D',
 ])('a known service’s link ends before %j', (text) => {
   for (const link of SHARED) expect(savedFrom(link + text)).toBe(link);
 });
 
-test.each(['_', '-', '.tell me', 'を聴いて', '=', '+'])('a secret ends before %j', (text) => {
-  expect(savedFrom(PRIVATE + text)).toBe(PRIVATE);
-});
+test.each(['_', '-', '.tell me', 'を聴いて', '=', '+', '—mix.wav'])(
+  'a secret ends before %j',
+  (text) => {
+    expect(savedFrom(PRIVATE + text)).toBe(PRIVATE);
+  },
+);
 
 test.each([
   'https://youtu.be/Zk3_r9Qm-L_',
@@ -82,7 +86,15 @@ test.each([
     'thanks',
     'is the new one',
   ],
-  ...['McKenzie on vocals', 'deadmau5 style', '- A&R copy', 'password: x7Yq2', 'w/ vocals'],
+  ...[
+    'McKenzie on vocals',
+    'deadmau5 style',
+    '- A&R copy',
+    'password: x7Yq2',
+    'w/ vocals',
+    'R&B/Soul',
+    'McCoy mix',
+  ],
 ])('a whole link is saved before %j', (words) => {
   for (const link of ANY) for (const gap of ' \n') expect(savedFrom(link + gap + words)).toBe(link);
 });
@@ -105,6 +117,7 @@ test.each([
 
 test.each([
   ['https://example.org/share/Rk82 mQ7x thanks', /space/],
+  ['https://we.tl/t-9QmZr4Tk ap tell me', /space/],
   ['https://example.org/dem os/slow-burn', /space/],
   ['https://soundcloud.com/ki ro/slow-burn', /space/],
   ['https://soundcloud.com/kiro/slow-burn/s -4TgHq9LmW2c', /space/],

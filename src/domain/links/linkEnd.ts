@@ -10,8 +10,11 @@ const TYPOGRAPHY = /[^ -~\p{L}\p{N}\p{M}]/u;
 /** The known services write none of these, outside a file's name. */
 const PROSE_MARK = /[,;!'`*|~^\\()[\]{}]|[.:](?=[A-Z])|[^ -~\p{L}\p{N}\p{M}]/u;
 
-const goesOnAsLink = (rest: string) =>
-  /[?&]\w+=|\/s-\w/.test(rest) || FILE_NAME.test(trimEnd(rest));
+function goesOnAsLink(word: string, place: number): boolean {
+  const rest = word.slice(place);
+  const holdsFileNames = serviceOf(splitLink(word).host)?.fileNamesInPath ?? true;
+  return /[?&]\w+=|\/s-\w/.test(rest) || (holdsFileNames && FILE_NAME.test(rest));
+}
 
 function placeOf(mark: RegExp, text: string, from: number): number[] {
   const place = text.slice(from).search(mark);
@@ -48,7 +51,7 @@ function possibleEnds(word: string) {
 export function cutLink(word: string) {
   const whole = trimEnd(word);
   const { sure, doubtful } = possibleEnds(whole);
-  const endsIt = (place: number) => !goesOnAsLink(whole.slice(place));
+  const endsIt = (place: number) => !goesOnAsLink(whole, place);
   const end = Math.min(whole.length, ...sure.filter(endsIt));
   const url = trimEnd(whole.slice(0, end));
   const isDoubtful = doubtful.some((place) => place < url.length && endsIt(place));

@@ -62,7 +62,8 @@ function problemOf({ url, rest, isDoubtful }: ReturnType<typeof linkIn>, after: 
   if (hasGap || /^(?:…|\.{3})/.test(rest)) return PROBLEMS.shortened;
   // Only an unknown site, such as a redirector or an archive, has a link in its path by right.
   if (isKnownSite && /https?:\/\//i.test(path)) return PROBLEMS.several;
-  if (isBroken(url, plainWords([rest.replace(/^['’]s$/, ''), ...after]))) return PROBLEMS.space;
+  if (isBroken(url, plainWords([rest.replace(/^(?:['’]s|[:;]-?[DP])$/, ''), ...after])))
+    return PROBLEMS.space;
   if (secretsOf(url).some(({ code }) => !code)) return PROBLEMS.noSecret;
   if (isDoubtful) return PROBLEMS.touched;
   if (!HOST.test(host)) return PROBLEMS.badHost;

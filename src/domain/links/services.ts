@@ -64,7 +64,7 @@ const SERVICES: Service[] = [
     tracking: ['si', 'ref', 'p', 'c', 'in', 'in_system_playlist'],
     secrets: [
       { pattern: SOUNDCLOUD_SECRET, lengths: [5, 11] },
-      { pattern: /on\.soundcloud\.com\/([a-z\d]*)/i },
+      { pattern: /on\.soundcloud\.com\/([a-z\d]*)/i, lengths: [5, 17, 18] },
     ],
     target: soundCloudTarget,
   },
