@@ -1,4 +1,5 @@
 import { editLabel } from '@/db/actions/labels';
+import { closePitch } from '@/db/actions/pitches';
 import { editTrack, editVersion } from '@/db/actions/tracks';
 
 import { test } from '../support/driver';
@@ -15,6 +16,7 @@ test('each tab finds loosely typed names, and shows the note that matched', asyn
     await device.write(editVersion(v1, { notes: 'Kick too loud' }));
   });
   await app.tab('Pitches');
+  await app.see('“It’s a yes”');
   await app.fill('Search pitches', 'saltcellar - low tide');
   await app.seeInOrder(LABELS, ['Salt Cellar']);
   await app.fill('Search pitches', 'drop');
@@ -60,6 +62,18 @@ test('Pitches is filtered by an archived track, and its chips follow a rename', 
     'Remove filter: High Tide',
     'Remove filter: Salt Mine',
   ]);
+});
+
+test('a withdrawn pitch is under Withdrawn alone', async ({ app }) => {
+  await app.start(async (device) => {
+    const { tidePitch } = await fourPitches(device);
+    await device.write(closePitch(tidePitch, 'withdrawn'));
+  });
+  await app.tab('Pitches');
+  await app.choose('Withdrawn 1');
+  await app.seeInOrder(LABELS, ['Salt Cellar']);
+  await app.choose('No Response 0');
+  await app.see('Nothing matches');
 });
 
 test('the Archived chip comes back unticked', async ({ app }) => {

@@ -136,6 +136,14 @@ const migrations: Record<string, Migration> = {
     create index eventsInDoubt on events (submissionId)
       where (deleted and type <> 'created') or field in ('respondedAt', 'replyDay')
         or (toValue = 'no_response' and (note glob 'Withdrawn, *' or note glob 'Retirado, *'))`),
+
+  // The counts of Pitches tell withdrawn ones apart without leaving the index.
+  '007_withdrawn_list': statements(`
+    drop index pitchesByStatus;
+    create index pitchesByStatus
+      on submissions (status, sentDate, createdAt, id, closeReason, followUpDate) where shown;
+    create index closedPitches on submissions (sentDate, createdAt, id)
+      where shown and closeReason is not null`),
 };
 
 /** Answers whether the file had an earlier schema. */

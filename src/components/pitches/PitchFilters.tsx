@@ -5,12 +5,14 @@ import { LabelPicker } from '@/components/labels/LabelPicker';
 import { TrackPicker } from '@/components/tracks/TrackPicker';
 import { Chip, ChipStrip, ChipWrap } from '@/components/ui/Chip';
 import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
-import type { PitchFilter, StatusCounts } from '@/db/reads/pitches';
-import { STATUSES, type Status } from '@/domain/rows';
+import type { ListedStatus, PitchFilter, StatusCounts } from '@/db/reads/pitches';
+import { STATUSES } from '@/domain/rows';
 import { useLabel } from '@/hooks/labels';
 import { useTrackChoicesById } from '@/hooks/tracks';
 import { t } from '@/i18n';
 import { STATUS_NAMES } from '@/i18n/terms';
+
+const LISTED_STATUSES: ListedStatus[] = [...STATUSES, 'withdrawn'];
 
 interface Props {
   filter: PitchFilter;
@@ -23,7 +25,7 @@ interface Props {
 
 interface StatusChipProps extends Pick<Props, 'onChange'> {
   /** None for "All". */
-  status?: Status;
+  status?: ListedStatus;
   count: number | undefined;
   checked: boolean;
 }
@@ -73,7 +75,7 @@ export function PitchFilters({ filter, counts, onChange, onClear, searchRef }: P
       />
       <ChipStrip>
         <StatusChip count={counts && total} checked={!status} onChange={onChange} />
-        {STATUSES.map((each) => (
+        {LISTED_STATUSES.map((each) => (
           <StatusChip
             key={each}
             status={each}

@@ -39,6 +39,8 @@ const BESIDE_WORDS = 206;
 const LETTER_WIDTH = 5.9;
 /** A title is not cut below this, even if it must wrap. */
 const SHORTEST_TITLE = 14;
+/** Less than twice one line, since a line breaks between words. */
+const TWO_LINES = 1.5;
 
 /** About how many letters fit on a line. Under large text the row stacks, and lines are free. */
 function useLettersPerLine() {
@@ -66,7 +68,7 @@ export function PitchRow({ pitch, search = '', title, subtitle, leading }: Props
   const note = match ?? (lastSaid ? { text: lastSaid, isQuote: true } : null);
 
   // A row has three lines. Where a note or a warning takes the last, the day gives way.
-  const room = useLettersPerLine() * (note || warnings ? 1 : 2);
+  const room = Math.floor(useLettersPerLine() * (note || warnings ? 1 : TWO_LINES));
   const what = subtitle ?? trackWithin(room, pitch);
   const showsDay = dotted(what, day).length <= room;
   const warned = !!warnings && !match && (

@@ -1,6 +1,7 @@
 /** Searching pitches, by their names and by all that was noted about them. */
 import { sql, type SqlBool } from 'kysely';
 
+import { isSaid } from './lastSaid';
 import { anyOf, foundNotes, inText } from './matching';
 
 /** Whether a pitch has the word. `byIndex` starts from what has it, instead of trying each pitch. */
@@ -24,6 +25,6 @@ export const foundInHistory = (search: string) =>
     search,
     inText,
     (hasAny) => sql`(select json_group_array(
-      json_object('text', note, 'isQuote', type = 'status_changed') order by at desc)
+      json_object('text', note, 'isQuote', json(iif(${isSaid}, 'true', 'false'))) order by at desc)
     from events where submissionId = submissions.id and not deleted and ${hasAny})`,
   );

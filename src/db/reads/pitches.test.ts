@@ -1,5 +1,7 @@
+import { setRow } from '@/domain/plan';
+
 import { logPitches } from '../actions/logPitches';
-import { editPitch, markResponse } from '../actions/pitches';
+import { addNote, closePitch, editPitch, markResponse } from '../actions/pitches';
 import { editProfile } from '../actions/profile';
 import { undo } from '../localCopy';
 import { readDuePage } from './due';
@@ -55,6 +57,32 @@ test('filters combine, and the counts follow all but the status', async () => {
   await reject(1, null);
   expect(await find({ labelId: deep, status: 'pending' })).toEqual([0]);
   expect(await countByStatus(device.db, { labelId: deep })).toEqual({ pending: 1, rejected: 1 });
+});
+
+test('withdrawn and replaced pitches are listed and counted apart from their status', async () => {
+  await device.write(markResponse(pitches[0], { status: 'interested', note: null, onDate: null }));
+  await device.write(closePitch(pitches[0], 'replaced'));
+  await device.write(closePitch(pitches[1], 'withdrawn'));
+  expect(await find({ status: 'withdrawn' })).toEqual([0, 1]);
+  expect(await find({ status: 'interested' })).toEqual([]);
+  expect(await find({ status: 'no_response' })).toEqual([]);
+  expect(await countByStatus(device.db, {})).toEqual({ withdrawn: 2, pending: 1 });
+  expect(await countByStatus(device.db, { search: 'tide' })).toEqual({ withdrawn: 1 });
+
+  // As an older app would, which knows no reasons.
+  await device.write(() => ({
+    rows: [setRow('submissions', pitches[0], { followUpDate: '2027-02-01' })],
+  }));
+  expect(await find({ status: 'interested' })).toEqual([0]);
+  expect(await countByStatus(device.db, {})).toEqual({ withdrawn: 1, interested: 1, pending: 1 });
+});
+
+test('a row has the last that was said, and the earlier notes that a search found', async () => {
+  await reject(1, 'The drop is late');
+  await device.write(addNote(pitches[1], 'Try us in spring'));
+  expect(await readPitchPage(device.db, { search: 'drop' }, 9)).toMatchObject([
+    { lastSaid: 'Try us in spring', found: [{ text: 'The drop is late', isQuote: true }] },
+  ]);
 });
 
 test('a longer read keeps the order of a shorter one among pitches of one day', async () => {

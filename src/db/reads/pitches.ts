@@ -7,18 +7,22 @@ import { searchWords } from '@/domain/search';
 
 import { listOf } from '../storedRows';
 import type { Db } from '../tables';
+import { lastSaid } from './lastSaid';
 import { withFoundNotes } from './matching';
 import { foundInHistory, mentions } from './pitchSearch';
-import { pitchIsShown } from './visibility';
+import { isClosedByProducer, pitchIsShown } from './visibility';
+
+/** A pitch that was withdrawn or replaced is listed as withdrawn, and not under its status. */
+export type ListedStatus = Status | 'withdrawn';
 
 export interface PitchFilter {
-  status?: Status;
+  status?: ListedStatus;
   trackId?: string;
   labelId?: string;
   search?: string;
 }
 
-export type StatusCounts = Partial<Record<Status, number>>;
+export type StatusCounts = Partial<Record<ListedStatus, number>>;
 
 const shownPitches = (db: Db) => db.selectFrom('submissions').where(pitchIsShown);
 type PitchQuery = ReturnType<typeof shownPitches>;
@@ -30,7 +34,9 @@ type PitchQuery = ReturnType<typeof shownPitches>;
 function matching(db: Db, filter: PitchFilter, { byIndex = false } = {}): PitchQuery {
   const { status, trackId, labelId, search = '' } = filter;
   let query = shownPitches(db);
-  if (status) query = query.where('status', '=', status);
+  if (status === 'withdrawn') query = query.where(isClosedByProducer);
+  else if (status)
+    query = query.where('status', '=', status).where(sql<SqlBool>`not ${isClosedByProducer}`);
   if (trackId) query = query.where('trackId', '=', trackId);
   if (labelId) query = query.where('labelId', '=', labelId);
   const words = [...new Set(searchWords(search))].sort((a, b) => b.length - a.length);
@@ -58,18 +64,27 @@ const newestFirst = (query: PitchQuery) =>
 
 export const readPitchPage = (db: Db, filter: PitchFilter, limit: number) =>
   newestFirst(matching(db, filter))
-    .select(foundInHistory(filter.search ?? '').as('found'))
+    .select([lastSaid.as('lastSaid'), foundInHistory(filter.search ?? '').as('found')])
     .limit(limit)
     .execute()
     .then(withFoundNotes);
 
 /** How many pitches of each status match the rest of the filter. */
 export async function countByStatus(db: Db, filter: Omit<PitchFilter, 'status'>) {
-  const counts = await matching(db, { ...filter, status: undefined }, { byIndex: true })
-    .select((eb) => ['status', eb.fn.countAll<number>().as('count')])
+  const groups = await matching(db, { ...filter, status: undefined }, { byIndex: true })
+    .select(({ fn }) => [
+      'status',
+      fn.countAll<number>().as('all'),
+      fn.countAll<number>().filterWhere(isClosedByProducer).as('closed'),
+    ])
     .groupBy('status')
     .execute();
-  return Object.fromEntries(counts.map(({ status, count }) => [status, count])) as StatusCounts;
+  const counts: StatusCounts = {};
+  for (const { status, all, closed } of groups) {
+    if (all > closed) counts[status] = all - closed;
+    if (closed > 0) counts.withdrawn = (counts.withdrawn ?? 0) + closed;
+  }
+  return counts;
 }
 
 export const readPitchesOfTracks = (db: Db, trackIds: string[]): Promise<Pitch[]> =>
