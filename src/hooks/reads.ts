@@ -1,28 +1,37 @@
 /** Reads of the local copy, by their names in its catalogue. Each follows the changes to its tables. */
-import { hashKey, keepPreviousData, useQuery } from '@tanstack/react-query';
+import { hashKey, keepPreviousData, replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { use, useState } from 'react';
 
 import type { AnswerOf, ArgumentsOf, ReadName } from '@/db/reads/catalogue';
 import { FIRST_ROWS } from '@/db/reads/firstRows';
 import { useAccountStore } from '@/store/account';
+import { IsLive } from '@/store/liveScreen';
 import { readOptions } from '@/store/readCache';
-
-import { InSight } from './inSight';
 
 export const useDb = () => useAccountStore(({ account }) => account?.copy.db);
 
 const isUnread = ({ state }: { state: { data: unknown } }) => state.data === undefined;
 
+/** Matches rows by id and not by position, so that one which only moved is not drawn again. */
+function keepEqualRows(before: unknown, after: unknown) {
+  const [old = [], fresh] = [before, after] as [{ id: string }[] | undefined, { id: string }[]];
+  const byId = new Map(old.map((row) => [row.id, row]));
+  const rows = fresh.map((row) => replaceEqualDeep(byId.get(row.id), row));
+  const isSame = rows.length === old.length && rows.every((row, at) => row === old[at]);
+  return isSame ? old : rows;
+}
+
 function useReadQuery<Name extends ReadName>(
   name: Name,
   args: ArgumentsOf<Name> | null,
-  keepPrevious: boolean,
+  { keepPrevious = false, isList = false } = {},
 ) {
   return useQuery({
     ...readOptions(useDb(), name, args),
     // A screen out of sight makes its first read, so that it is ready. Others wait for its return.
-    enabled: use(InSight) || isUnread,
+    enabled: use(IsLive) || isUnread,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    structuralSharing: isList ? keepEqualRows : true,
   });
 }
 
@@ -30,13 +39,13 @@ function useReadQuery<Name extends ReadName>(
 export const useRead = <Name extends ReadName>(
   name: Name,
   args: ArgumentsOf<Name> | null,
-  { keepPrevious = false } = {},
-): AnswerOf<Name> | undefined => useReadQuery(name, args, keepPrevious).data;
+  options?: { keepPrevious: boolean },
+): AnswerOf<Name> | undefined => useReadQuery(name, args, options).data;
 
 /** For a form: the first answer that is up to date, whatever becomes of its rows afterwards. */
 export function useReadOnce<Name extends ReadName>(name: Name, args: ArgumentsOf<Name> | null) {
   const [first, setFirst] = useState<AnswerOf<Name>>();
-  const { data, isStale } = useReadQuery(name, first === undefined ? args : null, false);
+  const { data, isStale } = useReadQuery(name, first === undefined ? args : null);
   if (first === undefined && data !== undefined && !isStale) setFirst(data);
   return first;
 }
@@ -54,7 +63,10 @@ export function useList<Name extends ListName>(name: Name, filter: FilterOf<Name
   const [readFor, setReadFor] = useState(filter);
   const isNewFilter = hashKey([filter]) !== hashKey([readFor]);
   const args = [filter, isNewFilter ? FIRST_ROWS : limit] as ArgumentsOf<Name>;
-  const { data: rows, isPlaceholderData } = useReadQuery(name, args, true);
+  const { data: rows, isPlaceholderData } = useReadQuery(name, args, {
+    keepPrevious: true,
+    isList: true,
+  });
   if (isNewFilter && !isPlaceholderData) {
     setReadFor(filter);
     setLimit(FIRST_ROWS);

@@ -12,6 +12,19 @@ export const readCache = new QueryClient({
   },
 });
 
+// An outdated answer that no screen holds is dropped, or the next screen would open with it.
+readCache.getQueryCache().subscribe(({ type, query }) => {
+  if (type !== 'removed' && query.state.isInvalidated && query.getObserversCount() === 0)
+    readCache.getQueryCache().remove(query);
+});
+
+/** A read holds the one connection, so that no commit comes between its statements. */
+const readInTurn = <Answer>(db: Db, signal: AbortSignal, read: (held: Db) => Promise<Answer>) =>
+  db.connection().execute((held) => {
+    if (signal.aborted) throw new Error('The read was cancelled while it waited');
+    return read(held);
+  });
+
 /** Reads nothing without a database or arguments. */
 export const readOptions = <Name extends ReadName>(
   db: Db | undefined,
@@ -20,7 +33,10 @@ export const readOptions = <Name extends ReadName>(
 ) =>
   queryOptions({
     queryKey: [name, args],
-    queryFn: db && args ? () => READS[name].read(db, ...args) : skipToken,
+    queryFn:
+      db && args
+        ? ({ signal }) => readInTurn(db, signal, (held) => READS[name].read(held, ...args))
+        : skipToken,
   });
 
 export function readAgain(changes: Changes) {
@@ -28,9 +44,5 @@ export function readAgain(changes: Changes) {
     !!READS[name as ReadName]?.tables.some((table) => changes.has(table));
   // Invalidating alone would let a first read finish that began before the change.
   void readCache.cancelQueries({ predicate });
-  // A screen that opens later must not start with the old answer.
-  readCache.removeQueries({
-    predicate: (query) => predicate(query) && query.getObserversCount() === 0,
-  });
   void readCache.invalidateQueries({ predicate });
 }

@@ -1,15 +1,20 @@
-/** Surrounds each route, and tells its reads whether it is in sight. */
-import type { ReactNode } from 'react';
+/** Surrounds each route. The one in front is live, and stays so while a form is open over it. */
+import { useIsFocused, useSegments } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { InSight, useRouteInSight } from '@/hooks/inSight';
 import { staysVisible } from '@/lib/stackPresentation';
+import { IsLive } from '@/store/liveScreen';
 
 function RouteFrame({ children }: { children: ReactNode }) {
-  const inSight = useRouteInSight();
+  const focused = useIsFocused();
+  const [front] = useSegments();
+  const [wasLive, setWasLive] = useState(focused);
+  const live = focused || (wasLive && (front === 'sheet' || front === 'log'));
+  if (live !== wasLive) setWasLive(live);
   return (
-    <View style={styles.frame} {...(inSight && staysVisible)}>
-      <InSight value={inSight}>{children}</InSight>
+    <View style={styles.frame} {...(live && front === 'sheet' && staysVisible)}>
+      <IsLive value={live}>{children}</IsLive>
     </View>
   );
 }
