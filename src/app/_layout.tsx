@@ -22,6 +22,17 @@ import { stackPresentation } from '@/lib/stackPresentation';
 import { useAccountStore } from '@/store/account';
 import { readCache } from '@/store/readCache';
 
+// The router would run each of these modules at its first tap, which would wait for that.
+import './label/[id]';
+import './log';
+import './pitch/[id]';
+import './sheet/action';
+import './sheet/label';
+import './sheet/pitch';
+import './sheet/track';
+import './sheet/version';
+import './track/[id]';
+
 void SplashScreen.preventAutoHideAsync();
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, ...Ionicons.font };

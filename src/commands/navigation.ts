@@ -1,5 +1,5 @@
 /** The ways between screens. They `navigate` rather than `push`, so a double tap opens one once. */
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 
 export type LogStart = {
   trackId?: string;
@@ -16,7 +16,5 @@ export const showLabel = (id: string) => router.navigate(`/label/${id}`);
 export const showQuickLog = (start: LogStart = {}) =>
   router.navigate({ pathname: '/log', params: start });
 
-/** A screen opened by its address has nothing behind it, and leads `home`. */
-export const goBackOr = (home: Href) => (router.canGoBack() ? router.back() : router.replace(home));
-
-export const goBack = () => goBackOr('/');
+/** A screen opened by its address has nothing behind it. */
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));

@@ -1,8 +1,7 @@
 /** Leaving a form's route. Every way out asks first while it holds unsaved input. */
-import { useNavigation, usePreventRemove, type Href } from 'expo-router';
+import { router, useNavigation, usePreventRemove, type Href } from 'expo-router';
 import { useState } from 'react';
 
-import { goBackOr } from '@/commands/navigation';
 import { t } from '@/i18n';
 import { askToConfirm } from '@/store/confirm';
 
@@ -24,8 +23,13 @@ export function useFormExit(home: Href, unsaved: boolean) {
     repeat();
   });
 
-  // A slow save can end after its form was closed, and must not close the screen beneath.
-  const close = () => void (navigation.isFocused() && goBackOr(home));
+  function close() {
+    // A slow save can end after its form was closed, and must not close the screen beneath.
+    if (!navigation.isFocused()) return;
+    // `router.back()` would wait in the router's queue, and the form would be drawn once more.
+    if (router.canGoBack()) navigation.dispatchSync({ type: 'GO_BACK' });
+    else router.replace(home);
+  }
 
   function closeSaved() {
     setGuarded(false);
