@@ -1,11 +1,11 @@
-/** The labels that Quick log has been asked about. Its list comes in pages, which may lack them. */
+/** The labels that were tapped in Quick log, kept because its list reads only its first rows. */
 import { useState } from 'react';
 
 import { isTyped, type LabelChoice } from '@/domain/pitchDraft';
 
 import { useLabelChoicesById } from './labels';
 
-/** One that `leads` stands above the list, where it can be seen. */
+/** A label that `leads` is shown above the list, since the list itself may not reach it. */
 type Held = LabelChoice & { leads: boolean };
 
 export function useHeldLabels(startId: string | undefined) {
@@ -17,7 +17,7 @@ export function useHeldLabels(startId: string | undefined) {
       .filter((label) => label.id === id)
       .map((label) => ({ ...label, leads: leads || !!label.mergedInto })) ?? [];
 
-  // A tap shows at once. From its first read on, a label follows what a sync does to it.
+  // The tapped copy is used until the label is read by id, which then follows other devices' edits.
   const labels: Held[] = [
     ...tapped.flatMap((label) =>
       read?.ids.includes(label.id) ? asRead(label.id, label.leads) : label,
