@@ -4,7 +4,9 @@ const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
 const node = {
   displayName: 'node',
   testEnvironment: 'node',
-  testMatch: ['<rootDir>/{server,scripts,src/{api,db,domain,i18n,sync,theme}}/**/*.test.ts'],
+  testMatch: [
+    '<rootDir>/{server,scripts,src/{account,api,db,domain,i18n,sync,theme}}/**/*.test.ts',
+  ],
   moduleNameMapper: alias,
   transform: { '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', isServer: true } }] },
   transformIgnorePatterns: [

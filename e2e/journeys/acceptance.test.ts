@@ -1,4 +1,5 @@
 /** The specification's acceptance checks. Check 11 needs a phone, and is in `phone/reminder`. */
+import { readPitchPage } from '@/db/reads/pitches';
 import { readBackup } from '@/domain/backup';
 
 import { expect, test } from '../support/driver';
@@ -120,7 +121,13 @@ test('acceptance 8: version history kept', async ({ app }) => {
 });
 
 test('acceptance 9: offline logging', async ({ app }) => {
-  const account = await app.start(catalogue);
+  const second = await (await app.start(catalogue)).secondDevice();
+  async function pitchesOnSecond() {
+    await second.sync();
+    const pitches = await readPitchPage(second.db, {}, 10);
+    return pitches.map((pitch) => [pitch.trackTitle, pitch.versionLabel, pitch.labelName]);
+  }
+  expect(await pitchesOnSecond()).toEqual([]);
   await app.setOffline(true);
   await chooseNightDriveFor(app, 'Deep Field');
   await app.tap('Save');
@@ -130,7 +137,8 @@ test('acceptance 9: offline logging', async ({ app }) => {
   await app.see(/2 changes waiting/);
   await app.setOffline(false);
   await app.notSee('Offline — changes will sync');
-  await app.until(async () => (await account.serverRows('submissions')).length, 1);
+  await app.until(pitchesOnSecond, [['Night Drive', 'v2', 'Deep Field']]);
+  await second.shutDown();
 });
 
 test('acceptance 10: export', async ({ app }) => {

@@ -1,5 +1,6 @@
 /** An account on the real server, filled through the real write path of another device. */
 import { openDevice } from '@/db/testing/device';
+import { openPhone } from '@/sync/testing/phone';
 
 import { createSession, newAccount } from '../../server/testing/accounts';
 import { callApi } from '../../server/testing/http';
@@ -30,5 +31,13 @@ export async function seededAccount(serverUrl, seed) {
       .filter((change) => change.table === table)
       .map(({ row }) => row);
 
-  return { ...account, create: false, token, ids: await elsewhere(seed), elsewhere, serverRows };
+  /** Another signed-in device, with its own session, local copy and sync loop. */
+  async function secondDevice() {
+    const device = await openPhone(serverUrl, await createSession(serverUrl, signIn));
+    await device.start();
+    return device;
+  }
+
+  const signIn = { ...account, create: false };
+  return { ...signIn, token, ids: await elsewhere(seed), elsewhere, serverRows, secondDevice };
 }

@@ -15,6 +15,7 @@ const mockPhone = (globalThis.phone = {
       scheduled: [],
       channels: [],
       failingSql: null,
+      statements: [],
       openDatabases: [],
       folders: new Set(),
       locked: false,
@@ -116,6 +117,7 @@ jest.mock('expo-sqlite', () => {
       return {
         prepareAsync: async (source) => ({
           async executeAsync(parameters) {
+            mockPhone.statements.push(source);
             if (mockPhone.failingSql?.test(source)) throw new Error('database or disk is full');
             const rows = await file.getAllAsync(source, parameters);
             return { getAllAsync: async () => rows };
