@@ -85,6 +85,11 @@ test('axe finds no violation on any screen or sheet', async ({ app, page }) => {
   await app.tick('Fourth Wall');
   await check('Follow up 13 Jan');
   await checkSheet('Sent today', 'Yesterday');
+  await app.tick('Low Tide');
+  await app.tick('Deep Field');
+  await check('Replace 2 earlier pitches');
+  await checkSheet('Version of Night Drive', 'Add version');
+  await checkSheet(/^One link for all/, 'Playlist link');
   await app.tap('Close');
   await check('Keep editing');
   await app.tap('Discard');

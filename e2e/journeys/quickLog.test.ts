@@ -208,7 +208,7 @@ test('old pitches take an outcome, stay off Today, and keep the tracks and date 
   await app.setDate('Sent today', 'Sent date', '2026-10-01');
   await app.tap(/^Outcome/);
   await app.choose('Rejected');
-  await app.setDate('Replied today', 'Reply date', '2026-10-20');
+  await app.setDate('Reply date unknown', 'Reply date', '2026-10-20');
   await app.tap('Save and add another');
   await app.see('Rejected v2 · 20 Oct');
   await app.seeControls('checkbox', /./, ['Night Drive · v2'], { checked: true });
@@ -217,7 +217,7 @@ test('old pitches take an outcome, stay off Today, and keep the tracks and date 
   await app.tick('Salt Cellar');
   await app.tap('Outcome: No outcome yet');
   await app.choose('No Response');
-  await app.see('Closed today');
+  await app.see('Closing date unknown');
   await app.tap('Save');
   await app.tap(/^Deep Field/);
   await app.seeInOrder(/^(20 Oct|1 Oct)/, ['20 Oct · after 19 days', '1 Oct']);

@@ -142,6 +142,7 @@ test('Interested offers a follow-up date and a new version, and the old pitch ke
   await app.tap('Add version');
   await app.tap('Save');
   await app.seeControls('radio', /^v/, ['v3'], { checked: true });
+  await app.tap(/^Replace the/, { role: 'switch' });
   await app.tap('Save');
   await app.see('Also sent to Deep Field');
   await app.see('Night Drive · v1');

@@ -5,6 +5,8 @@ export type LogStart = {
   trackId?: string;
   versionId?: string;
   labelId?: string;
+  /** Starts with the switch on that closes the earlier pitch. */
+  replaces?: 'yes';
   /** A link or share text, as if it were pasted. */
   text?: string;
 };

@@ -2,6 +2,7 @@
 import type { Day } from './days';
 import { phrase, refuseIf } from './phrase';
 import { followUpProblem, replyDateProblem, sentDateProblem } from './pitchDates';
+import { isOpen, type Pitch } from './pitchState';
 import { joinPlans, type NewEvent, type Plan } from './plan';
 import type { Method, ResponseStatus, Version } from './rows';
 
@@ -18,14 +19,20 @@ export interface Sending {
   note: string | null;
   /** The one link that all of it went out with. */
   playlistUrl?: string | null;
-  /** How an old pitch ended, when it is entered afterwards. */
-  outcome: { status: ResponseStatus; respondedAt: Day } | null;
+  /** How an old pitch ended, when it is entered afterwards. The day may be unknown. */
+  outcome: { status: ResponseStatus; respondedAt: Day | null } | null;
 }
 
 export const pitchCountProblem = (count: number) =>
   count > MAX_PITCHES_AT_ONCE
     ? phrase('Log at most {{max}} pitches at once.', { max: MAX_PITCHES_AT_ONCE })
     : null;
+
+/** Of the ticked tracks' pitches, those that new ones can replace: open, and not sent later. */
+export const replaceableAmong = (pitches: Pitch[], labelIds: string[], sentDate: Day) =>
+  pitches.filter(
+    (pitch) => labelIds.includes(pitch.labelId) && isOpen(pitch) && pitch.sentDate <= sentDate,
+  );
 
 function planOne(id: string, version: Version, to: Recipient, sending: Sending): Plan {
   const { sentDate, note, playlistUrl = null, outcome } = sending;

@@ -41,8 +41,11 @@ export interface PitchDraft {
   /** Null for today, so that a form left open overnight moves on. */
   sentDate: Day | null;
   outcome: ResponseStatus | null;
+  /** Null while it is unknown. */
   respondedAt: Day | null;
   note: string;
+  /** Whether the same tracks' open pitches at these labels close as replaced. */
+  replaces: boolean;
 }
 
 export const EMPTY_DRAFT: PitchDraft = {
@@ -53,6 +56,7 @@ export const EMPTY_DRAFT: PitchDraft = {
   outcome: null,
   respondedAt: null,
   note: '',
+  replaces: false,
 };
 
 export function toggled<V>(ticked: Record<string, V>, id: string, value: V): Record<string, V> {
@@ -96,7 +100,7 @@ export const termsFor = (
 /** Only a pitch sent in the past can already have an outcome. */
 export function outcomeOf(draft: PitchDraft, today: Day): Sending['outcome'] {
   if (!draft.outcome || (draft.sentDate ?? today) >= today) return null;
-  return { status: draft.outcome, respondedAt: draft.respondedAt ?? today };
+  return { status: draft.outcome, respondedAt: draft.respondedAt };
 }
 
 /** What "Save and add another" leaves in the form. */

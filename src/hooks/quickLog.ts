@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { LogStart } from '@/commands/navigation';
 import type { PitchesToLog } from '@/db/actions/logPitches';
 import { noteInput } from '@/domain/forms';
-import { pitchCountProblem } from '@/domain/newPitches';
+import { pitchCountProblem, replaceableAmong } from '@/domain/newPitches';
 import { followUpProblem, replyDateProblem, sentDateProblem } from '@/domain/pitchDates';
 import {
   EMPTY_DRAFT,
@@ -26,10 +26,11 @@ import { useTrackPicks } from './trackPicks';
 
 export type QuickLog = ReturnType<typeof useQuickLog>;
 
-const startingDraft = ({ trackId, versionId, labelId }: LogStart): PitchDraft => ({
+const startingDraft = ({ trackId, versionId, labelId, replaces }: LogStart): PitchDraft => ({
   ...EMPTY_DRAFT,
   tracks: trackId ? { [trackId]: versionId ?? null } : {},
   labels: labelId ? { [labelId]: {} } : {},
+  replaces: replaces === 'yes',
 });
 
 export function useQuickLog(start: LogStart) {
@@ -55,6 +56,12 @@ export function useQuickLog(start: LogStart) {
     return set ? recipientOf(label, set) : [];
   });
 
+  const earlier = replaceableAmong(
+    picks.flatMap(({ pitches }) => pitches),
+    recipients.map(({ labelId }) => labelId),
+    sentDate,
+  );
+
   const count = picks.length * recipients.length;
   const broken =
     pitchCountProblem(count) ??
@@ -72,7 +79,9 @@ export function useQuickLog(start: LogStart) {
   function toLogWith(typed: LabelChoice | null): PitchesToLog | null {
     if (!ready) return null;
     const all = typed ? [...recipients, recipientOf(typed, {})] : recipients;
-    return { versionIds, labels: all, sentDate, outcome, playlistUrl, note: note.data ?? null };
+    const replacedIds = draft.replaces ? earlier.map(({ id }) => id) : [];
+    const sending = { sentDate, outcome, playlistUrl, note: note.data ?? null };
+    return { versionIds, labels: all, replacedIds, ...sending };
   }
 
   const change = (part: Partial<PitchDraft>) => setDraft((now) => ({ ...now, ...part }));
@@ -92,6 +101,7 @@ export function useQuickLog(start: LogStart) {
     leading: labels.filter(({ leads }) => leads),
     tracks,
     recipients,
+    earlier,
     sentDate,
     outcome,
     count,

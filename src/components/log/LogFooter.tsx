@@ -16,6 +16,8 @@ import { STATUS_NAMES } from '@/i18n/terms';
 import { useToday } from '@/store/today';
 import { space } from '@/theme/tokens';
 
+import { ReplaceSwitch } from './ReplaceSwitch';
+
 const OUTCOMES = [
   { value: null, label: t('No outcome yet') },
   ...RESPONSES.map((value) => ({ value, label: STATUS_NAMES[value] })),
@@ -36,6 +38,11 @@ export function LogFooter({ log, failure, onSave, onSaveAndAdd }: Props) {
   const [noting, setNoting] = useState(false);
   return (
     <>
+      <ReplaceSwitch
+        earlier={log.earlier}
+        value={draft.replaces}
+        onChange={(replaces) => change({ replaces })}
+      />
       <ChipWrap>
         <SentDateField value={sentDate} onChange={(day) => change({ sentDate: day })} />
         {sentDate < today && (
@@ -52,6 +59,7 @@ export function LogFooter({ log, failure, onSave, onSaveAndAdd }: Props) {
             silent={outcome.status === 'no_response'}
             value={outcome.respondedAt}
             onChange={(respondedAt) => change({ respondedAt })}
+            onClear={() => change({ respondedAt: null })}
           />
         )}
         {!noting && (

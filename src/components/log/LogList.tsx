@@ -64,7 +64,11 @@ export function LogList({ log, labels, labelBox, text, onLinkUnused }: Props) {
           text={text}
           onLinkUnused={onLinkUnused}
         />
-        <TrackWarnings picks={tracks.picks} playlistUrl={tracks.playlistUrl} />
+        <TrackWarnings
+          picks={tracks.picks}
+          playlistUrl={tracks.playlistUrl}
+          labelIds={log.recipients.map(({ labelId }) => labelId)}
+        />
       </View>
       <View style={styles.finder}>
         <View style={[styles.box, large && styles.wide]}>

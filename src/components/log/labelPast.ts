@@ -1,10 +1,10 @@
 /** The one line under a label's name: what it has had of the ticked tracks. */
-import type { Day } from '@/domain/days';
-import type { Pitch } from '@/domain/pitchState';
+import { laterDay, type Day } from '@/domain/days';
+import { closeReasonOf, type Pitch } from '@/domain/pitchState';
 import { shortened } from '@/domain/text';
 import type { TrackPick } from '@/hooks/trackPicks';
 import { dotted, t } from '@/i18n';
-import { dayAlone } from '@/i18n/dates';
+import { dayAlone, dayInSentence } from '@/i18n/dates';
 import { duplicateWarning } from '@/i18n/duplicates';
 import { STATUS_NAMES } from '@/i18n/terms';
 
@@ -15,21 +15,29 @@ export const pitchesTo = (labelId: string, picks: TrackPick[]) =>
     return sent.find(({ versionId }) => versionId === version?.id) ?? sent[0] ?? [];
   });
 
+const statusOf = (pitch: Pitch) => STATUS_NAMES[closeReasonOf(pitch) ?? pitch.status];
 const titleOf = ({ trackTitle }: Pitch) => shortened(trackTitle, 20);
 const versionOf = ({ versionLabel }: Pitch) => shortened(versionLabel, 20);
-const lastDayOf = (pitches: Pitch[]) =>
-  pitches.map(({ respondedAt, sentDate }) => respondedAt ?? sentDate).sort()[pitches.length - 1]!;
+
+/** Beside a response, a bare day would read as the reply's, so a sent date says what it is. */
+function lastDayOf(pitches: Pitch[], today: Day) {
+  const day = pitches.map(({ respondedAt, sentDate }) => respondedAt ?? sentDate).reduce(laterDay);
+  const isUndated = pitches.some(({ status, respondedAt }) => status !== 'pending' && !respondedAt);
+  return isUndated && pitches.some(({ sentDate }) => sentDate === day)
+    ? t('sent {{day}}', { day: dayInSentence(day, today) })
+    : dayAlone(day, today);
+}
 
 export function pastLine(sent: Pitch[], picks: TrackPick[], today: Day): string {
   const [first] = sent;
   if (!first) return picks.length > 0 ? t('Not sent') : '';
-  const day = dayAlone(lastDayOf(sent), today);
-  const status = STATUS_NAMES[first.status];
+  const day = lastDayOf(sent, today);
+  const status = statusOf(first);
   if (sent.length === 1) {
     const track = picks.length > 1 ? `${titleOf(first)}: ` : '';
     return dotted(`${track}${status} ${versionOf(first)}`, day);
   }
-  const alike = sent.every((pitch) => STATUS_NAMES[pitch.status] === status);
+  const alike = sent.every((pitch) => statusOf(pitch) === status);
   return dotted(t('Got {{count}} of these', { count: sent.length }), alike && status, day);
 }
 

@@ -13,7 +13,7 @@ export function NewVersionChip({ pitch: { trackId, labelId, versionId } }: { pit
   const versions = useVersions(trackId) ?? [];
   const others = versions.filter(({ id }) => id !== versionId);
   const [picking, setPicking] = useState(false);
-  const log = (id: string) => showQuickLog({ trackId, labelId, versionId: id });
+  const log = (id: string) => showQuickLog({ trackId, labelId, versionId: id, replaces: 'yes' });
   const add = () => showVersionForm({ trackId }, log);
   return (
     <>

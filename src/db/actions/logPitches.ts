@@ -1,9 +1,11 @@
-/** Saves Quick log: the pitches, and the labels that were typed for them. */
+/** Saves Quick log: the pitches, the labels that were typed for them, and those that they replace. */
 import { planNewLabel, reviveLabel } from '@/domain/labels';
 import { planNewPitches, type Recipient, type Sending } from '@/domain/newPitches';
 import { editRow, joinPlans, type Plan } from '@/domain/plan';
 
 import type { Action } from '../localCopy';
+import { inTurn } from './compose';
+import { closePitch } from './pitches';
 import { readLabelsNamed } from '../reads/labels';
 import { loadRows } from '../storedRows';
 
@@ -11,9 +13,10 @@ export interface PitchesToLog extends Sending {
   versionIds: string[];
   /** A label that is not stored is created from its name. */
   labels: (Recipient & { name: string })[];
+  replacedIds?: string[];
 }
 
-export const logPitches =
+const addPitches =
   ({ versionIds, labels, ...sending }: PitchesToLog): Action =>
   async ({ db, today, newId }) => {
     const versions = await loadRows(db, 'versions', versionIds);
@@ -46,3 +49,7 @@ export const logPitches =
       planNewPitches(versions, [...recipients.values()], sending, today, newId),
     ]);
   };
+
+/** The closings come first, so that the history reads them as part of the sending that follows. */
+export const logPitches = ({ replacedIds = [], ...pitches }: PitchesToLog) =>
+  inTurn([...replacedIds.map((id) => closePitch(id, 'replaced')), addPitches(pitches)]);
