@@ -2,7 +2,7 @@
 import { dayOf, daysBetween, type Day } from './days';
 import { closeReasonIn, FOLLOWED_UP, oldestFirst, SAID, statusIn } from './eventKinds';
 import type { Pitch } from './pitchState';
-import type { CloseReason, Method, ResponseStatus, SubmissionEvent } from './rows';
+import type { CloseReason, Method, ResponseStatus, Status, SubmissionEvent } from './rows';
 import { fieldTime } from './stamps';
 
 type Change = { from: string | null; to: string | null };
@@ -15,7 +15,7 @@ type Entry =
       replaces?: { pitchId: string; versionLabel: string }[];
     }
   | { kind: 'response'; status: ResponseStatus; repeated: boolean; daysTaken: number | null }
-  | { kind: 'closed'; reason: CloseReason }
+  | { kind: 'closed'; reason: CloseReason; status: Status }
   | { kind: 'reopened' | 'said' }
   | ({ kind: 'postponed' | 'followedUp' | 'resent' | 'redated' | 'exclusive' } & Change)
   | ({ kind: 'edited'; field: string | null } & Change);
@@ -62,7 +62,7 @@ function correctedDays(pitch: Pitch, events: SubmissionEvent[]) {
 
 function statusEntry(event: SubmissionEvent, day: Day | null, { sentDate }: Pitch): Entry {
   const [status, reason] = [statusIn(event), closeReasonIn(event)];
-  if (reason) return { kind: 'closed', reason };
+  if (reason) return { kind: 'closed', reason, status };
   if (status === 'pending') return { kind: 'reopened' };
   const daysTaken = day !== null && day >= sentDate ? daysBetween(sentDate, day) : null;
   return { kind: 'response', status, repeated: event.fromValue === status, daysTaken };

@@ -81,7 +81,9 @@ export async function startSync(options: SyncOptions): Promise<SyncLoop> {
       missedWatches = 0;
       await recheckAfterUpgrade(copy);
     }
-    await pushOutbox(line, (count) => report({ waiting: Math.max(0, status.waiting - count) }));
+    await pushOutbox(line, (count) =>
+      reportProgress({ waiting: Math.max(0, status.waiting - count) }),
+    );
     if (watch.isWaiting()) return;
     await pullChanges(line, {
       first: watch.take(),

@@ -6,14 +6,10 @@ export function standingTold(newestFirst, pitchId) {
     .filter((step) => step.pitchId === pitchId)
     .reverse();
   let told = { status: 'pending', closeReason: null };
-  const close = (closeReason) => ({
-    status: told.status === 'pending' ? 'no_response' : told.status,
-    closeReason,
-  });
   for (const step of own) {
     if (step.kind === 'response') told = { status: step.status, closeReason: null };
     if (step.kind === 'reopened') told = { status: 'pending', closeReason: null };
-    if (step.kind === 'closed') told = close(step.reason);
+    if (step.kind === 'closed') told = { status: step.status, closeReason: step.reason };
   }
   return told;
 }
