@@ -4,40 +4,42 @@
  */
 import { sql, type Kysely } from 'kysely';
 
+import { FIELDS, valueOf, type FieldFacts } from '@/domain/fields';
 import { linkKey } from '@/domain/links/services';
-import type { RowOf, TableName } from '@/domain/rows';
+import { TABLES, type RowOf, type TableName } from '@/domain/rows';
 import { nameTerms, noteTerms } from '@/domain/search';
 import { nameKey, searchable } from '@/domain/text';
 
 type Derive<T extends TableName> = Record<string, (row: RowOf<T>) => string | null>;
 
-const ofNote = (note: string | null) => (note ? noteTerms(note) : null);
+const TERMS = { name: nameTerms, note: noteTerms };
 
-export const DERIVED: { [T in TableName]: Derive<T> } = {
-  profile: {},
-  tracks: {
-    sortName: ({ title }) => searchable(title),
-    searchText: ({ title }) => nameTerms(title),
-    detailText: ({ genre, notes }) =>
-      [genre && nameTerms(genre), ofNote(notes)].filter(Boolean).join(' ') || null,
-  },
-  versions: {
-    searchText: ({ label }) => nameTerms(label),
-    detailText: ({ notes }) => ofNote(notes),
-    linkKey: ({ demoUrl }) => demoUrl && linkKey(demoUrl),
-  },
-  labels: {
-    sortName: ({ name }) => searchable(name),
-    nameKey: ({ name }) => nameKey(name),
-    searchText: ({ name }) => nameTerms(name),
-    detailText: ({ contactNote }) => ofNote(contactNote),
-  },
-  submissions: {
-    searchText: ({ note }) => ofNote(note),
-    linkKey: ({ playlistUrl }) => playlistUrl && linkKey(playlistUrl),
-  },
-  events: { searchText: ({ note }) => ofNote(note) },
+const termsOf = (fields: FieldFacts[]) => (row: object) => {
+  const terms = fields.flatMap(({ name, searchedAs = 'note' }) => {
+    const text = valueOf(row, name);
+    return text ? TERMS[searchedAs](String(text)) : [];
+  });
+  return terms.length > 0 ? terms.join(' ') : null;
 };
+
+function searchColumns(table: TableName) {
+  const [first, ...rest] = FIELDS[table].filter(({ searchedAs }) => searchedAs);
+  return {
+    ...(first && { searchText: termsOf([first]) }),
+    ...(rest.length > 0 && { detailText: termsOf(rest) }),
+  };
+}
+
+const KEYS: { [T in TableName]?: Derive<T> } = {
+  tracks: { sortName: ({ title }) => searchable(title) },
+  versions: { linkKey: ({ demoUrl }) => demoUrl && linkKey(demoUrl) },
+  labels: { sortName: ({ name }) => searchable(name), nameKey: ({ name }) => nameKey(name) },
+  submissions: { linkKey: ({ playlistUrl }) => playlistUrl && linkKey(playlistUrl) },
+};
+
+export const DERIVED = Object.fromEntries(
+  TABLES.map((table) => [table, { ...searchColumns(table), ...KEYS[table] }]),
+) as { [T in TableName]: Derive<T> };
 
 const ROWS_PER_STEP = 2000;
 

@@ -6,6 +6,8 @@ export interface FieldTraits {
   newer?: boolean;
   /** A user types it, so a text that loses a merge is kept. */
   typed?: boolean;
+  /** Search looks in it. A table's first such field is its `searchText`, and the rest its `detailText`. */
+  searchedAs?: 'name' | 'note';
   /** It only makes sense with this other field, and shares its stamp. */
   movesWith?: string;
   /** It holds the id of the row's parent in this table. */

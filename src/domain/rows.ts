@@ -41,6 +41,10 @@ const optional = <T extends z.ZodType>(schema: T) => schema.nullable().default(n
 const followUpDays = z.int().min(1).max(90);
 
 const typed = <T extends z.ZodType>(schema: T) => withTraits(schema, { typed: true });
+const searchedAs = <T extends z.ZodType>(kind: 'name' | 'note', schema: T) =>
+  withTraits(schema, { searchedAs: kind });
+const typedName = <T extends z.ZodType>(schema: T) => searchedAs('name', typed(schema));
+const typedNote = searchedAs('note', typed(optional(noteSchema)));
 const parentIn = (table: string) => withTraits(idSchema, { parentIn: table });
 const movesWith = <T extends z.ZodType>(field: string, schema: T) =>
   withTraits(schema, { movesWith: field });
@@ -78,11 +82,11 @@ export const rowSchemas = {
   }),
   tracks: z.object({
     ...bookkeeping,
-    title: typed(text(120)),
-    genre: typed(optional(z.string().max(60))),
+    title: typedName(text(120)),
+    genre: typedName(optional(z.string().max(60))),
     bpm: optional(z.int().min(40).max(250)),
     musicalKey: typed(optional(z.string().max(10))),
-    notes: typed(optional(noteSchema)),
+    notes: typedNote,
     currentVersionId: optional(idSchema),
     archived: z.boolean(),
     textEdits,
@@ -90,16 +94,16 @@ export const rowSchemas = {
   versions: z.object({
     ...bookkeeping,
     trackId: parentIn('tracks'),
-    label: typed(text(60)),
+    label: typedName(text(60)),
     demoUrl: typed(optional(webLinkSchema)),
-    notes: typed(optional(noteSchema)),
+    notes: typedNote,
     textEdits,
   }),
   labels: z.object({
     ...bookkeeping,
-    name: typed(text(120)),
+    name: typedName(text(120)),
     preferredMethod: optional(z.enum(METHODS)),
-    contactNote: typed(optional(noteSchema)),
+    contactNote: typedNote,
     submissionUrl: typed(optional(webLinkSchema)),
     followUpDays: optional(followUpDays),
     favorite: z.boolean(),
@@ -117,7 +121,7 @@ export const rowSchemas = {
     status: z.enum(STATUSES),
     respondedAt: movesWith('status', optional(daySchema)),
     postponeCount: z.int().min(0),
-    note: typed(optional(noteSchema)),
+    note: typedNote,
     sentUrl: movesWith('versionId', optional(webLinkSchema)),
     playlistUrl: typed(newer(webLinkSchema)),
     closeReason: movesWith('status', newer(z.enum(CLOSE_REASONS))),
@@ -131,7 +135,7 @@ export const rowSchemas = {
     fromValue: optional(noteSchema),
     toValue: optional(noteSchema),
     at: timestampSchema,
-    note: optional(noteSchema),
+    note: searchedAs('note', optional(noteSchema)),
     onDate: optional(daySchema),
     field: optional(z.string().max(40)),
   }),
