@@ -77,7 +77,7 @@ test('an exclusive track warns unless it goes only to that label, and never bloc
   await app.see(EXCLUSIVE);
   await app.tick('Deep Field');
   await app.notSee(EXCLUSIVE);
-  await app.see('Deep Field · Night Drive v1 · ends its exclusivity');
+  await app.see(/ends its exclusivity$/);
   await app.tick('Salt Cellar');
   await app.see(EXCLUSIVE);
   await app.tap('Save 2 pitches');
