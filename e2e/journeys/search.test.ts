@@ -22,9 +22,7 @@ test('each tab finds loosely typed names, and shows the note that matched', asyn
   await app.fill('Search pitches', 'drop');
   await app.seeInOrder(LABELS, ['Deep Field']);
   await app.see('drop');
-  await app.seeControls('button', /^Deep Field/, [
-    'Deep Field · Night Drive · v1 · 18 Dec · Email · We all love the second drop',
-  ]);
+  await app.see('“…second drop”');
 
   await app.tab('Tracks');
   await app.see('Accepted · 3 pitches');

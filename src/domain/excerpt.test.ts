@@ -1,4 +1,4 @@
-import { excerptOf, piecesOfName } from './excerpt';
+import { piecesOf } from './excerpt';
 import { matchIn, searchWords } from './search';
 
 const drawn = (pieces) => pieces.map(({ text, found }) => (found ? `[${text}]` : text)).join('');
@@ -23,11 +23,13 @@ test.each([
   ],
   ['A great idea', 'tide', 'A great idea'],
 ])('%j searched for %j reads %j', (note, search, line) => {
-  expect(drawn(excerptOf(note, searchWords(search)))).toBe(line);
+  expect(drawn(piecesOf({ text: note, words: searchWords(search) }))).toBe(line);
 });
 
 test('a name is marked across its spaces', () => {
-  expect(drawn(piecesOfName('v2 Club mix', ['clubmix']))).toBe('v2 [Club mix]');
+  expect(drawn(piecesOf({ name: 'v2 Club mix', text: 'Louder', words: ['clubmix'] }))).toBe(
+    'v2 [Club mix]: Louder',
+  );
 });
 
 test.each([
@@ -40,4 +42,10 @@ test.each([
 ])('a row for Night Drive that is found by %j shows %j', (search, shown) => {
   const notes = ['Good night', null, 'Send an edit', 'A shorter edit'].map((text) => ({ text }));
   expect(matchIn(notes, ['Night Drive'], search)?.text).toBe(shown);
+});
+
+test('a long reply is quoted from its start, and cut', () => {
+  expect(drawn(piecesOf({ text: `Yes${'!'.repeat(1997)}`, isQuote: true }))).toMatch(
+    /^“Yes!{157}…”$/,
+  );
 });

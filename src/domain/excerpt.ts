@@ -1,8 +1,8 @@
 /** A note cut down for one line of a list, so that the words which a search found are in sight. */
-import { noteTerms } from './search';
+import { noteTerms, type FoundNote } from './search';
 import { cleanLine, searchable, squeezed } from './text';
 
-interface Piece {
+export interface Piece {
   text: string;
   found: boolean;
 }
@@ -10,6 +10,10 @@ interface Piece {
 /** In characters. A narrow row has room for about twenty. */
 const LEAD = 10;
 const GAP = 24;
+/** More than the widest row shows. */
+const TAIL = 160;
+
+const plain = (text: string): Piece => ({ text, found: false });
 
 /** Each character of a word or a name, and whether it is part of something that was searched for. */
 function charactersOf(word: string, words: string[]): Piece[] {
@@ -50,24 +54,42 @@ function leadIn(text: string): string {
     .replace(/^\S* /, '')}`;
 }
 
-/** A name is never cut, and is found under any spacing. */
-export const piecesOfName = (name: string, words: string[]) => joined(charactersOf(name, words));
+function leadOut(text: string): string {
+  const characters = [...text];
+  return characters.length > TAIL ? `${characters.slice(0, TAIL).join('')}…` : text;
+}
 
-export function excerptOf(note: string, words: string[]): Piece[] {
+function excerptOf(note: string, words: string[]): Piece[] {
   const line = cleanLine(note);
-  if (words.length === 0) return [{ text: line, found: false }];
+  if (words.length === 0) return [plain(leadOut(line))];
   const pieces = joined(
     line.split(/( )/).flatMap((text) => {
       const terms = noteTerms(text);
       const inside = words.filter((word) => terms.includes(word));
-      return inside.length > 0 ? charactersOf(text, inside) : { text, found: false };
+      return inside.length > 0 ? charactersOf(text, inside) : plain(text);
     }),
   );
   return pieces.map((piece, index) => {
     const { text, found } = piece;
-    if (found || index === pieces.length - 1) return piece;
-    if (index === 0) return { text: leadIn(text), found };
+    if (found) return piece;
+    if (index === pieces.length - 1) return plain(leadOut(text));
+    if (index === 0) return plain(leadIn(text));
     const restOfWord = /^\S{0,10}/u.exec(text)?.[0];
-    return text.length > GAP ? { text: `${restOfWord} ${leadIn(text)}`, found } : piece;
+    return text.length > GAP ? plain(`${restOfWord} ${leadIn(text)}`) : piece;
   });
+}
+
+/** A note's line. The name before it is never cut, and is found under any spacing. */
+export function piecesOf({
+  name = '',
+  text,
+  isQuote,
+  words = [],
+}: FoundNote & { words?: string[] }) {
+  const excerpt = excerptOf(text ?? '', words);
+  return [
+    ...joined(charactersOf(name, words)),
+    ...(name && text ? [plain(': ')] : []),
+    ...(isQuote ? [plain('“'), ...excerpt, plain('”')] : excerpt),
+  ];
 }

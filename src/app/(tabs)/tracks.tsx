@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { showTrack } from '@/commands/navigation';
 import { showTrackForm } from '@/commands/sheets';
-import { TrackRow } from '@/components/tracks/TrackRow';
+import { CatalogueRow } from '@/components/tracks/CatalogueRow';
 import { PillButton } from '@/components/ui/buttons';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { TabTitle } from '@/components/ui/headers';
@@ -66,7 +66,7 @@ export default function TracksRoute() {
                 action: add,
               }
         }
-        renderItem={({ item }) => <TrackRow track={item} search={readFor.search} />}
+        renderItem={({ item }) => <CatalogueRow track={item} search={readFor.search} />}
       />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { LabelCircle } from '@/components/ui/Artwork';
 import { NoteLine } from '@/components/ui/NoteLine';
 import { Row } from '@/components/ui/Row';
 import type { ListedLabel } from '@/db/reads/labels';
+import { piecesOf } from '@/domain/excerpt';
 import { matchIn } from '@/domain/search';
 import { dotted } from '@/i18n';
 import { METHOD_NAMES, pitchCount } from '@/i18n/terms';
@@ -24,7 +25,7 @@ export function LabelRow({ label, search }: { label: ListedLabel; search: string
       )}
       onPress={() => showLabel(id)}
     >
-      {match && <NoteLine note={match} />}
+      {match && <NoteLine pieces={piecesOf(match)} />}
     </Row>
   );
 }

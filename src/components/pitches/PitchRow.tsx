@@ -8,6 +8,7 @@ import { useLargeText } from '@/components/ui/largeText';
 import { NoteLine } from '@/components/ui/NoteLine';
 import { Row } from '@/components/ui/Row';
 import { Words } from '@/components/ui/Words';
+import { piecesOf } from '@/domain/excerpt';
 import { hasOldLink, isOverdue, type Pitch } from '@/domain/pitchState';
 import { matchIn, type FoundNote } from '@/domain/search';
 import { shortened } from '@/domain/text';
@@ -35,12 +36,10 @@ export const PitchArtwork = ({ pitch, size }: { pitch: Pitch; size?: number }) =
 );
 
 /** What stands beside a row's words: the margins, the artwork and the widest pill. */
-const BESIDE_WORDS = 206;
-const LETTER_WIDTH = 5.9;
+const BESIDE_WORDS = 214;
+const LETTER_WIDTH = 6.2;
 /** A title is not cut below this, even if it must wrap. */
 const SHORTEST_TITLE = 14;
-/** Less than twice one line, since a line breaks between words. */
-const TWO_LINES = 1.5;
 
 /** About how many letters fit on a line. Under large text the row stacks, and lines are free. */
 function useLettersPerLine() {
@@ -60,6 +59,7 @@ export function PitchRow({ pitch, search = '', title, subtitle, leading }: Props
   const overdue = isOverdue(pitch, useDefaultDays(), today);
   const warnings = dotted(overdue && t('overdue'), hasOldLink(pitch) && t('old link'));
   const day = dayAlone(pitch.sentDate, today);
+  const method = METHOD_NAMES[pitch.method];
   const match = matchIn(
     [...found, { text: pitch.note }],
     [trackTitle, versionLabel, labelName],
@@ -67,27 +67,24 @@ export function PitchRow({ pitch, search = '', title, subtitle, leading }: Props
   );
   const note = match ?? (lastSaid ? { text: lastSaid, isQuote: true } : null);
 
-  // A row has three lines. Where a note or a warning takes the last, the day gives way.
-  const room = Math.floor(useLettersPerLine() * (note || warnings ? 1 : TWO_LINES));
+  // A row has three lines, so the method and then the day give way.
+  const room = useLettersPerLine();
   const what = subtitle ?? trackWithin(room, pitch);
-  const showsDay = dotted(what, day).length <= room;
-  const warned = !!warnings && !match && (
-    <Words kind="caption" tone="warning">
-      {warnings}
-    </Words>
-  );
+  const second = dotted(what, day).length <= room ? day : '';
+  const dayBelow = !second && day;
+  const methodFits = dotted(dayBelow, method, warnings).length <= room;
+  const third = note ? '' : dotted(dayBelow, methodFits && method);
+  const warned = match ? '' : warnings;
+  const pieces = note ? piecesOf(note) : [];
 
-  const name = dotted(
-    title || labelName,
-    subtitle ?? trackAndVersion(trackTitle, versionLabel),
-    day,
-    METHOD_NAMES[pitch.method],
-    warnings,
-    note?.text && shortened(note.text, 200),
-  );
+  // A control's name starts with its words as they are seen. What gave way follows.
+  const said = pieces.map(({ text }) => text).join('');
+  const seen = dotted(title || labelName, what, second, third, warned, said);
+  const whole = subtitle ?? trackAndVersion(trackTitle, versionLabel);
+  const unseen = [whole, day, method, warnings].filter((part) => !seen.includes(part));
   return (
     <Row
-      aria-label={name}
+      aria-label={dotted(seen, ...unseen)}
       leading={leading ?? <PitchArtwork pitch={pitch} />}
       title={title ?? labelName}
       onPress={() => showPitch(pitch.id)}
@@ -95,16 +92,19 @@ export function PitchRow({ pitch, search = '', title, subtitle, leading }: Props
     >
       <Words kind="caption">
         <Words kind="caption">{what}</Words>
-        {showsDay && `${what && ' · '}${day.replaceAll(' ', '\u00A0')}`}
+        {what && second && ' · '}
+        {second}
       </Words>
-      {note ? (
-        <NoteLine note={note}>
+      <NoteLine pieces={pieces}>
+        <Words kind="caption" tone="textFaint">
+          {third}
+          {third && warned && ' · '}
+        </Words>
+        <Words kind="caption" tone="warning">
           {warned}
-          {warned && ' · '}
-        </NoteLine>
-      ) : (
-        warned
-      )}
+        </Words>
+        {warned && said && ' · '}
+      </NoteLine>
     </Row>
   );
 }

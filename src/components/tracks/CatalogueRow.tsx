@@ -5,11 +5,12 @@ import { NoteLine } from '@/components/ui/NoteLine';
 import { Row } from '@/components/ui/Row';
 import { Words } from '@/components/ui/Words';
 import type { ListedTrack } from '@/db/reads/tracks';
+import { piecesOf } from '@/domain/excerpt';
 import { matchIn } from '@/domain/search';
 import { dotted, t } from '@/i18n';
 import { pitchCount, STATUS_NAMES, trackAndVersion } from '@/i18n/terms';
 
-export function TrackRow({ track, search = '' }: { track: ListedTrack; search?: string }) {
+export function CatalogueRow({ track, search = '' }: { track: ListedTrack; search?: string }) {
   const { id, title, genre, versionLabel } = track;
   const match = matchIn(
     [{ text: track.notes }, ...track.found],
@@ -33,7 +34,7 @@ export function TrackRow({ track, search = '' }: { track: ListedTrack; search?: 
         )}
         {dotted(genre, versionLabel ? pitchCount(track.pitchCount) : t('No version'))}
       </Words>
-      {match && <NoteLine note={match} />}
+      {match && <NoteLine pieces={piecesOf(match)} />}
     </Row>
   );
 }
