@@ -1,4 +1,4 @@
-/** Lists are read in pages, and scrolling reaches the end of each. */
+/** Lists read more rows as they are scrolled, which reaches the end of each. */
 import { expect, test } from '../support/driver';
 
 test('Tracks, Labels, Pitches and Quick log scroll to their last row', async ({ app, page }) => {
