@@ -2,7 +2,7 @@
 import { test } from '../support/driver';
 import { catalogue, onePitch, respond } from '../support/seeds';
 
-const STEPS = /^(Sent v\d|Interested in|Accepted v|Exclusivity given|Noted|Withdrawn$|Still)/;
+const STEPS = /^(Sent v\d|Interested in|Accepted v|Exclusivity given|Noted|Withdrawn$)/;
 
 test('v1, a shorter edit, v2, three weeks alone, accepted, and the others told', async ({
   app,

@@ -18,13 +18,13 @@ test('the native bar offers Undo above the tabs, and never lies over a sheet', a
     await app.tap('Mark response');
     await app.tap('Rejected');
     await app.until(() => phone.snackbar?.text, 'Deep Field: Rejected');
-    await app.notSee('Deep Field');
+    await app.notSee('Night Drive · v1');
   }
   await rejectFirst();
   expect(phone.snackbar.marginBottom).toBeGreaterThan(60);
   await app.notSee('Undo');
   await act(() => phone.snackbar.action.onPress());
-  await app.see('Deep Field');
+  await app.see('Night Drive · v1');
 
   await rejectFirst();
   await app.tap('Mark response');

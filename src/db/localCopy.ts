@@ -90,6 +90,7 @@ export const undo =
   async (context) => {
     await context.run(async ({ db }) => undoPlan(receipt, await loadLookup(db, receipt)));
     // What the action had covered may be another device's work.
-    await repairCopy(context);
+    const pitchIds = receipt.flatMap(({ table, id }) => (table === 'submissions' ? id : []));
+    await repairCopy(context, pitchIds);
     return NO_CHANGE;
   };

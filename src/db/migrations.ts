@@ -134,7 +134,8 @@ const migrations: Record<string, Migration> = {
     alter table submissions add column exclusiveUntil text;
     drop index eventsThatCover;
     create index eventsInDoubt on events (submissionId)
-      where (deleted and type <> 'created') or field in ('respondedAt', 'replyDay')
+      where (deleted and type <> 'created') 
+        or field in ('respondedAt', 'replyDay', 'withdrawn', 'replaced')
         or (toValue = 'no_response' and (note glob 'Withdrawn, *' or note glob 'Retirado, *'))`),
 
   // The counts of Pitches tell withdrawn ones apart without leaving the index.

@@ -5,7 +5,7 @@
 import { sql, type SqlBool } from 'kysely';
 
 import { repair } from '@/domain/edits';
-import { agreeWithHistory } from '@/domain/historyRepair';
+import { repairHistory } from '@/domain/historyRepair';
 import type { AnyRow, SubmissionEvent, TableName, TableRow } from '@/domain/rows';
 import { fieldTime } from '@/domain/stamps';
 
@@ -20,18 +20,48 @@ const editedSinceDelete = sql<SqlBool>`deleted and fieldUpdatedAt is not null
 const revived = (table: TableName, rows: AnyRow[]) =>
   rows.map((row) => ({ table, row: repair(table, row, { deleted: false }) }) as TableRow);
 
+/** The pitch's last change was an Undo, and nothing else has happened to it since its delete. */
+const onlyUndone = sql<SqlBool>`(exists (select 1 from events where submissionId = submissions.id
+    and events.deleted and events.updatedAt = submissions.updatedAt)
+  and not exists (select 1 from events where submissionId = submissions.id and not events.deleted
+    and events.at > submissions.fieldUpdatedAt ->> 'deleted'))`;
+
+const outlivesDelete = {
+  versions: editedSinceDelete,
+  submissions: sql<SqlBool>`${editedSinceDelete} and not ${onlyUndone}`,
+};
+
+const trackDeletedAt = sql`tracks.fieldUpdatedAt ->> 'deleted'`;
+
+/** Added since the track's delete, or deleted with it and edited since. */
+const hasLaterWork = (table: keyof typeof outlivesDelete, live: string) => sql<SqlBool>`(
+  exists (select 1 from ${sql.table(table)} where ${sql.raw(live)} and trackId = tracks.id
+    and createdAt > ${trackDeletedAt})
+  or (id, ${trackDeletedAt}) in (select trackId, fieldUpdatedAt ->> 'deleted'
+    from ${sql.table(table)} where ${outlivesDelete[table]}))`;
+
 /** What was deleted with a track has that deletion's stamp, and comes back with it. */
 async function deletedRowsThatLive(db: Db): Promise<TableRow[]> {
-  const tracks = await loadRows(db, 'tracks', editedSinceDelete);
+  const tracks = await loadRows(
+    db,
+    'tracks',
+    sql`deleted and (${editedSinceDelete}
+      or ${hasLaterWork('versions', 'not deleted')} or ${hasLaterWork('submissions', 'shown')})`,
+  );
   const deletions = tracks.map((track) => `${track.id} ${fieldTime('tracks', track, 'deleted')}`);
-  const children = sql<SqlBool>`deleted and (${editedSinceDelete}
-    or trackId || ' ' || (fieldUpdatedAt ->> 'deleted') in ${listOf(deletions)})`;
+  const children = (table: keyof typeof outlivesDelete) =>
+    loadRows(
+      db,
+      table,
+      sql`deleted and (${outlivesDelete[table]}
+        or trackId || ' ' || (fieldUpdatedAt ->> 'deleted') in ${listOf(deletions)})`,
+    );
   const labels = sql<SqlBool>`${editedSinceDelete} and mergedInto is null`;
   return [
     ...revived('tracks', tracks),
-    ...revived('versions', await loadRows(db, 'versions', children)),
+    ...revived('versions', await children('versions')),
     ...revived('labels', await loadRows(db, 'labels', labels)),
-    ...revived('submissions', await loadRows(db, 'submissions', children)),
+    ...revived('submissions', await children('submissions')),
   ];
 }
 
@@ -40,30 +70,53 @@ const undoneBeginnings = sql<SqlBool>`deleted and (submissionId, at) in (select 
   from submissions where not deleted and fieldUpdatedAt ->> 'deleted' is not null)`;
 
 /** Written to the letter as in the partial index, so that SQLite uses it. */
-const mayBeAtOdds = sql`(select submissionId from events
-  where (deleted and type <> 'created') or field in ('respondedAt', 'replyDay')
-    or (toValue = 'no_response' and (note glob 'Withdrawn, *' or note glob 'Retirado, *')))`;
+const leavesDoubt = sql`((deleted and type <> 'created')
+  or field in ('respondedAt', 'replyDay', 'withdrawn', 'replaced')
+  or (toValue = 'no_response' and (note glob 'Withdrawn, *' or note glob 'Retirado, *')))`;
 
-async function pitchesAtOddsWithHistory(db: Db): Promise<TableRow[]> {
-  const pitches = await loadRows(db, 'submissions', sql`not deleted and id in ${mayBeAtOdds}`);
+async function historiesAtOdds(db: Db, pitchIds?: string[]): Promise<TableRow[]> {
+  if (pitchIds?.length === 0) return [];
+  const among = pitchIds ? sql`submissionId in ${listOf(pitchIds)}` : sql`true`;
+  const inDoubt = sql`(select submissionId from events where ${leavesDoubt} and ${among})`;
+  const pitches = await loadRows(db, 'submissions', sql`not deleted and id in ${inDoubt}`);
   if (pitches.length === 0) return [];
   const histories = new Map<string, SubmissionEvent[]>(pitches.map(({ id }) => [id, []]));
-  for (const event of await loadRows(db, 'events', sql`submissionId in ${mayBeAtOdds}`)) {
+  for (const event of await loadRows(db, 'events', sql`submissionId in ${inDoubt}`)) {
     histories.get(event.submissionId)?.push(event);
   }
-  return pitches.flatMap((pitch) => {
-    const row = agreeWithHistory(pitch, histories.get(pitch.id) ?? []);
-    return row === pitch ? [] : [{ table: 'submissions', row } as const];
+  return pitches.flatMap((stored): TableRow[] => {
+    const history = histories.get(stored.id) ?? [];
+    const { pitch, events } = repairHistory(stored, history);
+    return [
+      ...(pitch === stored ? [] : [{ table: 'submissions', row: pitch } as const]),
+      ...events
+        .filter((row) => !history.includes(row))
+        .map((row) => ({ table: 'events', row }) as const),
+    ];
   });
 }
 
-export async function repairCopy(transaction: Transaction): Promise<void> {
+export const pitchIdsIn = (rows: TableRow[]) =>
+  rows.flatMap(({ table, row }) => {
+    if (table === 'events') return row.submissionId;
+    return table === 'submissions' ? row.id : [];
+  });
+
+/** Name the pitches that changed since the last repair, where they are known, to spare the other histories. */
+export async function repairCopy(
+  transaction: Transaction,
+  changedPitchIds?: string[],
+): Promise<void> {
   const { db } = transaction;
-  await storeAndSend(transaction, await deletedRowsThatLive(db));
+  const back = await deletedRowsThatLive(db);
+  await storeAndSend(transaction, back);
   await storeAndSend(
     transaction,
     revived('events', await loadRows(db, 'events', undoneBeginnings)),
   );
   await mergeTwinLabels(transaction);
-  await storeAndSend(transaction, await pitchesAtOddsWithHistory(db));
+  await storeAndSend(
+    transaction,
+    await historiesAtOdds(db, changedPitchIds && [...changedPitchIds, ...pitchIdsIn(back)]),
+  );
 }

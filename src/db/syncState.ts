@@ -14,6 +14,8 @@ export interface SyncStates {
   skipped?: string;
   /** Set while the copy is compared with the whole account. */
   rechecking?: string;
+  /** Set while earlier pages of a pull still wait for their repairs. */
+  midPull?: string;
   clockOffset?: string;
   serverTime?: string;
 }

@@ -33,6 +33,12 @@ const valuesOf = (row: object, fields: string[]) =>
 
 const textIn = (row: object, field: string) => cleanLine(String(valueOf(row, field) ?? ''));
 
+const SHARED_WITHIN_MS = 2000;
+
+/** Where the clock cannot tell a delete from an edit, the edit wins. */
+const stampFor = (row: AnyRow, { set }: RowEdit, now: string) =>
+  editTime(row, now, valueOf(set, 'deleted') === true ? STEP_MS.delete : STEP_MS.edit);
+
 function edited(row: AnyRow, change: RowEdit, stamp: string): AnyRow {
   const { table, set, seen = {}, dismiss = [], keep = [] } = change;
   const unseen = TYPED_FIELDS[table].filter(
@@ -65,10 +71,13 @@ export function applyPlan(plan: Plan, stored: RowLookup, { userId, now, newId }:
     keep(row, { table, id, stamp, earlier: { deleted: true } });
   }
 
-  // A plan's edits share one stamp, by which the rows of one deletion are found again.
-  const sharedStamp = plan.rows.reduce((stamp, { table, id }) => {
-    const row = stored(table, id);
-    return row ? latestOf(stamp, editTime(row, now)) : stamp;
+  // A plan's edits share one stamp, by which the rows of one deletion are found again. A row that a
+  // wrong clock once put far ahead does not take the others along.
+  const soon = stampAfter(now, SHARED_WITHIN_MS);
+  const sharedStamp = plan.rows.reduce((stamp, change) => {
+    const row = stored(change.table, change.id);
+    const own = row && 'set' in change ? stampFor(row, change, now) : now;
+    return own < soon ? latestOf(stamp, own) : stamp;
   }, now);
 
   for (const change of plan.rows) {
@@ -79,7 +88,7 @@ export function applyPlan(plan: Plan, stored: RowLookup, { userId, now, newId }:
     }
     const row = written.get(keyOf(table, id))?.row ?? stored(table, id);
     if (!row) throw new Error(`There is no row ${id} in ${table}`);
-    const stamp = change.at ?? editTime(row, sharedStamp);
+    const stamp = change.at ?? stampFor(row, change, sharedStamp);
     const earlier = valuesOf(row, Object.keys(change.set));
     keep(edited(row, change, stamp), { table, id, stamp, earlier, dismissed: change.dismiss });
   }

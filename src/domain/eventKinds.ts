@@ -11,6 +11,9 @@ import {
 export const FOLLOWED_UP = 'followedUp';
 export const SAID = 'said';
 
+/** The `field` of a `status_changed` event that gives the same response again. */
+export const REPEATED = 'repeated';
+
 /** The `field` of an `edited` event that corrects an earlier event's note or day. */
 export const CORRECTED = { note: 'replyNote', onDate: 'replyDay' } as const;
 
@@ -28,13 +31,11 @@ export function closeReasonIn({ type, field, toValue, note }: SubmissionEvent): 
 export const statusIn = ({ type, toValue }: SubmissionEvent): Status =>
   (type === 'status_changed' && RESPONSES.find((status) => status === toValue)) || 'pending';
 
-export const setsStatus = ({ type }: SubmissionEvent) =>
-  type === 'created' || type === 'status_changed';
-
-/** Events can share a stamp. Among responses the value then decides, as it does in a merge. */
-function orderKey({ type, at, field, toValue, onDate, id }: SubmissionEvent) {
-  const tie = type === 'status_changed' ? ` ${toValue} ${onDate ?? ''} ${field ?? ''}` : field;
-  return `${type === 'created' ? 0 : 1} ${at} ${tie ?? ''} ${id}`;
+/** Events can share a stamp. A closing then comes last, and among responses the value decides, as in a merge. */
+function orderKey(event: SubmissionEvent) {
+  const { type, at, field, toValue, onDate, id } = event;
+  const status = `${closeReasonIn(event) ? 1 : 0} ${toValue} ${onDate ?? ''}`;
+  return `${type === 'created' ? 0 : 1} ${at} ${type === 'status_changed' ? status : (field ?? '')} ${id}`;
 }
 
 export const oldestFirst = (events: SubmissionEvent[]) =>

@@ -3,7 +3,7 @@ import { plusDays, type Day } from './days';
 import type { Sending } from './newPitches';
 import type { Label, Method, ResponseStatus } from './rows';
 import { nameKey } from './text';
-import type { Playlist, SentVersions, TrackSet } from './trackSets';
+import type { SetLink, SentVersions, TrackSet } from './trackSets';
 
 /** A saved label, or a typed name that becomes one when the pitch is saved. */
 export interface LabelChoice extends Pick<
@@ -36,7 +36,7 @@ export interface LabelTerms {
 export interface PitchDraft {
   /** Ticked tracks, each with the version that the user picked, or null for the current one. */
   tracks: Record<string, string | null>;
-  playlist: Playlist | null;
+  playlist: SetLink | null;
   labels: Record<string, LabelTerms>;
   /** Null for today, so that a form left open overnight moves on. */
   sentDate: Day | null;

@@ -1,7 +1,7 @@
 /** Keeping a pitch's replies in order, and correcting a past one's note or day. */
 import type { Day } from './days';
 import { CORRECTED } from './eventKinds';
-import { datingEntry, isReply, type HistoryEntry } from './history';
+import { isReply, type HistoryEntry } from './history';
 import { phrase, Refusal, refuseIf, type Phrase } from './phrase';
 import { replyDateProblem } from './pitchDates';
 import { changedValues, NO_CHANGE, setRow, type Plan } from './plan';
@@ -32,6 +32,20 @@ export function replyOrderProblem(
     : null;
 }
 
+/** What an edit of a pitch's dates does to its history: the reply date is one response's day. */
+export function planRedating(
+  history: HistoryEntry[],
+  { sentDate, respondedAt }: Partial<Submission>,
+): Plan {
+  const dating = history.find(({ datesPitch }) => datesPitch);
+  const others = history.filter((entry) => isReply(entry) && entry !== dating);
+  if (sentDate && others.some(({ day }) => day !== null && day < sentDate))
+    throw new Refusal(phrase('The reply cannot be before the sent date.'));
+  if (!dating || respondedAt === undefined || respondedAt === dating.day) return NO_CHANGE;
+  refuseIf(replyOrderProblem(history, respondedAt, dating.id));
+  return { rows: [setRow('events', dating.id, { onDate: respondedAt })] };
+}
+
 /** The event itself is corrected, and one more event keeps what it said before. */
 export function planReplyCorrection(
   pitch: Submission,
@@ -50,10 +64,8 @@ export function planReplyCorrection(
   refuseIf(replyDateProblem(onDate ?? null, pitch.sentDate, today));
   refuseIf(replyOrderProblem(history, onDate ?? null, id));
 
-  // A pitch that was closed while Pending has the day of that closing.
-  const datesPitch =
-    entry === datingEntry(history) && entry.kind === 'response' && entry.status === pitch.status;
-  const set = datesPitch && onDate !== undefined ? { respondedAt: onDate } : { deleted: false };
+  const set =
+    entry.datesPitch && onDate !== undefined ? { respondedAt: onDate } : { deleted: false };
   return {
     rows: [setRow('events', id, changed), setRow('submissions', pitch.id, set)],
     events: fields.map((field) => ({

@@ -1,11 +1,20 @@
 /** What happens to a pitch after it is sent: responses, notes, follow-ups and its closing. */
 import { laterDay, plusDays, type Day } from './days';
-import { FOLLOWED_UP, SAID } from './eventKinds';
+import { FOLLOWED_UP, REPEATED, SAID } from './eventKinds';
 import { phrase, refuseIf } from './phrase';
 import { nextFollowUpProblem, replyDateProblem } from './pitchDates';
 import { dueDateOf, exclusivityOf, hasOldLink, isOpen, type Pitch } from './pitchState';
-import { changedValues, NO_CHANGE, type Edits, type NewEvent, type Plan } from './plan';
+import {
+  changedValues,
+  joinPlans,
+  NO_CHANGE,
+  setRow,
+  type Edits,
+  type NewEvent,
+  type Plan,
+} from './plan';
 import type { CloseReason, ResponseStatus, Submission } from './rows';
+import { fieldTime, stampAfter, STEP_MS } from './stamps';
 
 export const POSTPONE_PRESETS = [3, 7, 14];
 
@@ -50,7 +59,14 @@ export function planResponse(pitch: Submission, { status, note, onDate }: Reply,
       followUpDate: exclusive,
       ...(!exclusive && endOfExclusivity(pitch)),
     },
-    { type: 'status_changed', fromValue: pitch.status, toValue: status, note, onDate: day },
+    {
+      type: 'status_changed',
+      fromValue: pitch.status,
+      toValue: status,
+      note,
+      onDate: day,
+      field: status === pitch.status ? REPEATED : null,
+    },
   );
 }
 
@@ -82,7 +98,8 @@ export function planClosing(pitch: Submission, closeReason: CloseReason, today: 
 }
 
 export function planReopen(pitch: Submission, followUpDate: Day, note: string | null, today: Day) {
-  if (pitch.status === 'pending') return NO_CHANGE;
+  // Another device may have reopened it while the note was typed.
+  if (pitch.status === 'pending') return note ? planNote(pitch, note, null, today) : NO_CHANGE;
   refuseIf(nextFollowUpProblem(followUpDate, pitch.sentDate, today));
   return withEvents(
     pitch,
@@ -160,9 +177,9 @@ export function planFollowedUp(pitch: Submission, next: Day, note: string | null
 
 export function planResent(pitch: Pitch, today: Day): Plan {
   if (!hasOldLink(pitch)) return NO_CHANGE;
-  return withEvents(
+  const noted = withEvents(
     pitch,
-    { sentUrl: pitch.demoUrl },
+    { deleted: false },
     {
       type: 'edited',
       field: 'sentUrl',
@@ -171,4 +188,10 @@ export function planResent(pitch: Pitch, today: Day): Plan {
       onDate: today,
     },
   );
+  // The link shares its stamp with the version, so a correction of that elsewhere must stay ahead.
+  const at = stampAfter(fieldTime('submissions', pitch, 'sentUrl'), STEP_MS.outliveUndo);
+  return joinPlans([
+    { rows: [{ ...setRow('submissions', pitch.id, { sentUrl: pitch.demoUrl }), at }] },
+    noted,
+  ]);
 }

@@ -28,7 +28,7 @@ export function fieldTime(table: TableName, row: AnyRow, field: string): string 
  * How far a stamp moves past the one that it must beat. What the app does by itself stays well
  * short of a user's edit, which therefore wins.
  */
-export const STEP_MS = { repair: 1, undo: 10, outliveUndo: 20, edit: 100 } as const;
+export const STEP_MS = { repair: 1, undo: 10, outliveUndo: 20, delete: 50, edit: 100 } as const;
 
 export const stampAfter = (timestamp: string, ms: number) =>
   new Date(Date.parse(timestamp) + ms).toISOString();
@@ -36,9 +36,9 @@ export const stampAfter = (timestamp: string, ms: number) =>
 export const latestOf = (first: string, ...others: string[]) =>
   others.reduce((latest, time) => (time > latest ? time : latest), first);
 
-/** A correction beats what it corrects, on a slow clock too. */
-export const editTime = (row: AnyRow, now: string) =>
-  now > row.updatedAt ? now : stampAfter(row.updatedAt, STEP_MS.edit);
+/** A correction beats what it corrects, also where that is stamped in the future. */
+export const editTime = (row: AnyRow, now: string, stepMs: number = STEP_MS.edit) =>
+  now > row.updatedAt ? now : stampAfter(row.updatedAt, stepMs);
 
 /** Writes field times in their one shortest form, so that equal rows have equal text. */
 export function withFieldTimes<Row extends AnyRow>(

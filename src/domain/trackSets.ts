@@ -4,7 +4,7 @@ import type { Day } from './days';
 /** The version of each track, by the track's id. */
 export type SentVersions = Record<string, string>;
 
-export interface Playlist {
+export interface SetLink {
   url: string;
   /** What a link that was sent before is known to hold. It is used for nothing else. */
   versionIds?: string[];
@@ -15,7 +15,7 @@ export interface TrackSet {
   id: string;
   trackIds: string[];
   sentDate: Day;
-  playlist: Playlist | null;
+  playlist: SetLink | null;
 }
 
 interface PastSend {
@@ -40,7 +40,7 @@ export function recentSets(newestFirst: PastSend[]): TrackSet[] {
 }
 
 /** The link that goes out with these versions, if any. */
-export function playlistUrlFor(playlist: Playlist | null, versionIds: string[]): string | null {
+export function playlistUrlFor(playlist: SetLink | null, versionIds: string[]): string | null {
   if (!playlist) return null;
   return keyOf(playlist.versionIds ?? versionIds) === keyOf(versionIds) ? playlist.url : null;
 }

@@ -1,8 +1,8 @@
 /** The pitches of an action sheet: those on offer, those ticked, and what follows a save. */
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { revivingPitch } from '@/commands/revivingPitch';
 import { onEach } from '@/db/actions/compose';
+import { revivingPitch } from '@/db/actions/revivingPitch';
 import type { Action } from '@/db/localCopy';
 import { isOpen, type Pitch } from '@/domain/pitchState';
 import { goesWith, withTickToggled, type PitchAction, type Ticks } from '@/domain/sheetChoice';
@@ -45,7 +45,7 @@ export function useSheetPitches(kind: PitchAction, id: string, cardIds?: string[
       ? cardIds.includes(pitch.id) && isOpen(pitch) && !dealtWith.includes(pitch.id)
       : pitch === own || goesWith(kind, own, pitch),
   );
-  const offered = waiting.length > 0 ? waiting : [own];
+  const offered = waiting.length + dealtWith.length > 0 ? waiting : [own];
   const ticked = offered.filter((pitch) => ticks === 'all' || ticks.includes(pitch.id));
   // A ticked pitch that another device has closed meanwhile never gives way to the others.
   const chosen = ticked.length > 0 ? ticked : send.filter((pitch) => ticks.includes(pitch.id));
@@ -79,6 +79,10 @@ export const withCount = (message: string, { length }: Pitch[]) =>
 export function useSheetAnswer(pitches: SheetPitches, unsaved: boolean) {
   const { save, allowAnother, problem } = useSave();
   const { close, closeSaved } = useFormExit(`/pitch/${pitches.first.id}`, unsaved);
+
+  // Another device has dealt with the rest.
+  const isDone = pitches.offered.length === 0;
+  useEffect(() => void (isDone && closeSaved()), [isDone, closeSaved]);
 
   async function answer(
     forOne: (id: string) => Action,

@@ -83,6 +83,11 @@ async function expectStatusesToAgreeWithHistory({ db }, ids) {
   for (const id of ids) {
     const { pitch, history } = await readPitchDetail(db, id);
     expect([id, pitch]).toMatchObject([id, standingTold(history, id)]);
+    const dating = history.find((step) => step.pitchId === id && step.datesPitch);
+    expect([id, pitch.respondedAt]).toEqual([
+      id,
+      dating?.day ?? (dating ? null : pitch.respondedAt),
+    ]);
   }
 }
 

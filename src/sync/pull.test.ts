@@ -48,9 +48,10 @@ test('a note edited on one phone does not undo Accepted marked on another', asyn
   expect(await other.contents()).toEqual(await studio.contents());
 });
 
-test('a pitch logged offline survives the delete of its track elsewhere', async () => {
+test('a pitch logged offline survives a later delete of its track elsewhere', async () => {
   const { track, version, label, other } = await sharePitch();
   const late = await other.logPitch(version, label);
+  studio.clock.now = new Date(2027, 0, 7);
   await studio.write(deleteTrack(track));
   await syncInTurn(studio, other, studio);
   expect(await readPitchPage(studio.db, {}, 9)).toMatchObject([

@@ -1,7 +1,7 @@
 /** The second phase of a sync: merges in the server's changes, page by page. */
 import { mergeIncoming } from '@/db/incoming';
 import type { LocalCopy } from '@/db/localCopy';
-import { repairCopy } from '@/db/repairs';
+import { pitchIdsIn, repairCopy } from '@/db/repairs';
 import { readSyncStates, saveSyncStates, type SyncStates } from '@/db/syncState';
 import { confirmRows, sendUnconfirmed } from '@/db/unconfirmed';
 
@@ -19,12 +19,14 @@ const storePage = (copy: LocalCopy, { body: page, statesAfter }: Pulled) =>
     const next: SyncStates = {
       ...statesAfter(saved),
       cursor,
+      midPull: hasMore ? 'yes' : '',
       skipped: skipped ? 'yes' : saved.skipped,
     };
     if (!hasMore) {
       if (saved.rechecking) await sendUnconfirmed(transaction);
       // A pull that brings anything ends on a page that moves the cursor, also when it was resumed.
-      if (cursor !== saved.cursor) await repairCopy(transaction);
+      if (cursor !== saved.cursor)
+        await repairCopy(transaction, saved.midPull ? undefined : pitchIdsIn(changes));
       Object.assign(next, { rechecking: '', lastSyncAt: copy.deviceTime().toISOString() });
     }
     await saveSyncStates(db, next);

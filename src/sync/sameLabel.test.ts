@@ -1,3 +1,4 @@
+import { editedFrom } from '@/db/actions/compose';
 import { addLabel, deleteLabel, editLabel } from '@/db/actions/labels';
 import { dismissText } from '@/db/actions/otherTexts';
 import { editPitch } from '@/db/actions/pitches';
@@ -118,6 +119,24 @@ test("Undo of adding a label does not take away the other device's twin", async 
   await first.write(undo(receipt));
   await meet();
   expect(await readLabel(first.db, receipt[0].id)).toMatchObject({ contactNote: 'Ask Mia' });
+});
+
+test('texts that were kept on the label that is merged away go to the one that remains', async () => {
+  const other = await second.addLabel('Deep Field', { contactNote: 'Ask Mia' });
+  await second.write(editedFrom({ contactNote: '' }, editLabel(other, { contactNote: 'No MP3s' })));
+  const kept = await first.addLabel('Deep Field');
+  await meet();
+  expect(otherTextsOf('labels', await readLabel(first.db, kept))).toMatchObject([
+    { text: 'Ask Mia' },
+  ]);
+});
+
+test('an edit of the merged label outlives an earlier delete of the one that remains', async () => {
+  const { kept, other } = await mergeUnseen();
+  await first.write(deleteLabel(kept));
+  await second.write(editLabel(other, { contactNote: 'Ask Mia' }));
+  await meet();
+  expect(await readLabel(first.db, kept)).toMatchObject({ contactNote: 'Ask Mia' });
 });
 
 test('a note that the user removes after the merge does not come back', async () => {

@@ -10,9 +10,10 @@ import { useVersions } from '@/hooks/tracks';
 import { t } from '@/i18n';
 
 export function NewVersionChip({ pitch: { trackId, labelId, versionId } }: { pitch: Pitch }) {
-  const versions = useVersions(trackId) ?? [];
-  const others = versions.filter(({ id }) => id !== versionId);
+  const versions = useVersions(trackId);
   const [picking, setPicking] = useState(false);
+  if (!versions) return null;
+  const others = versions.filter(({ id }) => id !== versionId);
   const log = (id: string) => showQuickLog({ trackId, labelId, versionId: id, replaces: 'yes' });
   const add = () => showVersionForm({ trackId }, log);
   return (

@@ -2,7 +2,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { revivingPitch } from '@/commands/revivingPitch';
 import { LabelPicker } from '@/components/labels/LabelPicker';
 import { LinkField } from '@/components/links/LinkField';
 import { Hint } from '@/components/ui/blocks';
@@ -12,6 +11,7 @@ import { FieldFrame, FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { inTurn } from '@/db/actions/compose';
 import { editPitch } from '@/db/actions/pitches';
+import { revivingPitch } from '@/db/actions/revivingPitch';
 import { setPlaylistLink } from '@/db/actions/sends';
 import { followUpProblem } from '@/domain/pitchDates';
 import { dateProblems, pitchForm, type PitchValues } from '@/domain/pitchEdit';

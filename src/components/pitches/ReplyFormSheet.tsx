@@ -1,11 +1,11 @@
 /** Corrects the note or day of a past response, or of a note on its own. */
 import { useController } from 'react-hook-form';
 
-import { revivingPitch } from '@/commands/revivingPitch';
 import { ChipWrap } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { correctReply } from '@/db/actions/pitches';
+import { revivingPitch } from '@/db/actions/revivingPitch';
 import { replyForm } from '@/domain/forms';
 import type { HistoryEntry } from '@/domain/history';
 import type { Pitch } from '@/domain/pitchState';

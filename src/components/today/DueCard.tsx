@@ -48,10 +48,7 @@ export function DueCard({ send, overdue }: { send: ListedSend; overdue: boolean 
   return (
     <Card>
       <View role="group" aria-label={first.labelName}>
-        <Tappable
-          aria-label={dotted(first.labelName, ...tracks, age, overdue && t('Overdue'), said)}
-          onPress={() => showPitch(first.id)}
-        >
+        <Tappable onPress={() => showPitch(first.id)}>
           <Row
             leading={!large && <PitchesArtwork pitches={pitches} />}
             title={first.labelName}

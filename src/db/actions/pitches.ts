@@ -1,10 +1,14 @@
 /** What a producer can do to a pitch that is logged. */
 import type { Day } from '@/domain/days';
-import { datingEntry } from '@/domain/history';
 import { refuseIf } from '@/domain/phrase';
 import { planPitchEdit, type PitchValues } from '@/domain/pitchEdit';
 import { deleteRow, joinPlans } from '@/domain/plan';
-import { planReplyCorrection, replyOrderProblem, type ReplyValues } from '@/domain/replyCorrection';
+import {
+  planRedating,
+  planReplyCorrection,
+  replyOrderProblem,
+  type ReplyValues,
+} from '@/domain/replyCorrection';
 import {
   planClosing,
   planExclusivity,
@@ -90,11 +94,8 @@ export const editPitch =
       label: await existingRow(db, 'labels', values.labelId ?? pitch.labelId),
     };
     const plan = planPitchEdit(pitch, values, parents, today);
-    if (values.respondedAt) {
-      const history = await readHistory(db, pitch);
-      refuseIf(replyOrderProblem(history, values.respondedAt, datingEntry(history)?.id));
-    }
-    return plan;
+    if (values.sentDate === undefined && values.respondedAt === undefined) return plan;
+    return joinPlans([plan, planRedating(await readHistory(db, pitch), values)]);
   };
 
 export const deletePitch =

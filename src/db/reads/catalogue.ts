@@ -50,7 +50,7 @@ const catalogue = {
 
   trackKinds: from(TRACKS, readTrackKinds),
   tracks: from(TRACKS, readTracks),
-  track: from(PITCHES, readTrackDetail),
+  track: from([...PITCHES, 'events'], readTrackDetail),
   trackChoices: from(TRACKS, readTrackChoices),
   allTrackChoices: from(TRACKS, readAllTrackChoices),
   trackChoicesById: from(TRACKS, readTrackChoicesById),

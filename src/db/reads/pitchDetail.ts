@@ -10,8 +10,6 @@ import { listOf, loadRows } from '../storedRows';
 import type { Db } from '../tables';
 import { readPitchesOfTracks, readSend } from './pitches';
 
-export type PitchDetail = NonNullable<Awaited<ReturnType<typeof readPitchDetail>>>;
-
 const readLiveEvents = (db: Db, pitches: Pitch[]) =>
   loadRows(
     db,

@@ -90,6 +90,12 @@ export async function countByStatus(db: Db, filter: Omit<PitchFilter, 'status'>)
 export const readPitchesOfTracks = (db: Db, trackIds: string[]): Promise<Pitch[]> =>
   newestFirst(shownPitches(db).where('trackId', 'in', listOf(trackIds))).execute();
 
+/** For a page whose rows quote the last reply. */
+export const readQuotedPitchesOf = (db: Db, trackId: string): Promise<Pitch[]> =>
+  newestFirst(shownPitches(db).where('trackId', '=', trackId))
+    .select(lastSaid.as('lastSaid'))
+    .execute();
+
 export const readPitchesById = (db: Db, ids: string[]): Promise<Pitch[]> =>
   withNames(shownPitches(db).where('id', 'in', listOf(ids))).execute();
 

@@ -10,7 +10,7 @@ import type { Db } from '../tables';
 import { FIRST_ROWS } from './firstRows';
 import { inDetails, withFoundNotes } from './matching';
 import { foundInVersions, inVersions, pageByName } from './nameSearch';
-import { readPitchesOfTracks } from './pitches';
+import { readPitchesOfTracks, readQuotedPitchesOf } from './pitches';
 import { isAccepted, isVisible, lastLoggedAt, pitchCountOf } from './visibility';
 
 export type TrackChoice = Awaited<ReturnType<typeof readTrackChoices>>[number];
@@ -112,7 +112,10 @@ const readVersionsAndPitches = async (db: Db, trackIds: string[]) => ({
 export async function readTrackDetail(db: Db, id: string) {
   const track = await readTrack(db, id);
   if (!track) return null;
-  const work = await readVersionsAndPitches(db, [id]);
+  const work = {
+    versions: await readVersions(db, [id]),
+    pitches: await readQuotedPitchesOf(db, id),
+  };
   const holders = holdersIn(work.pitches);
   return {
     track,

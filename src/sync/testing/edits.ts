@@ -33,6 +33,11 @@ export const EDITS = {
   giveExclusivity: ({ app, pitch, today }) =>
     pitch && app.setExclusivity?.(pitch, plusDays(today, 21)),
   addNote: ({ app, pitch, text }) => pitch && app.addNote?.(pitch, text),
+  correctReply: ({ app, reply, today, pick }) =>
+    reply &&
+    app.correctReply?.(reply.submissionId, reply.id, {
+      onDate: pick([null, plusDays(today, -1), today]),
+    }),
   linkSend: ({ app, pitch, text }) => pitch && app.setPlaylistLink?.(pitch, linkOf(text)),
   postpone: ({ app, pitch, pick, today }) =>
     pitch && app.postponePitch(pitch, plusDays(today, pick([3, 7, 14]))),

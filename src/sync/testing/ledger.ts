@@ -15,7 +15,11 @@ const wordsOf = (table, row) => [
 /** What a user can get to on this device: rows, texts, and kept texts as arguments for an action. */
 export async function onScreen({ app, phone }) {
   const contents = await phone.contents();
-  const screen = { texts: new Set(), others: [] };
+  const screen = {
+    texts: new Set(),
+    others: [],
+    replies: contents.events.filter(({ type, deleted }) => type === 'status_changed' && !deleted),
+  };
   for (const table of RECORDS) {
     screen[table] = (await app.readVisibleIds(phone.db, table)).sort();
     for (const row of contents[table].filter(({ id }) => screen[table].includes(id))) {

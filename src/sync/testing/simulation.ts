@@ -96,6 +96,7 @@ export async function startSimulation(world, { skews, withOlderApp }) {
         label: pick(before.labels),
         pitch: pick(before.submissions),
         other: pick(before.others),
+        reply: pick(before.replies),
       });
       const receipt = action ? await write(user, action) : [];
       if (receipt.length === 0) return;

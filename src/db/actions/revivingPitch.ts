@@ -1,8 +1,9 @@
 /** For a sheet whose pitch another device may delete while it is open. */
-import { inTurn } from '@/db/actions/compose';
-import { existingRow } from '@/db/actions/existing';
-import type { Action } from '@/db/localCopy';
 import { editRow } from '@/domain/plan';
+
+import { inTurn } from './compose';
+import { existingRow } from './existing';
+import type { Action } from '../localCopy';
 
 /** The later edit wins, so the pitch comes back rather than lose what was typed. */
 export const revivingPitch = (id: string, action: Action) =>
