@@ -108,6 +108,18 @@ test('axe finds no violation on any screen or sheet', async ({ app, page }) => {
   await app.tap('Back');
   await app.tab('Settings');
   await check('Sync now');
+  await app.tap('Import a spreadsheet');
+  await check('Choose a file');
+  await app.pickFile(
+    'Choose a file',
+    'old.csv',
+    'Track,Label,Sent\nRust,Kiln,2026-01-05\nFern,,3/4/26',
+  );
+  await check('Questions');
+  await checkSheet('Type it', 'Done');
+  await app.tap('Import 1 pitch');
+  await check('1 pitch imported');
+  await app.tap('Close');
   await app.tap('Sign out');
   await check('Continue');
   expect(violations).toEqual([]);

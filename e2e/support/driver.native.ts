@@ -204,9 +204,9 @@ function phoneApp() {
         phone.files.delete('shared');
         return bytes.toString();
       },
-      async restore(content) {
-        phone.document = Buffer.from(content);
-        await app.tap('Restore from a backup');
+      async pickFile(button, name, content) {
+        Object.assign(phone, { document: Buffer.from(content), documentName: name });
+        await app.tap(button);
       },
     },
     expect,

@@ -127,15 +127,12 @@ export function browserApp(page, serverUrl) {
         await app.tap(button);
         return readFileSync(await (await download).path(), 'utf8');
       },
-      async restore(content) {
+      async pickFile(button, name, content) {
         const chooser = page.waitForEvent('filechooser');
-        await app.tap('Restore from a backup');
-        const file = {
-          name: 'backup.json',
-          mimeType: 'application/json',
-          buffer: Buffer.from(content),
-        };
-        await (await chooser).setFiles(file);
+        await app.tap(button);
+        await (
+          await chooser
+        ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
       },
     },
     expect,

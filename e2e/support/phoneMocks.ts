@@ -279,12 +279,13 @@ jest.mock('expo-sharing', () => ({
 }));
 jest.mock('expo-document-picker', () => ({
   async getDocumentAsync({ copyToCacheDirectory = true } = {}) {
-    const { document, files, folders } = mockPhone;
+    const { document, documentName: name, files, folders } = mockPhone;
     if (document === null) return { canceled: true, assets: null };
-    if (!copyToCacheDirectory) return { canceled: false, assets: [{ uri: 'content://backup' }] };
+    if (!copyToCacheDirectory)
+      return { canceled: false, assets: [{ uri: 'content://backup', name }] };
     const folder = `${mockPhone.inAndroidExpoGo() ? 'expo-go' : 'cache'}/DocumentPicker`;
     folders.add(folder);
     files.set(`${folder}/copy.json`, document);
-    return { canceled: false, assets: [{ uri: `${folder}/copy.json` }] };
+    return { canceled: false, assets: [{ uri: `${folder}/copy.json`, name }] };
   },
 }));

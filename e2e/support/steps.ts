@@ -31,6 +31,7 @@ export function withSteps(driver, expect) {
       await app.tap('More actions');
       await app.tap(name);
     },
+    restore: (content) => driver.pickFile('Restore from a backup', 'backup.json', content),
     /** Starts a sync without touching the screen. */
     async reconnect() {
       await driver.setOffline(true);

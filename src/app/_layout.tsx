@@ -70,6 +70,7 @@ function Routes() {
           <Stack.Protected guard={signedIn}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="log" options={{ animation: 'slide_from_bottom' }} />
+            <Stack.Screen name="import" options={{ animation: 'slide_from_bottom' }} />
             <Stack.Screen name="pitch/[id]" />
             <Stack.Screen name="track/[id]" />
             <Stack.Screen name="label/[id]" />

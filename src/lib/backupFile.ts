@@ -1,4 +1,4 @@
-/** Hands a backup to the share sheet, and picks one to restore. */
+/** Hands a backup or a spreadsheet to the share sheet, and picks one to read. */
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -25,7 +25,11 @@ function onlyFileIn(folder: string, name: string) {
 /** A shared file must outlive the share sheet, so it is removed with the account's other data. */
 export const removeCachedBackups = () => [EXPORTS, PICKED].forEach(removeFolder);
 
-export async function shareBackupFile(name: string, write: (append: Append) => Promise<void>) {
+export async function shareBackupFile(
+  name: string,
+  write: (append: Append) => Promise<void>,
+  type = { mimeType: 'application/json', UTI: 'public.json' },
+) {
   const file = onlyFileIn(EXPORTS, name);
   file.create();
   // A handle reports a full disk as an error. Appending with `file.write` would crash on iOS.
@@ -38,20 +42,20 @@ export async function shareBackupFile(name: string, write: (append: Append) => P
     removeFolder(EXPORTS);
     throw error;
   }
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  await shareAsync(file.uri, type);
 }
 
 /** Any type can be picked, because mail and cloud apps often mislabel JSON. */
-async function pickIntoCache(): Promise<File | null> {
+async function pickIntoCache(): Promise<{ file: File; name: string } | null> {
   // On Android the picker's own copy would lie outside the folders that Expo Go lets us read.
   const copyToCacheDirectory = Platform.OS === 'ios';
   const picked = (await getDocumentAsync({ copyToCacheDirectory })).assets?.[0];
   if (!picked) return null;
-  if (copyToCacheDirectory) return new File(picked.uri);
+  if (copyToCacheDirectory) return { file: new File(picked.uri), name: picked.name };
   // A cloud app may hand over a stream, which cannot be read in pieces by position.
   const copy = onlyFileIn(PICKED, 'backup.json');
   await new File(picked.uri).copy(copy);
-  return copy;
+  return { file: copy, name: picked.name };
 }
 
 async function readBytes(file: File, offset: number, length: number) {
@@ -65,11 +69,15 @@ async function readBytes(file: File, offset: number, length: number) {
 }
 
 /** Lets the user pick a file, which can be read until `work` ends. Does nothing when cancelled. */
-export async function withPickedFile(work: (file: BackupFile) => Promise<void>) {
+export async function withPickedFile(work: (file: BackupFile, name: string) => Promise<void>) {
   try {
-    const file = await pickIntoCache();
-    if (!file) return;
-    await work({ size: file.size, read: (offset, length) => readBytes(file, offset, length) });
+    const picked = await pickIntoCache();
+    if (!picked) return;
+    const { file, name } = picked;
+    await work(
+      { size: file.size, read: (offset, length) => readBytes(file, offset, length) },
+      name,
+    );
   } finally {
     removeFolder(PICKED);
   }

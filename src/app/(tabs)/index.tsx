@@ -1,4 +1,5 @@
 /** Today: the sends to chase, overdue first, then what has no date and what comes next. */
+import { importAction } from '@/components/import/importAction';
 import { logPitchAction, LogPitchButton } from '@/components/pitches/LogPitchButton';
 import { DueCard } from '@/components/today/DueCard';
 import { ComingRow, LeadRow } from '@/components/today/LaterRows';
@@ -8,6 +9,7 @@ import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { TabTitle } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyOrSyncing, TabList } from '@/components/ui/TabList';
+import { useHasLabels } from '@/hooks/labels';
 import { useTodayItems, type TodayItem } from '@/hooks/today';
 import { dotted, t } from '@/i18n';
 import { longDay } from '@/i18n/dates';
@@ -20,10 +22,17 @@ const NOTHING_DUE: EmptyStateProps = {
   action: logPitchAction,
 };
 
+function NothingDue() {
+  const hasLabels = useHasLabels();
+  return (
+    <EmptyOrSyncing {...NOTHING_DUE} otherAction={hasLabels === false ? importAction : undefined} />
+  );
+}
+
 function renderItem({ item }: { item: TodayItem }) {
   switch (item.kind) {
     case 'nothingDue':
-      return <EmptyOrSyncing {...NOTHING_DUE} />;
+      return <NothingDue />;
     case 'heading':
       return <SectionTitle title={item.title} />;
     case 'due':

@@ -1,4 +1,5 @@
 /** Labels: the saved ones, favourites first. */
+import { importAction } from '@/components/import/importAction';
 import { useState } from 'react';
 
 import { showLabelForm } from '@/commands/sheets';
@@ -43,6 +44,7 @@ export default function LabelsRoute() {
                 title: t('No labels yet'),
                 body: t('Save the labels that you pitch to, with how each likes its demos.'),
                 action: add,
+                otherAction: importAction,
               }
         }
         renderItem={({ item }) => <LabelRow label={item} search={readFor} />}

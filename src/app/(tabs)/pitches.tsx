@@ -1,4 +1,5 @@
 /** Pitches: every pitch in one place, newest first. */
+import { importAction } from '@/components/import/importAction';
 import { useRef, useState } from 'react';
 
 import { logPitchAction, LogPitchButton } from '@/components/pitches/LogPitchButton';
@@ -19,6 +20,7 @@ const NO_PITCHES: EmptyStateProps = {
   title: t('No pitches yet'),
   body: t('Log each demo that you send, and its whole story stays here.'),
   action: logPitchAction,
+  otherAction: importAction,
 };
 const NO_MATCH: EmptyStateProps = {
   icon: 'search',

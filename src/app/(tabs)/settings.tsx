@@ -1,7 +1,9 @@
 /** Settings: follow-ups, sync, the backup and the account. */
+import { importAction } from '@/components/import/importAction';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { restoreFromFile, shareBackup } from '@/account/backup';
+import { shareSheet } from '@/account/spreadsheets';
 import { showFollowUpDaysForm } from '@/commands/sheets';
 import { OtherCopies } from '@/components/account/OtherCopies';
 import { AccountRows } from '@/components/settings/AccountRows';
@@ -36,6 +38,12 @@ export default function SettingsRoute() {
         <SectionTitle small title={t('Your data')} />
         <Card>
           <SyncRows />
+          <MenuRow icon="grid-outline" {...importAction} />
+          <TaskRow
+            icon="document-text-outline"
+            label={t('Export spreadsheet')}
+            run={() => shareSheet()}
+          />
           <TaskRow icon="share-outline" label={t('Export JSON backup')} run={shareBackup} />
           <TaskRow
             icon="download-outline"

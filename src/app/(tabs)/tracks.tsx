@@ -1,4 +1,5 @@
 /** Tracks: the catalogue. */
+import { importAction } from '@/components/import/importAction';
 import { useState } from 'react';
 
 import { showTrack } from '@/commands/navigation';
@@ -64,6 +65,7 @@ export default function TracksRoute() {
                 title: t('No tracks yet'),
                 body: t('Add a track, then a version with its demo link.'),
                 action: add,
+                otherAction: importAction,
               }
         }
         renderItem={({ item }) => <CatalogueRow track={item} search={readFor.search} />}

@@ -1,6 +1,7 @@
 /** The search box and chips above Pitches. They all combine. */
 import { useState, type Ref } from 'react';
 
+import { shareSheet } from '@/account/spreadsheets';
 import { LabelPicker } from '@/components/labels/LabelPicker';
 import { TrackPicker } from '@/components/tracks/TrackPicker';
 import { Chip, ChipStrip, ChipWrap } from '@/components/ui/Chip';
@@ -99,6 +100,12 @@ export function PitchFilters({ filter, counts, onChange, onClear, searchRef }: P
           name={label?.name}
           onOpen={() => setPicking('label')}
           onRemove={() => onChange({ labelId: undefined })}
+        />
+        <Chip
+          icon="share-outline"
+          label=""
+          name={t('Export these pitches')}
+          onPress={() => shareSheet(filter)}
         />
         {onClear && <Chip label={t('Clear filters')} tone="accent" onPress={onClear} />}
       </ChipWrap>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { corner, palette, space } from '@/theme/tokens';
 
-import { PillButton } from './buttons';
+import { PillButton, TextButton } from './buttons';
 import { Icon, type IconName } from './Icon';
 import { Words } from './Words';
 
@@ -12,9 +12,11 @@ export interface EmptyStateProps {
   title: string;
   body?: string;
   action?: { label: string; onPress: () => void };
+  /** A quieter way on, under the action. */
+  otherAction?: EmptyStateProps['action'];
 }
 
-export const EmptyState = ({ icon, title, body, action }: EmptyStateProps) => (
+export const EmptyState = ({ icon, title, body, action, otherAction }: EmptyStateProps) => (
   <View style={styles.root}>
     <View style={styles.badge}>
       <Icon name={icon} size={32} />
@@ -28,6 +30,7 @@ export const EmptyState = ({ icon, title, body, action }: EmptyStateProps) => (
       </Words>
     )}
     {action && <PillButton {...action} style={styles.action} />}
+    {otherAction && <TextButton {...otherAction} />}
   </View>
 );
 

@@ -28,7 +28,8 @@ export const importSheet =
     const { parents, pitches } = review;
     const save = (plan: Plan) => run(() => plan);
     let done = 0;
-    const advance = (count: number) => onProgress?.((done += count) / (parents.length + pitches.length));
+    const advance = (count: number) =>
+      onProgress?.((done += count) / (parents.length + pitches.length));
 
     for (const rows of inSteps(parents)) {
       await save({ rows });

@@ -51,6 +51,7 @@ beforeAll(async () => {
     statusCounts: [filter],
     pitch: [pitch],
     pitchToCorrect: [pitch],
+    existing: [],
     send: [pitch],
     undatedLeads: [4],
     comingUp: [DAY, 4],

@@ -3,6 +3,7 @@ import type { TableName } from '@/domain/rows';
 
 import type { Db } from '../tables';
 import { countByDueDate, readComingUp, readDuePage, readUndatedLeads } from './due';
+import { readExisting } from './existing';
 import {
   hasLabels,
   readLabelChoices,
@@ -64,6 +65,7 @@ const catalogue = {
   statusCounts: from([...PITCHES, 'events'], countByStatus),
   pitch: from([...PITCHES, 'events'], readPitchDetail),
   pitchToCorrect: from([...PITCHES, 'events'], readPitchToCorrect),
+  existing: from(PITCHES, readExisting),
   send: from(PITCHES, readSend),
   due: from(SENDS, readDuePage),
   undatedLeads: from(SENDS, readUndatedLeads),

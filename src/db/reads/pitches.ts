@@ -69,6 +69,9 @@ export const readPitchPage = (db: Db, filter: PitchFilter, limit: number) =>
     .execute()
     .then(withFoundNotes);
 
+export const readPitchesToExport = (db: Db, filter: PitchFilter) =>
+  newestFirst(matching(db, filter)).select(lastSaid.as('lastReply')).execute();
+
 /** How many pitches of each status match the rest of the filter. */
 export async function countByStatus(db: Db, filter: Omit<PitchFilter, 'status'>) {
   const groups = await matching(db, { ...filter, status: undefined }, { byIndex: true })

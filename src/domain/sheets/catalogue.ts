@@ -31,7 +31,9 @@ const draftOf = <T extends Parent>(row: RowOf<T>) =>
 
 const changesOf = <T extends Parent>(table: T, drafts: Set<Draft<T>>) =>
   [...drafts].flatMap(({ id, values, stored }): RowChange[] =>
-    stored ? editRow(table, stored, values as Edits<T>) : [{ table, id, create: values } as RowChange],
+    stored
+      ? editRow(table, stored, values as Edits<T>)
+      : [{ table, id, create: values } as RowChange],
   );
 
 const FIRST_VERSION = 'v1';
@@ -51,14 +53,17 @@ export function openCatalogue(existing: Existing, newId: () => string) {
   const titles = new Map<string, { track: Draft<'tracks'>; versions: Draft<'versions'>[] }>();
   const titleOf = new Map(existing.tracks.map(({ id, title }) => [id, keyOf(title)]));
   for (const row of existing.tracks)
-    if (!titles.has(keyOf(row.title))) titles.set(keyOf(row.title), { track: draftOf(row), versions: [] });
+    if (!titles.has(keyOf(row.title)))
+      titles.set(keyOf(row.title), { track: draftOf(row), versions: [] });
   for (const row of existing.versions)
     titles.get(titleOf.get(row.trackId) ?? '')?.versions.push(draftOf(row));
 
   function withLines(note: string | null, added: string | null, name: string) {
     if (!added || note?.includes(added)) return note;
     const known = note?.split('\n') ?? [];
-    const whole = [...known, ...added.split('\n').filter((line) => !known.includes(line))].join('\n');
+    const whole = [...known, ...added.split('\n').filter((line) => !known.includes(line))].join(
+      '\n',
+    );
     if (whole.length <= MAX_NOTE) return whole;
     remark(phrase('The note of {{name}} is full, so some of its lines are left out.', { name }));
     return note;
@@ -75,7 +80,11 @@ export function openCatalogue(existing: Existing, newId: () => string) {
     values.submissionUrl ??= demoPage;
     values.preferredMethod ??= preferredMethod;
     const otherPage = demoPage === values.submissionUrl ? null : demoPage;
-    values.contactNote = withLines(withLines(values.contactNote ?? null, contact, name), otherPage, name);
+    values.contactNote = withLines(
+      withLines(values.contactNote ?? null, contact, name),
+      otherPage,
+      name,
+    );
     return label;
   }
 
@@ -98,8 +107,7 @@ export function openCatalogue(existing: Existing, newId: () => string) {
     titles.set(keyOf(title), found);
     used.tracks.add(found.track);
     const { values } = found.track;
-    if (bpm && !values.bpm && !Number.isInteger(bpm))
-      remark(phrase('{{from}} BPM becomes {{to}}.', { from: bpm, to: Math.round(bpm) }));
+
     values.bpm ??= bpm && Math.round(bpm);
     values.genre ??= genre;
     values.musicalKey ??= musicalKey;
@@ -126,7 +134,10 @@ export function openCatalogue(existing: Existing, newId: () => string) {
   }
 
   const versionNames = new Map(
-    existing.versions.map(({ id, trackId, label }) => [id, `${titleOf.get(trackId)}\n${keyOf(label)}`]),
+    existing.versions.map(({ id, trackId, label }) => [
+      id,
+      `${titleOf.get(trackId)}\n${keyOf(label)}`,
+    ]),
   );
   const unmatched = new Map<string, number>();
   for (const { versionId, labelId, sentDate } of existing.pitches) {

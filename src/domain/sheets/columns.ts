@@ -47,13 +47,16 @@ function fieldByValues(samples: Samples): Field | undefined {
   if (samples.every(({ text }) => looksLikeEmail(text))) return 'contact';
   if (samples.every(({ text }) => /^(?:yes|no|s[ií])$/i.test(text))) return undefined;
   if (samples.every(({ text }) => /^v\d/i.test(text))) return 'version';
-  return (['sentDate', 'link', 'status', 'method'] as const).find((field) => fits(field, samples, 0.7));
+  return (['sentDate', 'link', 'status', 'method'] as const).find((field) =>
+    fits(field, samples, 0.7),
+  );
 }
 
 export function guessColumns(table: Table): ColumnUse[] {
   const columns = table.headings.map((heading, at) => ({
     ...readHeading(heading),
     samples: samplesOf(table, at),
+    isEmpty: !table.rows.some(({ cells }) => cells[at]),
     use: undefined as ColumnUse | undefined,
   }));
   type Column = (typeof columns)[number];
@@ -68,16 +71,21 @@ export function guessColumns(table: Table): ColumnUse[] {
 
   function meaningOfName(): Field {
     if (has('track')) return has('label') ? 'contact' : 'label';
-    if (has('label')) return has('sentDate', 'status', 'version', 'link', 'bpm') ? 'track' : 'contact';
+    if (has('label'))
+      return has('sentDate', 'status', 'version', 'link', 'bpm') ? 'track' : 'contact';
     return has('contact', 'demoPage', 'method') ? 'label' : 'track';
   }
 
   // An empty "Link as sent" still says that no link was sent.
-  assign(({ samples, words, clear }) => [
-    (samples.length === 0 ? clear !== 'sentLink' : countsRows(words, samples)) && 'skip',
-  ]);
-  assign(({ clear }) => [clear]);
-  assign(({ possible, samples }) => possible.filter((field) => fits(field, samples, 0.3)));
+  assign(({ clear, isEmpty }) => [(!isEmpty || clear === 'sentLink') && clear]);
+  assign(({ samples, words }) => [(samples.length === 0 || countsRows(words, samples)) && 'skip']);
+  // Where no column could hold a label, a plain "Date" is not when a track was sent.
+  const mayHoldLabel = ({ use, possible }: Column) =>
+    use ? use === 'label' : possible.length === 0 || possible.includes('label');
+  const isCatalogue = has('track') && !columns.some(mayHoldLabel);
+  assign(({ possible, samples }) =>
+    possible.filter((field) => fits(field, samples, 0.3) && !(field === 'sentDate' && isCatalogue)),
+  );
   assign(({ words, isKnown, samples }) => {
     const field = isKnown ? undefined : fieldWithin(words);
     const isName = field === 'track' || field === 'label';

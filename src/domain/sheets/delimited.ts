@@ -23,7 +23,11 @@ function rowOf(cells: string[], index: number): GridRow {
 function separatorOf(text: string): string {
   const top = text.slice(0, 50_000);
   const scores = SEPARATORS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(top, { delimiter, newline: '\n', preview: HEADER_WITHIN });
+    const { data } = Papa.parse<string[]>(top, {
+      delimiter,
+      newline: '\n',
+      preview: HEADER_WITHIN,
+    });
     const { at, score } = findHeader(data.map(rowOf));
     return score * LIMITS.columns + (data[Math.max(0, at)]?.length ?? 0);
   });
@@ -40,9 +44,12 @@ export function readDelimited(written: string): Grid {
   // Past a stray quote, one cell would swallow the rows after it.
   if (error)
     throw new Refusal(
-      phrase('Row {{row}} has a quotation mark that is not closed. Mend it, or save the sheet as XLSX.', {
-        row: (error.row ?? 0) + 1,
-      }),
+      phrase(
+        'Row {{row}} has a quotation mark that is not closed. Mend it, or save the sheet as XLSX.',
+        {
+          row: (error.row ?? 0) + 1,
+        },
+      ),
     );
   return { name: null, rows: filledRows(data.map(rowOf)) };
 }

@@ -93,7 +93,12 @@ function readLabel(row: RowReader, name: string): LabelEntry {
   };
 }
 
-function readPitch(row: RowReader, sentDate: Day, standing: Exclude<Standing, 'unsent'>, today: Day): PitchEntry {
+function readPitch(
+  row: RowReader,
+  sentDate: Day,
+  standing: Exclude<Standing, 'unsent'>,
+  today: Day,
+): PitchEntry {
   const isReason = standing === 'withdrawn' || standing === 'replaced';
   const closeReason = isReason ? standing : row.read('closeReason', values.readCloseReason);
   const status = isReason || (closeReason && standing === 'pending') ? 'no_response' : standing;
@@ -105,7 +110,9 @@ function readPitch(row: RowReader, sentDate: Day, standing: Exclude<Standing, 'u
     status,
     closeReason,
     // A response ends the need to follow up.
-    followUpDate: isOpen ? row.readDay('followUpDate', (day) => followUpProblem(day, sentDate)) : null,
+    followUpDate: isOpen
+      ? row.readDay('followUpDate', (day) => followUpProblem(day, sentDate))
+      : null,
     respondedAt:
       status === 'pending'
         ? null
@@ -121,12 +128,25 @@ function readPitch(row: RowReader, sentDate: Day, standing: Exclude<Standing, 'u
 
 /** The row's own notes, then each cell that has no other place, under its heading. */
 function readNote(row: RowReader) {
-  const lines = [...row.linesOf('note'), ...row.linesOf('extra', { headed: true }), ...row.state.kept];
-  return lines.length > 0 ? row.read('note', values.readNote, { text: lines.join('\n'), required: true }) : null;
+  const lines = [
+    ...row.linesOf('note'),
+    ...row.linesOf('extra', { headed: true }),
+    ...row.state.kept,
+  ];
+  return lines.length > 0
+    ? row.read('note', values.readNote, { text: lines.join('\n'), required: true })
+    : null;
+}
+
+/** Many write a title once, over all the rows of its pitches. One answer settles that for the sheet. */
+function titleText(row: RowReader, above: string, isSent: boolean): string {
+  const own = row.textOf('track');
+  if (own || !above || !isSent || !row.textOf('label')) return own;
+  return row.ask('titleAbove', { kind: 'titleAbove', text: above }).answer === 'keep' ? '' : above;
 }
 
 /** The row's state says whether the entry can be used yet. */
-export function readEntry(row: RowReader, today: Day): Entry {
+export function readEntry(row: RowReader, titleAbove: string, today: Day): Entry {
   const tellsOfPitches = row.has('sentDate') || (row.has('track') && row.has('label'));
   const said = tellsOfPitches ? row.read('status', values.readStanding) : null;
   if (!tellsOfPitches || said?.saysMore) row.keep('status');
@@ -138,15 +158,22 @@ export function readEntry(row: RowReader, today: Day): Entry {
       ? ({ required: isSent(), otherwise: 'unsent' } as const)
       : { required: isSent() || !row.has(other) };
 
-  const title = row.read('track', values.readTitle, needs('label'));
+  const title = row.read('track', values.readTitle, {
+    ...needs('label'),
+    text: titleText(row, titleAbove, isSent()),
+  });
   const name = row.read('label', values.readLabelName, needs('track'));
   const sentDate = isSent()
-    ? row.readDay('sentDate', (day) => sentDateProblem(day, today), { required: true, otherwise: 'unsent' })
+    ? row.readDay('sentDate', (day) => sentDateProblem(day, today), {
+        required: true,
+        otherwise: 'unsent',
+      })
     : null;
 
   const track = title ? readTrack(row, title) : null;
   const label = name ? readLabel(row, name) : null;
-  const pitch = sentDate && standing !== 'unsent' ? readPitch(row, sentDate, standing, today) : null;
+  const pitch =
+    sentDate && standing !== 'unsent' ? readPitch(row, sentDate, standing, today) : null;
   if (!track) TRACK_FIELDS.forEach(row.keep);
   if (!label) LABEL_FIELDS.forEach(row.keep);
   if (!pitch) PITCH_FIELDS.forEach(row.keep);

@@ -13,7 +13,10 @@ interface Wording {
   methods: Record<Method, string>;
 }
 
-export function exportRows(pitches: ExportedPitch[], { say, statuses, methods }: Wording): string[][] {
+export function exportRows(
+  pitches: ExportedPitch[],
+  { say, statuses, methods }: Wording,
+): string[][] {
   const reasonName = (reason: CloseReason | null) => reason && statuses[reason];
   const columns: [Field, (pitch: ExportedPitch) => string | null][] = [
     ['track', (pitch) => guarded(pitch.trackTitle)],

@@ -74,7 +74,10 @@ const REPLY: Field[] = ['replyDate', 'status', 'lastReply'];
 
 /** These mean the first field that their values fit. */
 const VAGUE: [string, Field[]][] = [
-  ['date, when, day, sent, submitted, pitched, fecha, enviado, enviada, envio, cuando', ['sentDate']],
+  [
+    'date, when, day, sent, submitted, pitched, fecha, enviado, enviada, envio, cuando',
+    ['sentDate'],
+  ],
   ['follow up, followup, chase, remind, reminder, due, seguimiento, recordar', ['followUpDate']],
   ['response, reply, answer, result, decision, verdict, respuesta, resultado', REPLY],
   ['replied, responded, heard back, respondido, respondio', ['replyDate']],
@@ -92,7 +95,12 @@ const vague = new Map(
 
 /** What a heading may mean. "Name" is told from the other columns. */
 export function readHeading(heading: string) {
-  const words = wordsOf(heading.slice(0, 80).replace(/([a-z])([A-Z])/g, '$1 $2').replace(/\(.*\)/, ''));
+  const words = wordsOf(
+    heading
+      .slice(0, 80)
+      .replace(/([a-z])([A-Z])/g, '$1 $2')
+      .replace(/\(.*\)/, ''),
+  );
   const squeezed = wordsOf(heading.slice(0, 80));
   const clear = CLEAR.get(words) ?? CLEAR.get(squeezed);
   const possible = vague.get(words) ?? vague.get(squeezed) ?? [];

@@ -7,7 +7,8 @@ import type { NewPitch } from './review';
 type Step = Omit<NewEvent, 'submissionId'>;
 
 /** A pitch that was answered and then closed has two steps, which need stamps of their own. */
-const closesLater = ({ status, closeReason }: NewPitch) => !!closeReason && status !== 'no_response';
+const closesLater = ({ status, closeReason }: NewPitch) =>
+  !!closeReason && status !== 'no_response';
 
 function stepsOf({ sentDate, status, respondedAt, closeReason, lastReply }: NewPitch): Step[] {
   const steps: Step[] = [{ type: 'created', toValue: 'pending', onDate: sentDate }];
@@ -20,7 +21,8 @@ function stepsOf({ sentDate, status, respondedAt, closeReason, lastReply }: NewP
       onDate: respondedAt,
       ...(isReply ? { note: lastReply } : { field: closeReason }),
     });
-  if (lastReply && !isReply) steps.push({ type: 'edited', field: SAID, note: lastReply, onDate: null });
+  if (lastReply && !isReply)
+    steps.push({ type: 'edited', field: SAID, note: lastReply, onDate: null });
   return steps;
 }
 
@@ -28,7 +30,8 @@ export function planImportedPitch(id: string, pitch: NewPitch): Plan {
   const { version, label, sentDate, status } = pitch;
   const { followUpDays, preferredMethod } = label.values;
   // With no date, the account's default days apply by themselves. A label's own days do not.
-  const usualFollowUp = status === 'pending' && followUpDays ? plusDays(sentDate, followUpDays) : null;
+  const usualFollowUp =
+    status === 'pending' && followUpDays ? plusDays(sentDate, followUpDays) : null;
   const create = {
     trackId: version.values.trackId,
     versionId: version.id,

@@ -14,7 +14,7 @@ export type Answers = Partial<Record<string, Answer>>;
 export type Doubt =
   | { kind: 'dateOrder'; text: string; readings: DateReadings }
   | { kind: 'lookalike'; text: string; other: string }
-  | { kind: 'surplus'; text: string }
+  | { kind: 'surplus' | 'titleAbove'; text: string }
   | { kind: 'cell'; text: string; field: Field; cause: Phrase; otherwise?: 'note' | 'unsent' };
 
 export type Question = Doubt & {

@@ -9,7 +9,9 @@ const OFFICE_CONTAINER = [0xd0, 0xcf, 0x11, 0xe0];
 
 const NOT_UTF8 = phrase('This file is not UTF-8 text. Save it as “CSV UTF-8” or XLSX.');
 const OLD_WORKBOOK = phrase('This is an old .xls workbook. Save it as XLSX or CSV UTF-8.');
-const LOCKED = phrase('This workbook is locked, or in the old .xls format. Save it as XLSX, with no password.');
+const LOCKED = phrase(
+  'This workbook is locked, or in the old .xls format. Save it as XLSX, with no password.',
+);
 
 function tablesOf(grids: Grid[]): Table[] {
   const tables = grids.map(findTable).filter(({ rows }) => rows.length > 0);
@@ -40,3 +42,6 @@ export async function readSheetFile(bytes: Uint8Array, name: string): Promise<Ta
   const { readWorkbook } = await import('./workbook');
   return tablesOf(await readWorkbook(bytes));
 }
+
+/** The parsers are large, and start-up does without them. */
+export const loadParsers = () => Promise.all([import('./delimited'), import('./workbook')]);

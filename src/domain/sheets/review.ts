@@ -1,6 +1,7 @@
 /** Goes through a table with the answers so far: what it would add, and what is still to ask. */
 import { plusDays, type Day } from '../days';
 import { lookalikeKey } from '../lookalikes';
+import { phrase } from '../phrase';
 import type { Label } from '../rows';
 import { nameKey } from '../text';
 import { openCatalogue, type Draft, type Existing } from './catalogue';
@@ -43,11 +44,19 @@ function labelNamer(labels: Label[]) {
   };
 }
 
-function readEntries({ table, uses }: ImportChoices, labels: Label[], questions: Questions, today: Day) {
+function readEntries(
+  { table, uses }: ImportChoices,
+  labels: Label[],
+  questions: Questions,
+  today: Day,
+) {
   const { has, order, rowReader } = tableReader(table, uses, questions);
   const nameLabel = labelNamer(labels);
   const hasNames = has('track') || has('label');
-  const found = { entries: [] as Entry[], waiting: 0, skipped: 0, hasNames, order };
+  const roundedBpms = new Set<number>();
+  const found = { roundedBpms, entries: [] as Entry[], waiting: 0, skipped: 0, hasNames, order };
+
+  let titleAbove = '';
 
   for (const gridRow of hasNames ? table.rows : []) {
     const { cells, number } = gridRow;
@@ -56,7 +65,10 @@ function readEntries({ table, uses }: ImportChoices, labels: Label[], questions:
     // A separator inside an unquoted cell shifts all the cells after it.
     if (cells.slice(table.width).some(Boolean))
       row.ask(`surplus ${number}`, { kind: 'surplus', text: cells.filter(Boolean).join(' · ') });
-    const entry = readEntry(row, today);
+    titleAbove = row.textOf('track') || titleAbove;
+    const entry = readEntry(row, titleAbove, today);
+    const bpm = entry.track?.bpm;
+    if (bpm && !Number.isInteger(bpm)) roundedBpms.add(bpm);
     if (entry.label) entry.label.name = nameLabel(entry.label.name, row);
 
     if (row.state.skipped || !(row.state.waits || entry.track || entry.label)) found.skipped += 1;
@@ -75,9 +87,14 @@ const inTurn = (entries: Entry[]) =>
     .sort((a, b) => Number(a.turn > b.turn) - Number(a.turn < b.turn))
     .map(({ entry }) => entry);
 
-export function reviewImport(choices: ImportChoices, existing: Existing, today: Day, newId: () => string) {
+export function reviewImport(
+  choices: ImportChoices,
+  existing: Existing,
+  today: Day,
+  newId: () => string,
+) {
   const questions = createQuestions(choices.answers);
-  const { entries, ...read } = readEntries(choices, existing.labels, questions, today);
+  const { entries, roundedBpms, ...read } = readEntries(choices, existing.labels, questions, today);
   const catalogue = openCatalogue(existing, newId);
   const oldBefore = plusDays(today, -OLD_AFTER_DAYS);
   const pitches: NewPitch[] = [];
@@ -93,15 +110,19 @@ export function reviewImport(choices: ImportChoices, existing: Existing, today: 
     }
     // A follow-up that is still to come shows that the producer has not given up.
     const isOld =
-      pitch.status === 'pending' && pitch.sentDate < oldBefore && (pitch.followUpDate ?? '') < today;
+      pitch.status === 'pending' &&
+      pitch.sentDate < oldBefore &&
+      (pitch.followUpDate ?? '') < today;
     counts.old += Number(isOld);
-    const closed = isOld && choices.closeOld && ({ status: 'no_response', followUpDate: null } as const);
+    const closed =
+      isOld && choices.closeOld && ({ status: 'no_response', followUpDate: null } as const);
     const sentUrl = pitch.sentUrl === undefined ? (track.link ?? undefined) : pitch.sentUrl;
     pitches.push({ ...pitch, ...closed, sentUrl, row, title: track.title, version, label });
   }
 
   const parents = catalogue.changes();
-  const created = (table: string) => parents.filter((row) => row.table === table && 'create' in row).length;
+  const created = (table: string) =>
+    parents.filter((row) => row.table === table && 'create' in row).length;
   return {
     ...read,
     ...counts,
@@ -112,8 +133,19 @@ export function reviewImport(choices: ImportChoices, existing: Existing, today: 
     labels: created('labels'),
     filledIn: parents.filter((row) => 'set' in row).length,
     questions: questions.all(),
-    remarks: catalogue.remarks(),
+    remarks: [
+      ...catalogue.remarks(),
+      ...[...roundedBpms].map((from) =>
+        phrase('{{from}} BPM becomes {{to}}.', { from, to: Math.round(from) }),
+      ),
+    ],
   };
 }
 
 export type Review = ReturnType<typeof reviewImport>;
+
+/** Nothing of a preview is stored, so its new rows only need ids that differ. */
+export function previewImport(choices: ImportChoices, existing: Existing, today: Day): Review {
+  let count = 0;
+  return reviewImport(choices, existing, today, () => `new ${(count += 1)}`);
+}

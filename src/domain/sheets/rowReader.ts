@@ -14,8 +14,6 @@ const FREE_TEXT: Field[] = ['track', 'version', 'label', 'note', 'lastReply', 'g
 const LINKS: Field[] = ['link', 'demoPage', 'playlist', 'sentLink'];
 const NOT_A_DATE = phrase('It is not a date with a day, a month and a year.');
 
-export const DATE_ORDER = 'dateOrder';
-
 interface ReadOptions {
   /** What else can be done with a cell that will not do. */
   otherwise?: 'note' | 'unsent';
@@ -49,7 +47,8 @@ export function tableReader(table: Table, uses: ColumnUse[], questions: Question
 
     function textOf(field: Field): string {
       const text = (LINKS.includes(field) && linkBehind(field)) || cells[columnsOf(field)[0] ?? -1];
-      const isBlank = !text || (!FREE_TEXT.includes(field) && (isNoValue(text) || isUnticked(text)));
+      const isBlank =
+        !text || (!FREE_TEXT.includes(field) && (isNoValue(text) || isUnticked(text)));
       return isBlank ? '' : text;
     }
 
@@ -73,8 +72,17 @@ export function tableReader(table: Table, uses: ColumnUse[], questions: Question
       return question;
     }
 
-    function settle<Value>(field: Field, reader: Reader<Value>, options: ReadOptions): Value | null {
-      const { text = textOf(field), required, perRow, otherwise = required ? undefined : 'note' } = options;
+    function settle<Value>(
+      field: Field,
+      reader: Reader<Value>,
+      options: ReadOptions,
+    ): Value | null {
+      const {
+        text = textOf(field),
+        required,
+        perRow,
+        otherwise = required ? undefined : 'note',
+      } = options;
       if (!text && !required) return null;
       const { value, cause }: Reading<Value> = text ? reader(text) : { cause: EMPTY };
       if (!cause) return value;
@@ -97,8 +105,13 @@ export function tableReader(table: Table, uses: ColumnUse[], questions: Question
       const text = textOf(field);
       const readings = readingsOf(text);
       let chosen = order;
-      if (!chosen && readings.dayFirst && readings.monthFirst && readings.dayFirst !== readings.monthFirst) {
-        const { answer } = ask(DATE_ORDER, { kind: 'dateOrder', text, readings });
+      if (
+        !chosen &&
+        readings.dayFirst &&
+        readings.monthFirst &&
+        readings.dayFirst !== readings.monthFirst
+      ) {
+        const { answer } = ask('dateOrder', { kind: 'dateOrder', text, readings });
         if (typeof answer !== 'object') return null;
         chosen = answer.value === 'monthFirst' ? 'monthFirst' : 'dayFirst';
       }

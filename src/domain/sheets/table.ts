@@ -25,7 +25,9 @@ function headerScore(row: GridRow): number {
   const headings = cells.map(readHeading);
   const known = headings.filter(({ isKnown }) => isKnown);
   const partly = headings.filter(({ isKnown, words }) => !isKnown && fieldWithin(words));
-  const namesRows = known.some(({ clear, isName }) => isName || clear === 'track' || clear === 'label');
+  const namesRows = known.some(
+    ({ clear, isName }) => isName || clear === 'track' || clear === 'label',
+  );
   const score = known.length + partly.length / 2;
   return namesRows || score >= 1.5 ? score + Number(namesRows) : 0;
 }
@@ -39,6 +41,8 @@ export function findHeader(rows: GridRow[]) {
   // Headings in another language still stand just above the first date or link.
   return { at: Math.max(-1, top.findIndex(({ cells }) => cells.some(isValue)) - 1), score };
 }
+
+const RULE_OR_BLANK = /^(?:[=_*~`#.-]{3,})?$/;
 
 const isTotal = ([first = '', ...rest]: string[]) =>
   /^(?:(?:grand |sub)?totals?|totales|sum|suma)\b/i.test(first) &&
@@ -59,7 +63,7 @@ export function findTable(grid: Grid): Table {
     .slice(at + 1)
     .map((row) => ({ ...row, cells: row.cells.slice(0, LIMITS.columns).map(cellText) }))
     .filter(({ cells }) => {
-      const filled = cells.filter((cell) => cell && !isUnticked(cell));
+      const filled = cells.filter((cell) => !RULE_OR_BLANK.test(cell) && !isUnticked(cell));
       return filled.length > 0 && !isTotal(filled) && !isHeaderAgain(cells);
     });
   const length = rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);

@@ -37,7 +37,9 @@ export const readKey = line(tracks.shape.musicalKey.unwrap().unwrap());
 export const readNote: Reader<string> = (text) => within(cleanNote(text), MAX_NOTE);
 
 export const readLink: Reader<string | null> = (text) => {
-  const { url, problem } = readPastedLink(text);
+  // In a column of links, a site with a path is one, whatever its ending.
+  const isBare = /^[\w-]+(?:\.[\w-]+)+\/\S*$/.test(text);
+  const { url, problem } = readPastedLink(isBare ? `https://${text}` : text);
   return problem ? { cause: problem } : { value: url };
 };
 

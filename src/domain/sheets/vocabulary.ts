@@ -84,7 +84,9 @@ export function standingIn(text: string): Meant<Standing> | null {
   const isContradicted = [...standings].some(
     ([words, other]) => other !== meaning && other !== 'pending' && rest.includes(` ${words} `),
   );
-  return meaning && !isContradicted ? { meaning, saysMore: true } : null;
+  return meaning && !isContradicted && !/ (?:but|pero|then|luego) /.test(rest)
+    ? { meaning, saysMore: true }
+    : null;
 }
 
 export function methodIn(text: string): Meant<Method> | null {
