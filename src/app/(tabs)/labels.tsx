@@ -1,8 +1,8 @@
 /** Labels: the saved ones, favourites first. */
-import { importAction } from '@/components/import/importAction';
 import { useState } from 'react';
 
 import { showLabelForm } from '@/commands/sheets';
+import { importAction } from '@/components/import/importAction';
 import { LabelRow } from '@/components/labels/LabelRow';
 import { PillButton } from '@/components/ui/buttons';
 import { TabTitle } from '@/components/ui/headers';

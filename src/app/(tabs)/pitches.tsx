@@ -1,7 +1,7 @@
 /** Pitches: every pitch in one place, newest first. */
-import { importAction } from '@/components/import/importAction';
 import { useRef, useState } from 'react';
 
+import { importAction } from '@/components/import/importAction';
 import { logPitchAction, LogPitchButton } from '@/components/pitches/LogPitchButton';
 import { PitchFilters } from '@/components/pitches/PitchFilters';
 import { PitchRow } from '@/components/pitches/PitchRow';

@@ -1,11 +1,11 @@
 /** Settings: follow-ups, sync, the backup and the account. */
-import { importAction } from '@/components/import/importAction';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { restoreFromFile, shareBackup } from '@/account/backup';
 import { shareSheet } from '@/account/spreadsheets';
 import { showFollowUpDaysForm } from '@/commands/sheets';
 import { OtherCopies } from '@/components/account/OtherCopies';
+import { importAction } from '@/components/import/importAction';
 import { AccountRows } from '@/components/settings/AccountRows';
 import { ReminderRows } from '@/components/settings/ReminderRows';
 import { SyncRows } from '@/components/settings/SyncRows';

@@ -1,9 +1,9 @@
 /** Tracks: the catalogue. */
-import { importAction } from '@/components/import/importAction';
 import { useState } from 'react';
 
 import { showTrack } from '@/commands/navigation';
 import { showTrackForm } from '@/commands/sheets';
+import { importAction } from '@/components/import/importAction';
 import { CatalogueRow } from '@/components/tracks/CatalogueRow';
 import { PillButton } from '@/components/ui/buttons';
 import { Chip, ChipWrap } from '@/components/ui/Chip';

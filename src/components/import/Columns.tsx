@@ -20,6 +20,7 @@ const USES: { value: ColumnUse; label: string }[] = [
     value,
     label: say(FIELD_NAMES[value]),
   })),
+  { value: 'outcome', label: t('Marks a status') },
 ];
 
 export function Columns({ sheet, order }: { sheet: SheetImport; order: DateOrder | null }) {

@@ -24,11 +24,11 @@ export function PreviewRows({ pitches }: { pitches: NewPitch[] }) {
         .map(({ row, title, version, label, sentDate, status, closeReason }) => (
           <Row
             key={row}
-            leading={<TrackArtwork id={version.values.trackId} title={title} />}
+            leading={<TrackArtwork id={version.stored?.trackId ?? title} title={title} />}
             title={label.values.name}
             subtitle={dotted(
               trackAndVersion(title, version.values.label),
-              shortDay(sentDate, today),
+              shortDay(sentDate, today).replace(/ /g, '\u00A0'),
             )}
             controls={
               <Badge

@@ -88,13 +88,15 @@ export function openCatalogue(existing: Existing, newId: () => string) {
     return label;
   }
 
-  /** With no version named, the link tells which it is. */
+  /** With no version named, the link tells which it is. With neither, it is the track's first. */
   function versionLabelFor({ version, link }: TrackEntry, versions: Draft<'versions'>[]) {
-    if (version || !link) return version ?? FIRST_VERSION;
+    if (version) return version;
     const all = versions.map(({ values }) => values);
+    const first = all.find(({ label }) => keyOf(label) === FIRST_VERSION);
+    if (!link) return (first ?? versions[0]?.stored)?.label ?? FIRST_VERSION;
     const known =
       all.find(({ demoUrl }) => demoUrl && linkKeyOf(demoUrl) === linkKeyOf(link)) ??
-      all.find(({ label, demoUrl }) => !demoUrl && keyOf(label) === FIRST_VERSION);
+      (first?.demoUrl ? null : first);
     return known?.label ?? nextVersionLabel(all.map(({ label }) => label));
   }
 

@@ -26,6 +26,9 @@ export const isNoValue = (text: string) =>
 
 export const isUnticked = (text: string) => /^(?:false|falso|☐)$/i.test(text);
 
+export const isTicked = (text: string) =>
+  /^(?:true|verdadero|yes|y|s[ií]|x|1|[✓✔☑✅]\uFE0F?)$/i.test(text);
+
 /** Its words alone, with no case, accents, punctuation or emoji. */
 export const wordsOf = (text: string) =>
   searchable(text)

@@ -1,15 +1,18 @@
 /** Guesses what each column holds, from its heading and its values. */
-import { isUnticked, looksLikeEmail, looksLikeLink } from './cells';
+import { isTicked, isUnticked, looksLikeEmail, looksLikeLink } from './cells';
 import { looksLikeDate } from './dates';
 import { DATE_FIELDS, fieldWithin, readHeading, type Field } from './headings';
 import type { Table } from './table';
 import { methodIn, standingIn } from './vocabulary';
 
-/** An `extra` column goes into the note, under its heading. */
-export type ColumnUse = Field | 'extra' | 'skip';
+/**
+ * An `extra` column goes into the note, under its heading. An `outcome` column is headed by a
+ * status, and ticked or dated in the rows that have it.
+ */
+export type ColumnUse = Field | 'outcome' | 'extra' | 'skip';
 
 const SAMPLE_SIZE = 60;
-const REPEATABLE: ColumnUse[] = ['note', 'contact', 'extra', 'skip'];
+const REPEATABLE: ColumnUse[] = ['note', 'contact', 'outcome', 'extra', 'skip'];
 const LINK_FIELDS: Field[] = ['link', 'demoPage', 'playlist', 'sentLink'];
 
 /** A column's first values, each with the link behind it. */
@@ -42,10 +45,19 @@ const countsRows = (heading: string, samples: Samples) =>
   /^(?:|n|no|nr|num|numero|number|id|row|fila|index|unnamed 0)$/.test(heading) &&
   samples.every(({ text }) => /^\d{1,4}\.?$/.test(text));
 
+const isYesOrNo = (text: string) => isTicked(text) || /^no?$/i.test(text);
+
+function marksOutcome(heading: string, samples: Samples) {
+  const { meaning = 'pending' } = standingIn(heading) ?? {};
+  return (
+    meaning !== 'pending' && samples.every(({ text }) => isYesOrNo(text) || looksLikeDate(text))
+  );
+}
+
 /** With no help from the heading. A column of "yes" and "no" could be anything. */
 function fieldByValues(samples: Samples): Field | undefined {
   if (samples.every(({ text }) => looksLikeEmail(text))) return 'contact';
-  if (samples.every(({ text }) => /^(?:yes|no|s[ií])$/i.test(text))) return undefined;
+  if (samples.every(({ text }) => isYesOrNo(text))) return undefined;
   if (samples.every(({ text }) => /^v\d/i.test(text))) return 'version';
   return (['sentDate', 'link', 'status', 'method'] as const).find((field) =>
     fits(field, samples, 0.7),
@@ -93,6 +105,7 @@ export function guessColumns(table: Table): ColumnUse[] {
   });
   assign(({ isName }) => [isName && meaningOfName()]);
   const isPitchSheet = has('track') === has('label');
+  assign(({ words, samples }) => [isPitchSheet && marksOutcome(words, samples) && 'outcome']);
   assign(({ samples }) => {
     const field = fieldByValues(samples);
     return [(isPitchSheet || field === 'link' || field === 'contact') && field];

@@ -34,12 +34,20 @@ function separatorOf(text: string): string {
   return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
+/** Spreadsheets copy a cell such as `"Rust" dub` as it is, though its quotation mark opens nothing. */
+const withBareQuotesEscaped = (pasted: string) =>
+  pasted.replace(
+    /(^|\t)("[^"\t\n]+"[^"\t\n].*?)(?=\t|$)/gm,
+    (_, before: string, cell: string) => `${before}"${cell.replace(/"/g, '""')}"`,
+  );
+
 export function readDelimited(written: string): Grid {
   const lines = written.replace(/\r\n?/g, '\n');
   const [sepLine = '', stated] = /^"?sep=(.)"?[,;\t]*\n/i.exec(lines) ?? [];
   const text = lines.slice(sepLine.length);
   const delimiter = stated ?? separatorOf(text);
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const quoted = delimiter === '\t' ? withBareQuotesEscaped(text) : text;
+  const { data, errors } = Papa.parse<string[]>(quoted, { delimiter, newline: '\n' });
   const [error] = errors;
   // Past a stray quote, one cell would swallow the rows after it.
   if (error)

@@ -138,6 +138,12 @@ function readNote(row: RowReader) {
     : null;
 }
 
+/** A row with a reply but no status is not taken for Pending: its reply is asked about. */
+const statusText = (row: RowReader) =>
+  row.textOf('status') ||
+  row.textOf('lastReply') ||
+  (row.textOf('replyDate') && row.linesOf('replyDate', { headed: true }).join());
+
 /** Many write a title once, over all the rows of its pitches. One answer settles that for the sheet. */
 function titleText(row: RowReader, above: string, isSent: boolean): string {
   const own = row.textOf('track');
@@ -148,7 +154,9 @@ function titleText(row: RowReader, above: string, isSent: boolean): string {
 /** The row's state says whether the entry can be used yet. */
 export function readEntry(row: RowReader, titleAbove: string, today: Day): Entry {
   const tellsOfPitches = row.has('sentDate') || (row.has('track') && row.has('label'));
-  const said = tellsOfPitches ? row.read('status', values.readStanding) : null;
+  const said = tellsOfPitches
+    ? row.read('status', values.readStanding, { text: statusText(row) })
+    : null;
   if (!tellsOfPitches || said?.saysMore) row.keep('status');
   const standing = said?.meaning ?? 'pending';
   const isSent = () => tellsOfPitches && standing !== 'unsent' && !row.state.unsent;

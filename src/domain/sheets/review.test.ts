@@ -137,3 +137,37 @@ test('a title that is written once stands for the rows under it, if the user say
     [5],
   ]);
 });
+
+test('a status can be a ticked or dated column of its own', async () => {
+  const { pitches, questions } = await preview(`Track,Label,Sent,Signed?,Rejected
+A,K,2026-05-01,x,
+B,K,2026-05-01,no,21/5/26
+C,K,2026-05-01,FALSE,
+D,K,2026-05-01,yes,22/5/26`);
+  expect(pitches.map(({ status, respondedAt }) => `${status} ${respondedAt}`)).toEqual([
+    'accepted null',
+    'rejected 2026-05-21',
+    'pending null',
+  ]);
+  expect(questions.map(({ text }) => text)).toEqual(['Signed, Rejected']);
+});
+
+test('a reply with no status is asked about, and not taken for Pending', async () => {
+  const text =
+    'Track,Label,Sent,Feedback,Replied\nA,K,2026-05-01,Send stems,\nB,K,2026-05-01,,2026-05-09';
+  expect((await preview(text)).waiting).toBe(2);
+  expect(
+    (await answered(text, { value: 'interested' }, { value: 'rejected' })).pitches,
+  ).toMatchObject([
+    { status: 'interested', lastReply: 'Send stems' },
+    { status: 'rejected', respondedAt: '2026-05-09' },
+  ]);
+});
+
+test('pasted cells keep their quotation marks, and two titles in a cell are asked about', async () => {
+  const { pitches, questions } = await preview(
+    'Track\tLabel\tSent\tNote\n"Rust" dub\tK\t2026-05-01\t"a\n""b"" c"\n"A\nB"\tK\t2026-05-01\t',
+  );
+  expect(pitches).toMatchObject([{ title: '"Rust" dub', note: 'a\n"b" c' }]);
+  expect(questions.map(({ rows }) => rows)).toEqual([[3]]);
+});

@@ -1,9 +1,9 @@
 /** Reads a row's cells by field, and turns each one that will not do into a question. */
 import type { Day } from '../days';
 import { phrase, type Phrase } from '../phrase';
-import { isNoValue, isUnticked, onceEach } from './cells';
+import { isNoValue, isTicked, isUnticked, onceEach } from './cells';
 import type { ColumnUse } from './columns';
-import { dateReadings, provenOrder } from './dates';
+import { dateReadings, looksLikeDate, provenOrder } from './dates';
 import type { GridRow } from './grid';
 import { DATE_FIELDS, type Field } from './headings';
 import type { Answer, Doubt, Questions } from './questions';
@@ -30,9 +30,9 @@ export function tableReader(table: Table, uses: ColumnUse[], questions: Question
   const columnsOf = (use: ColumnUse) => places.get(use) ?? [];
   const readingsOf = onceEach((text) => dateReadings(text, table.from1904));
   const order = provenOrder(
-    DATE_FIELDS.flatMap(columnsOf).flatMap((column) =>
-      table.rows.map(({ cells }) => readingsOf(cells[column] ?? '')),
-    ),
+    [...DATE_FIELDS, 'outcome' as const]
+      .flatMap(columnsOf)
+      .flatMap((column) => table.rows.map(({ cells }) => readingsOf(cells[column] ?? ''))),
   );
   const remembered = new Map<Reader<unknown>, Reader<unknown>>();
   function once<Value>(reader: Reader<Value>) {
@@ -45,11 +45,24 @@ export function tableReader(table: Table, uses: ColumnUse[], questions: Question
     const state = { waits: false, skipped: false, unsent: false, kept: [] as string[] };
     const linkBehind = (field: Field) => links?.[columnsOf(field)[0] ?? -1];
 
+    const outcomes = columnsOf('outcome')
+      .map((column) => ({
+        status: table.headings[column]?.replace(/[¿?]/g, ''),
+        mark: cells[column] ?? '',
+      }))
+      .filter(({ mark }) => isTicked(mark) || looksLikeDate(mark));
+
     function textOf(field: Field): string {
       const text = (LINKS.includes(field) && linkBehind(field)) || cells[columnsOf(field)[0] ?? -1];
       const isBlank =
         !text || (!FREE_TEXT.includes(field) && (isNoValue(text) || isUnticked(text)));
-      return isBlank ? '' : text;
+      const own = isBlank ? '' : text;
+      if (outcomes.length === 0) return own;
+      // Statuses that disagree are joined into one text, which is then asked about.
+      if (field === 'status')
+        return [...outcomes.map(({ status }) => status), own].filter(Boolean).join(', ');
+      const dated = field === 'replyDate' && outcomes.filter(({ mark }) => !isTicked(mark)).at(-1);
+      return own || (dated ? dated.mark : '');
     }
 
     /** The cells of every column with this use, a line each. */

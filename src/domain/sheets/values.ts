@@ -25,6 +25,7 @@ const line =
   ({ maxLength }: { maxLength: number | null }): Reader<string> =>
   (text) => {
     if (relationCount(text) > 1) return { cause: phrase('It names more than one.') };
+    if (text.includes('\n')) return { cause: phrase('It has more than one line.') };
     const clean = cleanLine(withoutPagePath(text));
     return clean ? within(clean, maxLength) : { cause: EMPTY };
   };
