@@ -6,7 +6,7 @@ import { Words } from '@/components/ui/Words';
 import { withoutPagePath } from '@/domain/sheets/cells';
 import { samplesOf, type ColumnUse } from '@/domain/sheets/columns';
 import { dateReadings, type DateOrder } from '@/domain/sheets/dates';
-import { DATE_FIELDS, FIELD_NAMES, type Field } from '@/domain/sheets/headings';
+import { DATE_FIELDS, FIELD_NAMES, type SheetField } from '@/domain/sheets/headings';
 import { cleanLine } from '@/domain/text';
 import type { SheetImport } from '@/hooks/sheetImport';
 import { say, t } from '@/i18n';
@@ -16,7 +16,7 @@ import { useToday } from '@/store/today';
 const USES: { value: ColumnUse; label: string }[] = [
   { value: 'skip', label: t('Skip') },
   { value: 'extra', label: t('Into the note') },
-  ...(Object.keys(FIELD_NAMES) as Field[]).map((value) => ({
+  ...(Object.keys(FIELD_NAMES) as SheetField[]).map((value) => ({
     value,
     label: say(FIELD_NAMES[value]),
   })),
@@ -30,7 +30,7 @@ export function Columns({ sheet, order }: { sheet: SheetImport; order: DateOrder
   function exampleOf(texts: string[], use: ColumnUse) {
     const [text = ''] = texts;
     const day =
-      order && DATE_FIELDS.includes(use as Field) && dateReadings(text, table.from1904)[order];
+      order && DATE_FIELDS.includes(use as SheetField) && dateReadings(text, table.from1904)[order];
     if (day) return t('{{text}} is {{day}}', { text, day: shortDay(day, today) });
     return cleanLine(withoutPagePath([...new Set(texts)].slice(0, 3).join(', ')));
   }

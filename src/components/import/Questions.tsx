@@ -9,7 +9,7 @@ import { DateField } from '@/components/ui/DateField';
 import { TextBox } from '@/components/ui/inputs';
 import { Sheet } from '@/components/ui/Sheet';
 import { Words } from '@/components/ui/Words';
-import { DATE_FIELDS, FIELD_NAMES, type Field } from '@/domain/sheets/headings';
+import { DATE_FIELDS, FIELD_NAMES, type SheetField } from '@/domain/sheets/headings';
 import type { Answer, Question } from '@/domain/sheets/questions';
 import { say, t } from '@/i18n';
 import { shortDay } from '@/i18n/dates';
@@ -20,7 +20,7 @@ import { MEANINGS, wordsFor } from './questionWords';
 const QUESTIONS_AT_ONCE = 8;
 
 interface MendProps {
-  field: Field;
+  field: SheetField;
   text: string;
   mended: string | null;
   onMend: (value: string) => void;

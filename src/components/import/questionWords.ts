@@ -1,7 +1,7 @@
 /** How each question of an import is put, and the answers that take one tap. */
 import type { Day } from '@/domain/days';
 import { CLOSE_REASONS, METHODS, STATUSES } from '@/domain/rows';
-import { FIELD_NAMES, type Field } from '@/domain/sheets/headings';
+import { FIELD_NAMES, type SheetField } from '@/domain/sheets/headings';
 import type { Answer, Question } from '@/domain/sheets/questions';
 import { shortened } from '@/domain/text';
 import { dotted, say, t } from '@/i18n';
@@ -19,7 +19,7 @@ const named = <Value extends string>(values: readonly Value[], names: Record<Val
   values.map((value): Choice => ({ label: names[value], answer: { value } }));
 
 /** The fields that are answered from a list. Any other is typed, or picked as a date. */
-export const MEANINGS: Partial<Record<Field, Choice[]>> = {
+export const MEANINGS: Partial<Record<SheetField, Choice[]>> = {
   status: named([...STATUSES, 'withdrawn', 'unsent'], {
     ...STATUS_NAMES,
     unsent: t('Not sent yet'),

@@ -1,7 +1,7 @@
 /** Guesses what each column holds, from its heading and its values. */
 import { isTicked, isUnticked, looksLikeEmail, looksLikeLink } from './cells';
 import { looksLikeDate } from './dates';
-import { DATE_FIELDS, fieldWithin, readHeading, type Field } from './headings';
+import { DATE_FIELDS, fieldWithin, readHeading, type SheetField } from './headings';
 import type { Table } from './table';
 import { methodIn, standingIn } from './vocabulary';
 
@@ -9,11 +9,11 @@ import { methodIn, standingIn } from './vocabulary';
  * An `extra` column goes into the note, under its heading. An `outcome` column is headed by a
  * status, and ticked or dated in the rows that have it.
  */
-export type ColumnUse = Field | 'outcome' | 'extra' | 'skip';
+export type ColumnUse = SheetField | 'outcome' | 'extra' | 'skip';
 
 const SAMPLE_SIZE = 60;
 const REPEATABLE: ColumnUse[] = ['note', 'contact', 'outcome', 'extra', 'skip'];
-const LINK_FIELDS: Field[] = ['link', 'demoPage', 'playlist', 'sentLink'];
+const LINK_FIELDS: SheetField[] = ['link', 'demoPage', 'playlist', 'sentLink'];
 
 /** A column's first values, each with the link behind it. */
 export function samplesOf({ rows }: Table, column: number) {
@@ -28,7 +28,7 @@ export function samplesOf({ rows }: Table, column: number) {
 
 type Samples = ReturnType<typeof samplesOf>;
 
-function testOf(field: Field): ((sample: Samples[number]) => unknown) | null {
+function testOf(field: SheetField): ((sample: Samples[number]) => unknown) | null {
   if (DATE_FIELDS.includes(field)) return ({ text }) => looksLikeDate(text);
   if (LINK_FIELDS.includes(field)) return ({ text, link }) => looksLikeLink(link ?? text);
   if (field === 'status') return ({ text }) => standingIn(text);
@@ -36,7 +36,7 @@ function testOf(field: Field): ((sample: Samples[number]) => unknown) | null {
   return null;
 }
 
-function fits(field: Field, samples: Samples, share: number) {
+function fits(field: SheetField, samples: Samples, share: number) {
   const test = testOf(field);
   return !test || samples.filter(test).length >= share * samples.length;
 }
@@ -55,7 +55,7 @@ function marksOutcome(heading: string, samples: Samples) {
 }
 
 /** With no help from the heading. A column of "yes" and "no" could be anything. */
-function fieldByValues(samples: Samples): Field | undefined {
+function fieldByValues(samples: Samples): SheetField | undefined {
   if (samples.every(({ text }) => looksLikeEmail(text))) return 'contact';
   if (samples.every(({ text }) => isYesOrNo(text))) return undefined;
   if (samples.every(({ text }) => /^v\d/i.test(text))) return 'version';
@@ -81,7 +81,7 @@ export function guessColumns(table: Table): ColumnUse[] {
       column.use ??= choicesOf(column).find((use) => use && isFree(use)) || undefined;
   }
 
-  function meaningOfName(): Field {
+  function meaningOfName(): SheetField {
     if (has('track')) return has('label') ? 'contact' : 'label';
     if (has('label'))
       return has('sentDate', 'status', 'version', 'link', 'bpm') ? 'track' : 'contact';

@@ -2,7 +2,7 @@
 import type { Day } from '../days';
 import { followUpProblem, replyDateProblem, sentDateProblem } from '../pitchDates';
 import type { CloseReason, Method, Status } from '../rows';
-import type { Field } from './headings';
+import type { SheetField } from './headings';
 import type { RowReader } from './rowReader';
 import * as values from './values';
 import type { Standing } from './vocabulary';
@@ -47,9 +47,9 @@ export interface Entry {
   pitch: PitchEntry | null;
 }
 
-const TRACK_FIELDS: Field[] = ['version', 'genre', 'bpm', 'key'];
-const LABEL_FIELDS: Field[] = ['contact', 'demoPage'];
-const PITCH_FIELDS: Field[] = [
+const TRACK_FIELDS: SheetField[] = ['version', 'genre', 'bpm', 'key'];
+const LABEL_FIELDS: SheetField[] = ['contact', 'demoPage'];
+const PITCH_FIELDS: SheetField[] = [
   'sentDate',
   'followUpDate',
   'replyDate',
@@ -62,7 +62,7 @@ const PITCH_FIELDS: Field[] = [
 ];
 
 /** A link behind a name is taken if it is a web link, and is no cause for a question. */
-const linkBehind = (row: RowReader, field: Field) =>
+const linkBehind = (row: RowReader, field: SheetField) =>
   values.readLink(row.linkBehind(field) ?? '').value ?? null;
 
 function readMethod(row: RowReader): Method | null {
@@ -161,7 +161,7 @@ export function readEntry(row: RowReader, titleAbove: string, today: Day): Entry
   const standing = said?.meaning ?? 'pending';
   const isSent = () => tellsOfPitches && standing !== 'unsent' && !row.state.unsent;
   // A row needs one of the two names, and a pitch needs both.
-  const needs = (other: Field) =>
+  const needs = (other: SheetField) =>
     row.textOf(other)
       ? ({ required: isSent(), otherwise: 'unsent' } as const)
       : { required: isSent() || !row.has(other) };

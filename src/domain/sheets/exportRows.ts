@@ -3,7 +3,7 @@ import type { Phrase } from '../phrase';
 import { closeReasonOf, type Pitch } from '../pitchState';
 import type { CloseReason, Method, Status } from '../rows';
 import { guarded } from './cells';
-import { FIELD_NAMES, type Field } from './headings';
+import { FIELD_NAMES, type SheetField } from './headings';
 
 export type ExportedPitch = Pitch & { lastReply: string | null };
 
@@ -18,7 +18,7 @@ export function exportRows(
   { say, statuses, methods }: Wording,
 ): string[][] {
   const reasonName = (reason: CloseReason | null) => reason && statuses[reason];
-  const columns: [Field, (pitch: ExportedPitch) => string | null][] = [
+  const columns: [SheetField, (pitch: ExportedPitch) => string | null][] = [
     ['track', (pitch) => guarded(pitch.trackTitle)],
     ['version', (pitch) => guarded(pitch.versionLabel)],
     ['label', (pitch) => guarded(pitch.labelName)],

@@ -27,12 +27,17 @@ export const FIELD_NAMES = {
   postponed: phrase('Times postponed'),
 };
 
-export type Field = keyof typeof FIELD_NAMES;
+export type SheetField = keyof typeof FIELD_NAMES;
 
-export const DATE_FIELDS: Field[] = ['sentDate', 'followUpDate', 'replyDate', 'exclusiveUntil'];
+export const DATE_FIELDS: SheetField[] = [
+  'sentDate',
+  'followUpDate',
+  'replyDate',
+  'exclusiveUntil',
+];
 
 /** These mean one thing. In a longer heading the first of them that it holds decides. */
-const CLEAR = meaningsOf<Field>({
+const CLEAR = meaningsOf<SheetField>({
   sentLink: 'link as sent, enlace tal como se envio',
   playlist: 'playlist link, playlist, one link for all, enlace de la lista, un enlace para todo',
   closeReason: 'closed as, close reason, cerrado como',
@@ -70,10 +75,10 @@ const CLEAR = meaningsOf<Field>({
     story, piece, poem, manuscript, work, tema, temas, cancion, canciones, titulo, pista, obra`,
 });
 
-const REPLY: Field[] = ['replyDate', 'status', 'lastReply'];
+const REPLY: SheetField[] = ['replyDate', 'status', 'lastReply'];
 
 /** These mean the first field that their values fit. */
-const VAGUE: [string, Field[]][] = [
+const VAGUE: [string, SheetField[]][] = [
   [
     'date, when, day, sent, submitted, pitched, fecha, enviado, enviada, envio, cuando',
     ['sentDate'],
@@ -109,5 +114,5 @@ export function readHeading(heading: string) {
 }
 
 /** For a heading such as "Current status" or "Nombre del sello". */
-export const fieldWithin = (words: string): Field | undefined =>
+export const fieldWithin = (words: string): SheetField | undefined =>
   [...CLEAR].find(([part]) => ` ${words} `.includes(` ${part} `))?.[1];

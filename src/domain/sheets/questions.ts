@@ -1,7 +1,7 @@
 /** What an import cannot settle alone. Each is asked once, and its rows wait for the answer. */
 import type { Phrase } from '../phrase';
 import type { DateReadings } from './dates';
-import type { Field } from './headings';
+import type { SheetField } from './headings';
 
 /**
  * A `value` is read as if the cell had held it. `keep` leaves a label or a row as it is, `note`
@@ -15,7 +15,7 @@ export type Doubt =
   | { kind: 'dateOrder'; text: string; readings: DateReadings }
   | { kind: 'lookalike'; text: string; other: string }
   | { kind: 'surplus' | 'titleAbove'; text: string }
-  | { kind: 'cell'; text: string; field: Field; cause: Phrase; otherwise?: 'note' | 'unsent' };
+  | { kind: 'cell'; text: string; field: SheetField; cause: Phrase; otherwise?: 'note' | 'unsent' };
 
 export type Question = Doubt & {
   id: string;

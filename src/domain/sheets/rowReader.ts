@@ -5,13 +5,13 @@ import { isNoValue, isTicked, isUnticked, onceEach } from './cells';
 import type { ColumnUse } from './columns';
 import { dateReadings, looksLikeDate, provenOrder } from './dates';
 import type { GridRow } from './grid';
-import { DATE_FIELDS, type Field } from './headings';
+import { DATE_FIELDS, type SheetField } from './headings';
 import type { Answer, Doubt, Questions } from './questions';
 import type { Table } from './table';
 import { EMPTY, type Reader, type Reading } from './values';
 
-const FREE_TEXT: Field[] = ['track', 'version', 'label', 'note', 'lastReply', 'genre', 'key'];
-const LINKS: Field[] = ['link', 'demoPage', 'playlist', 'sentLink'];
+const FREE_TEXT: SheetField[] = ['track', 'version', 'label', 'note', 'lastReply', 'genre', 'key'];
+const LINKS: SheetField[] = ['link', 'demoPage', 'playlist', 'sentLink'];
 const NOT_A_DATE = phrase('It is not a date with a day, a month and a year.');
 
 interface ReadOptions {
@@ -43,7 +43,7 @@ export function tableReader(table: Table, uses: ColumnUse[], questions: Question
 
   function rowReader({ number, cells, links }: GridRow) {
     const state = { waits: false, skipped: false, unsent: false, kept: [] as string[] };
-    const linkBehind = (field: Field) => links?.[columnsOf(field)[0] ?? -1];
+    const linkBehind = (field: SheetField) => links?.[columnsOf(field)[0] ?? -1];
 
     const outcomes = columnsOf('outcome')
       .map((column) => ({
@@ -52,7 +52,7 @@ export function tableReader(table: Table, uses: ColumnUse[], questions: Question
       }))
       .filter(({ mark }) => isTicked(mark) || looksLikeDate(mark));
 
-    function textOf(field: Field): string {
+    function textOf(field: SheetField): string {
       const text = (LINKS.includes(field) && linkBehind(field)) || cells[columnsOf(field)[0] ?? -1];
       const isBlank =
         !text || (!FREE_TEXT.includes(field) && (isNoValue(text) || isUnticked(text)));
@@ -75,7 +75,7 @@ export function tableReader(table: Table, uses: ColumnUse[], questions: Question
         return headed && heading ? `${heading}: ${whole}` : whole;
       });
 
-    const keep = (field: Field) => void state.kept.push(...linesOf(field, { headed: true }));
+    const keep = (field: SheetField) => void state.kept.push(...linesOf(field, { headed: true }));
 
     function ask(id: string, doubt: Doubt) {
       const question = questions.ask(id, doubt, number);
@@ -86,7 +86,7 @@ export function tableReader(table: Table, uses: ColumnUse[], questions: Question
     }
 
     function settle<Value>(
-      field: Field,
+      field: SheetField,
       reader: Reader<Value>,
       options: ReadOptions,
     ): Value | null {
@@ -114,7 +114,11 @@ export function tableReader(table: Table, uses: ColumnUse[], questions: Question
       return null;
     }
 
-    function readDay(field: Field, check: (day: Day) => Phrase | null, options: ReadOptions = {}) {
+    function readDay(
+      field: SheetField,
+      check: (day: Day) => Phrase | null,
+      options: ReadOptions = {},
+    ) {
       const text = textOf(field);
       const readings = readingsOf(text);
       let chosen = order;
@@ -139,7 +143,7 @@ export function tableReader(table: Table, uses: ColumnUse[], questions: Question
       return settle(field, reader, { ...options, perRow: isDate && field !== 'sentDate' });
     }
 
-    const read = <Value>(field: Field, reader: Reader<Value>, options: ReadOptions = {}) =>
+    const read = <Value>(field: SheetField, reader: Reader<Value>, options: ReadOptions = {}) =>
       settle(field, once(reader), options);
 
     return { number, state, has, textOf, linkBehind, linesOf, keep, ask, read, readDay };
