@@ -1,4 +1,5 @@
 /** What an import added. Its Undo stays for as long as this does. */
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { Column, Hint } from '@/components/ui/blocks';
@@ -18,17 +19,24 @@ export function ImportResult({ review, receipt, onUndone }: Imported & { onUndon
   const count = review.pitches.length;
   const tab = count > 0 ? '/pitches' : review.labels > review.tracks ? '/labels' : '/tracks';
 
-  async function takeBack() {
-    if (!(await save(undo(receipt)))) return;
-    showNotice(t('Import undone'));
-    onUndone();
-  }
+  const { mutate: takeBack, isPending } = useMutation({
+    async mutationFn() {
+      if (!(await save(undo(receipt)))) return;
+      showNotice(t('Import undone'));
+      onUndone();
+    },
+  });
 
   const footer = (
     <Column>
       <Hint text={problem} />
       <PillButton label={t('Done')} onPress={() => router.dismissTo(tab)} />
-      <PillButton look="quiet" label={t('Undo')} onPress={takeBack} />
+      <PillButton
+        look="quiet"
+        label={t('Undo')}
+        busy={isPending}
+        onPress={() => !isPending && takeBack()}
+      />
     </Column>
   );
   return (
