@@ -7,7 +7,7 @@ import { closeReasonIn, CORRECTED, oldestFirst } from './eventKinds';
 import { storedDay } from './history';
 import { changedValues } from './plan';
 import { replay } from './replay';
-import { daySchema, type Submission, type SubmissionEvent } from './rows';
+import { daySchema, STATUSES, type Submission, type SubmissionEvent } from './rows';
 import { fieldTime, latestOf, stampAfter, STEP_MS } from './stamps';
 
 const dayTime = (event: SubmissionEvent) => fieldTime('events', event, 'onDate');
@@ -42,7 +42,10 @@ const leavesDoubt = (event: SubmissionEvent) =>
 
 function agreeWith(pitch: Submission, events: SubmissionEvent[]): Submission {
   const live = events.filter(({ deleted }) => !deleted);
-  const { status, closeReason, dating, ...dates } = replay(live);
+  // Another client may have stored the pitch with a status that no event gave it.
+  const first = events.find(({ type }) => type === 'status_changed');
+  const atFirst = STATUSES.find((known) => known === first?.fromValue);
+  const { status, closeReason, dating, ...dates } = replay(live, atFirst);
   const timeOf = (field: keyof Submission) => fieldTime('submissions', pitch, field);
   // A status well after the last event is one whose own event is still on its way.
   const lastEvent = events.reduce(
@@ -51,7 +54,8 @@ function agreeWith(pitch: Submission, events: SubmissionEvent[]): Submission {
   );
   const isTold =
     events.some(leavesDoubt) && timeOf('status') <= stampAfter(lastEvent, 2 * STEP_MS.edit);
-  const respondedAt = dating ? storedDay(dating, pitch) : null;
+  const undated = status === 'pending' ? null : pitch.respondedAt;
+  const respondedAt = dating ? storedDay(dating, pitch) : undated;
   const standing = changedValues(pitch, isTold ? { status, closeReason, respondedAt } : {});
 
   // A date is in doubt when an Undo or a closing set it, and other events can tell.

@@ -24,7 +24,7 @@ function afterClosing(
   if (before.closeReason) return before;
   if (before.status === 'interested') return { ...before, closeReason, ...NO_DATES };
   if (before.status !== 'pending') return before;
-  return { status: statusIn(event), closeReason, dating: event, ...NO_DATES };
+  return { status: 'no_response', closeReason, dating: event, ...NO_DATES };
 }
 
 function afterStatusChange(before: Replayed, event: SubmissionEvent): Replayed {
@@ -54,4 +54,5 @@ export function afterEvent(before: Replayed, event: SubmissionEvent): Replayed {
 export const JUST_SENT: Replayed = { status: 'pending', closeReason: null };
 
 /** Takes live events, oldest first. */
-export const replay = (events: SubmissionEvent[]) => events.reduce(afterEvent, JUST_SENT);
+export const replay = (events: SubmissionEvent[], status = JUST_SENT.status) =>
+  events.reduce(afterEvent, { ...JUST_SENT, status });

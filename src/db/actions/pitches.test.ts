@@ -1,7 +1,9 @@
 import { hasOldLink } from '@/domain/pitchState';
+import { setRow } from '@/domain/plan';
 import { postponedBy } from '@/domain/responses';
 
 import {
+  closePitch,
   correctReply,
   editPitch,
   markFollowedUp,
@@ -210,6 +212,14 @@ test('withdrawing all closes every holder, and replaces the other versions that 
     ['accepted', null, null],
     ['interested', 'withdrawn', null],
   ]);
+});
+
+test('a pitch that another client stored as Interested, with no event, keeps that when withdrawn', async () => {
+  const stored = { status: 'interested', respondedAt: '2026-12-20' };
+  await device.write(() => ({ rows: [setRow('submissions', id, stored)] }));
+  await device.write(closePitch(id, 'withdrawn'));
+  await device.transact(repairCopy);
+  expect((await detail()).pitch).toMatchObject({ ...stored, closeReason: 'withdrawn' });
 });
 
 test.each([
