@@ -1,10 +1,9 @@
 /** The five tabs. */
 import { Tabs } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { frameRoute } from '@/components/ui/RouteFrame';
-import { tabBarOptions, tabOptions, TABS } from '@/components/ui/TabBar';
+import { TabBar, TABS } from '@/components/ui/TabBar';
 import { useSyncStatus } from '@/store/syncStatus';
 
 const PRELOAD_GAP_MS = 120;
@@ -23,18 +22,14 @@ function usePreloadedCount() {
 
 export default function MainTabs() {
   const preloaded = usePreloadedCount();
-  const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
       screenLayout={frameRoute}
-      screenOptions={{ headerShown: false, ...tabBarOptions(bottom) }}
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) => <TabBar current={state.routes[state.index]?.name} />}
     >
-      {TABS.map((tab, position) => (
-        <Tabs.Screen
-          key={tab.name}
-          name={tab.name}
-          options={{ ...tabOptions(tab), lazy: position >= preloaded }}
-        />
+      {TABS.map(({ name, title }, position) => (
+        <Tabs.Screen key={name} name={name} options={{ title, lazy: position >= preloaded }} />
       ))}
     </Tabs>
   );

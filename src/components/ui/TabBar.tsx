@@ -1,63 +1,63 @@
-/** The five tabs, and the options that give the router's tab bar the app's look. */
-import type { BottomTabBarButtonProps, BottomTabNavigationOptions } from 'expo-router/js-tabs';
+/**
+ * The bar of the five tabs. The router's own redraws all of its tabs whenever any route opens,
+ * closes or gains unsaved input, which doubles the cost of each.
+ */
+import { router } from 'expo-router';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/i18n';
-import { palette, space, typeface, typeSize } from '@/theme/tokens';
+import { useKeyboardHeight } from '@/lib/keyboard';
+import { palette } from '@/theme/tokens';
 
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
+import { Words } from './Words';
 
 export const TABS_HEIGHT = 60;
 
 export const TABS = [
-  { name: 'index', title: t('Today'), icon: 'today' },
-  { name: 'pitches', title: t('Pitches'), icon: 'paper-plane' },
-  { name: 'tracks', title: t('Tracks'), icon: 'musical-notes' },
-  { name: 'labels', title: t('Labels'), icon: 'albums' },
-  { name: 'settings', title: t('Settings'), icon: 'settings' },
+  { name: 'index', href: '/', title: t('Today'), icon: 'today' },
+  { name: 'pitches', href: '/pitches', title: t('Pitches'), icon: 'paper-plane' },
+  { name: 'tracks', href: '/tracks', title: t('Tracks'), icon: 'musical-notes' },
+  { name: 'labels', href: '/labels', title: t('Labels'), icon: 'albums' },
+  { name: 'settings', href: '/settings', title: t('Settings'), icon: 'settings' },
 ] as const;
 
-/** The app's own pressable, so that a double tap on a sheet's last button does not change tabs. */
-const TabButton = ({ role, style, children, onPress, ...tab }: BottomTabBarButtonProps) => (
-  <Tappable
-    role={role}
-    aria-label={tab['aria-label']}
-    aria-selected={tab['aria-selected']}
-    accessibilityLargeContentTitle={tab.accessibilityLargeContentTitle}
-    accessibilityShowsLargeContentViewer
-    // The bar's handler makes no use of the event that its type asks for.
-    onPress={onPress as () => void}
-    style={[style, { justifyContent: 'center', paddingHorizontal: 0 }]}
-  >
-    {children}
-  </Tappable>
-);
+function Tab({ href, title, icon, selected }: (typeof TABS)[number] & { selected: boolean }) {
+  const tone = selected ? 'text' : 'textSoft';
+  return (
+    <Tappable
+      // VoiceOver has no role for a tab.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
+      aria-label={title}
+      aria-selected={selected}
+      accessibilityLargeContentTitle={title}
+      accessibilityShowsLargeContentViewer
+      onPress={() => router.navigate(href)}
+      style={styles.tab}
+    >
+      <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
+      <Words kind="caption" tone={tone} allowFontScaling={false} numberOfLines={1}>
+        {title}
+      </Words>
+    </Tappable>
+  );
+}
 
-export const tabBarOptions = (bottomInset: number): BottomTabNavigationOptions => ({
-  tabBarButton: (props) => <TabButton {...props} />,
-  tabBarHideOnKeyboard: true,
-  tabBarStyle: { height: TABS_HEIGHT + bottomInset, borderTopWidth: 0, elevation: 0 },
-  tabBarActiveTintColor: palette.text,
-  tabBarInactiveTintColor: palette.textSoft,
-  tabBarAllowFontScaling: false,
-  tabBarLabelPosition: 'below-icon',
-  tabBarLabelStyle: {
-    fontFamily: typeface.regular,
-    fontWeight: 'normal',
-    fontSize: typeSize.xs,
-    lineHeight: space.lg,
-  },
-});
+export function TabBar({ current }: { current: string | undefined }) {
+  const { bottom } = useSafeAreaInsets();
+  if (useKeyboardHeight() > 0) return null;
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
+      {TABS.map((tab) => (
+        <Tab key={tab.name} {...tab} selected={tab.name === current} />
+      ))}
+    </View>
+  );
+}
 
-export const tabOptions = ({ title, icon }: (typeof TABS)[number]): BottomTabNavigationOptions => ({
-  title,
-  // On iOS the bar would otherwise add "tab, 1 of 5", always in English.
-  tabBarAccessibilityLabel: title,
-  tabBarIcon: ({ focused }) => (
-    <Icon
-      name={focused ? icon : `${icon}-outline`}
-      size={24}
-      tone={focused ? 'text' : 'textSoft'}
-    />
-  ),
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', backgroundColor: palette.page },
+  tab: { flex: 1, height: TABS_HEIGHT, alignItems: 'center', gap: 2 },
 });
