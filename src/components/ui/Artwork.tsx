@@ -1,9 +1,9 @@
 /** Pictures tinted by an id: a square for a track, a collage for a send, a circle for a label. */
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { initialsOf } from '@/domain/text';
 import { decorativeText } from '@/lib/decorativeText';
+import { Gradient } from '@/lib/Gradient';
 import { coloursOf } from '@/theme/artwork';
 import { corner } from '@/theme/tokens';
 
@@ -22,12 +22,7 @@ const Initials = ({ name, size }: { name: string; size: number }) => (
 );
 
 const Tint = ({ id, ...view }: ViewProps & { id: string }) => (
-  <LinearGradient
-    colors={[coloursOf(id)[0], coloursOf(id)[1]]}
-    start={{ x: 0, y: 0 }}
-    end={{ x: 1, y: 1 }}
-    {...view}
-  />
+  <Gradient colours={[coloursOf(id)[0], coloursOf(id)[1]]} towards="bottom right" {...view} />
 );
 
 export const TrackArtwork = ({

@@ -1,5 +1,4 @@
 /** A detail screen: a gradient hero that scrolls away into a solid bar with the title. */
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -8,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/commands/navigation';
 import { shortened } from '@/domain/text';
 import { t } from '@/i18n';
+import { Gradient } from '@/lib/Gradient';
 import { coloursOf } from '@/theme/artwork';
 import { palette, space, TOUCH_SIZE } from '@/theme/tokens';
 
@@ -70,8 +70,9 @@ export function HeroPage<Item extends { id: string }>(props: Props<Item>) {
         onScroll={({ nativeEvent }) => scrolled.set(nativeEvent.contentOffset.y)}
         ListHeaderComponent={
           <View style={{ paddingTop: top + BAR_HEIGHT }}>
-            <LinearGradient
-              colors={[tint, palette.page]}
+            <Gradient
+              towards="bottom"
+              colours={[tint, palette.page]}
               style={[styles.gradient, { height: top + BAR_HEIGHT + collapseAt + 80 }]}
             />
             {children}

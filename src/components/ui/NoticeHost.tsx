@@ -2,6 +2,7 @@
 import { useEffect } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import Animated, { css } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/lib/announcement';
@@ -15,6 +16,9 @@ import { unlessStray } from './strayTaps';
 
 /** Long enough to reach Undo, or to read a reason. */
 const durationOf = ({ text, action }: Notice) => (action || text.length > 40 ? 8000 : 3000);
+
+/** Paper's own fade redraws the bar on every frame, just while the saved change is being read. */
+const STILL = { animation: { scale: 0 } };
 
 function takeAction({ action }: Notice) {
   clearNotice();
@@ -66,29 +70,39 @@ export function NoticeHost() {
   if (nativeSnackbar) return <NativeNotice bar={nativeSnackbar} />;
   if (!notice) return null;
   return (
-    <Snackbar
+    <Animated.View
       key={notice.id}
-      visible
-      duration={Infinity}
-      maxFontSizeMultiplier={1.5}
-      // Paper calls this after any press on the action, a stray one too.
-      onDismiss={() => {}}
-      action={
-        notice.action && {
-          label: notice.action.label,
-          onPress: unlessStray(() => takeAction(notice)),
-          maxFontSizeMultiplier: 1.5,
-          labelStyle: styles.action,
-          contentStyle: styles.target,
-        }
-      }
-      style={styles.bar}
-      wrapperStyle={{ bottom: clearance }}
+      // As a style, Reanimated would put this inline, where a browser ignores it.
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, { bottom: clearance }, motion.fadeIn]}
     >
-      {notice.text}
-    </Snackbar>
+      <Snackbar
+        visible
+        theme={STILL}
+        duration={Infinity}
+        maxFontSizeMultiplier={1.5}
+        // Paper calls this after any press on the action, a stray one too.
+        onDismiss={() => {}}
+        action={
+          notice.action && {
+            label: notice.action.label,
+            onPress: unlessStray(() => takeAction(notice)),
+            maxFontSizeMultiplier: 1.5,
+            labelStyle: styles.action,
+            contentStyle: styles.target,
+          }
+        }
+        style={styles.bar}
+      >
+        {notice.text}
+      </Snackbar>
+    </Animated.View>
   );
 }
+
+const motion = css.create({
+  fadeIn: { animationName: { from: { opacity: 0 } }, animationDuration: 200 },
+});
 
 const styles = StyleSheet.create({
   bar: { borderRadius: corner.md },

@@ -1,9 +1,10 @@
 /** A sheet that rises from the bottom while it is mounted. Its handle drags it away. */
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, {
+  css,
   Easing,
   useAnimatedStyle,
   useSharedValue,
@@ -40,8 +41,7 @@ function SheetPanel({ title, onClose, header, children, footer, holdsList }: She
   // On iOS, Paper's modal is two nested views, and `maxWidth` would reach only one of them.
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const followsFocus = useFocusedFieldInSight();
-  const drop = useSharedValue(RISE);
-  useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
+  const drop = useSharedValue(0);
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   const drag = usePanGesture({
     runOnJS: true,
@@ -66,6 +66,7 @@ function SheetPanel({ title, onClose, header, children, footer, holdsList }: She
           styles.sheet,
           holdsList && styles.fill,
           { paddingBottom: insets.bottom + space.md },
+          motion.rise,
           position,
         ]}
       >
@@ -100,6 +101,14 @@ export const Sheet = (props: SheetProps) => (
     </FocusScope>
   </Portal>
 );
+
+const motion = css.create({
+  rise: {
+    animationName: { from: { transform: [{ translateY: RISE }] } },
+    animationDuration: SETTLE.duration,
+    animationTimingFunction: 'ease-out',
+  },
+});
 
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0 },
