@@ -1,6 +1,10 @@
 /** The ways between screens. They `navigate` rather than `push`, so a double tap opens one once. */
 import { router } from 'expo-router';
 
+import { FIRST_ROWS, RECENT_SETS, RECENT_TRACKS } from '@/db/reads/firstRows';
+
+import { readAhead } from './reads';
+
 export type LogStart = {
   trackId?: string;
   versionId?: string;
@@ -11,12 +15,28 @@ export type LogStart = {
   text?: string;
 };
 
-export const showPitch = (id: string) => router.navigate(`/pitch/${id}`);
-export const showTrack = (id: string) => router.navigate(`/track/${id}`);
-export const showLabel = (id: string) => router.navigate(`/label/${id}`);
+export function showPitch(id: string) {
+  readAhead('pitch', [id]);
+  router.navigate(`/pitch/${id}`);
+}
 
-export const showQuickLog = (start: LogStart = {}) =>
+export function showTrack(id: string) {
+  readAhead('track', [id]);
+  router.navigate(`/track/${id}`);
+}
+
+export function showLabel(id: string) {
+  readAhead('label', [id]);
+  readAhead('pitches', [{ labelId: id }, FIRST_ROWS]);
+  router.navigate(`/label/${id}`);
+}
+
+export function showQuickLog(start: LogStart = {}) {
+  readAhead('trackChoices', ['', RECENT_TRACKS + 1]);
+  readAhead('recentSets', [RECENT_SETS]);
+  readAhead('labelChoices', ['', FIRST_ROWS]);
   router.navigate({ pathname: '/log', params: start });
+}
 
 /** A screen opened by its address has nothing behind it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));

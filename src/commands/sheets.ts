@@ -6,6 +6,8 @@ import type { PitchAction } from '@/domain/sheetChoice';
 import { useFormOpener, type OnAdded } from '@/store/formOpener';
 import { useTappedPitches } from '@/store/tappedPitches';
 
+import { readAhead } from './reads';
+
 export type TrackFormParams = { id?: string; title?: string };
 export type VersionFormParams = { trackId: string; id?: string; demoUrl?: string };
 
@@ -23,8 +25,10 @@ export const showVersionForm = (params: VersionFormParams, onAdded?: OnAdded) =>
 export const showLabelForm = (params: { id?: string }) =>
   router.navigate({ pathname: '/sheet/label', params });
 
-export const showPitchForm = (id: string) =>
+export function showPitchForm(id: string) {
+  readAhead('pitchToCorrect', [id]);
   router.navigate({ pathname: '/sheet/pitch', params: { id } });
+}
 
 export const showFollowUpDaysForm = () => router.navigate('/sheet/follow-up-days');
 
@@ -33,12 +37,14 @@ export const showReplyForm = (pitchId: string, id: string) =>
 
 export function showPitchAction(kind: PitchAction, pitch: Pitch) {
   useTappedPitches.setState({ pitches: [pitch] });
+  readAhead('send', [pitch.id]);
   router.navigate({ pathname: '/sheet/action', params: { kind, id: pitch.id } });
 }
 
 /** The sheet acts on all of a card's pitches, unless some are ticked. */
 export function showCardAction(kind: PitchAction, pitches: [Pitch, ...Pitch[]]) {
   useTappedPitches.setState({ pitches });
+  readAhead('send', [pitches[0].id]);
   const card = pitches.map(({ id }) => id).join(',');
   router.navigate({ pathname: '/sheet/action', params: { kind, id: pitches[0].id, card } });
 }

@@ -1,10 +1,11 @@
 /** The tiles of Quick log: recent sets and tracks, and whatever else is ticked. */
 import { useState } from 'react';
 
+import { RECENT_TRACKS } from '@/db/reads/firstRows';
 import type { RecentSet } from '@/db/reads/quickLog';
 import type { TrackChoice } from '@/db/reads/tracks';
 
-import { RECENT_TRACKS, useTrackChoicesById } from './tracks';
+import { useTrackChoicesById } from './tracks';
 
 /** Three rows, which leave room for the labels. Only ticked tracks make more. */
 const TILES = 6;

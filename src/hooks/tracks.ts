@@ -1,4 +1,6 @@
 /** Queries for tracks and versions. */
+import { RECENT_SETS, RECENT_TRACKS } from '@/db/reads/firstRows';
+
 import { useList, useRead } from './reads';
 
 export const useTrackKinds = () => useRead('trackKinds', []);
@@ -9,11 +11,8 @@ export const useTracks = (search: string, archived: boolean) =>
 export const useTrackChoices = (search: string, withArchived = false) =>
   useList(withArchived ? 'allTrackChoices' : 'trackChoices', search);
 
-export const RECENT_TRACKS = 4;
-const RECENT_SETS = 2;
 const FOUND_TRACKS = 8;
 
-/** One more than is shown, which tells whether there are others. */
 export const useRecentTracks = () => useRead('trackChoices', ['', RECENT_TRACKS + 1]);
 
 export const useRecentSets = () => useRead('recentSets', [RECENT_SETS]);

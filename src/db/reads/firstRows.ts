@@ -1,2 +1,6 @@
 /** How many rows of a list are read before it is scrolled. */
 export const FIRST_ROWS = 40;
+
+/** What Quick log offers at first. One more track is read, which tells whether there are others. */
+export const RECENT_TRACKS = 4;
+export const RECENT_SETS = 2;
