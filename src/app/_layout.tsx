@@ -6,7 +6,7 @@ import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { useFonts } from 'expo-font';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { startApp } from '@/account/open';
 import { AppFrame } from '@/components/account/AppFrame';
@@ -15,7 +15,9 @@ import { SyncBanner } from '@/components/account/SyncBanner';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { NoticeHost } from '@/components/ui/NoticeHost';
 import { frameRoute } from '@/components/ui/RouteFrame';
+import { DEFAULT_FOLLOW_UP_DAYS } from '@/domain/rows';
 import { useDeviceEvents } from '@/hooks/lifecycle';
+import { DefaultDays, useProfile } from '@/hooks/profile';
 import { useReminders } from '@/hooks/reminders';
 import { t } from '@/i18n';
 import { stackPresentation } from '@/lib/stackPresentation';
@@ -57,11 +59,16 @@ function Reminders() {
   return null;
 }
 
+function WithDefaultDays({ children }: { children: ReactNode }) {
+  const days = useProfile()?.defaultFollowUpDays ?? DEFAULT_FOLLOW_UP_DAYS;
+  return <DefaultDays value={days}>{children}</DefaultDays>;
+}
+
 function Routes() {
   const signedIn = useAccountStore(({ account }) => account !== null);
   useDeviceEvents();
   return (
-    <>
+    <WithDefaultDays>
       <SyncBanner>
         <Stack
           screenLayout={frameRoute}
@@ -87,7 +94,7 @@ function Routes() {
       <NoticeHost />
       <ConfirmHost />
       <Reminders />
-    </>
+    </WithDefaultDays>
   );
 }
 

@@ -1,12 +1,13 @@
 /** The account's settings. */
-import { useQuery } from '@tanstack/react-query';
+import { createContext, use } from 'react';
 
 import { DEFAULT_FOLLOW_UP_DAYS } from '@/domain/rows';
-import { readOptions } from '@/store/readCache';
 
-import { useDb } from './reads';
+import { useRead } from './reads';
 
-/** Not `useRead`, which would redraw every pitch row as its screen is covered and uncovered. */
-export const useProfile = () => useQuery(readOptions(useDb(), 'profile', [])).data;
+export const useProfile = () => useRead('profile', []);
 
-export const useDefaultDays = () => useProfile()?.defaultFollowUpDays ?? DEFAULT_FOLLOW_UP_DAYS;
+/** Read once at the root, since every pitch row needs it. */
+export const DefaultDays = createContext(DEFAULT_FOLLOW_UP_DAYS);
+
+export const useDefaultDays = () => use(DefaultDays);

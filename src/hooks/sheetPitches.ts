@@ -1,4 +1,5 @@
 /** The pitches of an action sheet: those on offer, those ticked, and what follows a save. */
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { onEach } from '@/db/actions/compose';
@@ -16,11 +17,19 @@ import { useSave } from './save';
 
 export type SheetPitches = NonNullable<ReturnType<typeof useSheetPitches>>;
 
+/** A tapped pitch has more fields than a read one, so only those of the read are compared. */
+function hasNews(read: Pitch[], known: Pitch[]) {
+  const merged = read.map((pitch, position) => ({ ...known[position], ...pitch }));
+  return replaceEqualDeep(known, merged) !== known;
+}
+
 /** The send follows what another device does to it, but pitch `id` stays if that deletes it. */
 function useSend(id: string) {
   const tapped = useTappedPitches(({ pitches }) => pitches);
   const read = useRead('send', [id]);
-  const send = read ?? (tapped.some((pitch) => pitch.id === id) ? tapped : []);
+  const known = tapped.some((pitch) => pitch.id === id) ? tapped : [];
+  // A read that only confirms the tap would draw the sheet a second time.
+  const send = read && hasNews(read, known) ? read : known;
   const [lastSeen, setLastSeen] = useState(() => tapped.find((pitch) => pitch.id === id));
   const own = send.find((pitch) => pitch.id === id) ?? lastSeen;
   if (own !== lastSeen) setLastSeen(own);
@@ -87,8 +96,9 @@ export function useSheetAnswer(pitches: SheetPitches, unsaved: boolean) {
   async function answer(
     forOne: (id: string) => Action,
     message: string,
-    { targets = pitches.chosen, isFinal = false } = {},
+    { only, isFinal }: { only?: Pitch[]; isFinal?: boolean } = {},
   ) {
+    const targets = only ?? pitches.chosen;
     if (!(await save(forEachPitch(targets, forOne), withCount(message, targets)))) return;
     if (isFinal || pitches.comeNext === 0) return closeSaved();
     pitches.moveOn();

@@ -36,7 +36,7 @@ function renderItem({ item }: { item: TodayItem }) {
     case 'heading':
       return <SectionTitle title={item.title} />;
     case 'due':
-      return <DueCard send={item.send} overdue={item.overdue} />;
+      return <DueCard pitches={item.send.pitches} overdue={item.overdue} />;
     case 'lead':
       return <LeadRow send={item.send} />;
     case 'coming':

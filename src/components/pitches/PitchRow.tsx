@@ -96,13 +96,17 @@ export function PitchRow({ pitch, search = '', title, subtitle, leading }: Props
         {second}
       </Words>
       <NoteLine pieces={pieces}>
-        <Words kind="caption" tone="textFaint">
-          {third}
-          {third && warned && ' · '}
-        </Words>
-        <Words kind="caption" tone="warning">
-          {warned}
-        </Words>
+        {!!third && (
+          <Words kind="caption" tone="textFaint">
+            {third}
+            {warned && ' · '}
+          </Words>
+        )}
+        {!!warned && (
+          <Words kind="caption" tone="warning">
+            {warned}
+          </Words>
+        )}
         {warned && said && ' · '}
       </NoteLine>
     </Row>

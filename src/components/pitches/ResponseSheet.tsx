@@ -31,25 +31,26 @@ interface Props {
 export function ResponseSheet({ pitches, onReopen }: Props) {
   const { first, chosen, isAll } = pitches;
   const today = useToday();
-  const { form } = useSchemaForm(noteForm, { note: '' });
-  const { isDirty } = useFormState({ control: form.control });
+  // The form's parts stay the same when the form does not, so the sheet is drawn once as it opens.
+  const { control, handleSubmit, setError, getValues } = useSchemaForm(noteForm, { note: '' }).form;
+  const { isDirty } = useFormState({ control });
   const [onDate, setOnDate] = useState<Day | null>(null);
   const { answer, close, problem } = useSheetAnswer(pitches, isDirty);
 
   const mark = (status: ResponseStatus) =>
-    form.handleSubmit(({ note }) =>
+    handleSubmit(({ note }) =>
       answer(
         (id) => markResponse(id, { status, note, onDate }),
         t('{{label}}: {{status}}', { label: first.labelName, status: STATUS_NAMES[status] }),
-        { targets: isAll ? sparingLeads(chosen, status) : chosen },
+        { only: isAll ? sparingLeads(chosen, status) : chosen },
       ),
     )();
 
   const saveNote = () =>
-    form.handleSubmit(({ note }) =>
+    handleSubmit(({ note }) =>
       note
         ? answer((id) => addNote(id, note, onDate), t('Note added'), { isFinal: true })
-        : form.setError('note', { message: t('Write the note first.') }),
+        : setError('note', { message: t('Write the note first.') }),
     )();
 
   return (
@@ -60,7 +61,7 @@ export function ResponseSheet({ pitches, onReopen }: Props) {
     >
       <TrackTicks {...pitches} />
       <FormField
-        control={form.control}
+        control={control}
         field="note"
         label={t('Note')}
         placeholder={t('What did they say? (optional)')}
@@ -81,11 +82,7 @@ export function ResponseSheet({ pitches, onReopen }: Props) {
         />
       ))}
       {chosen.every(({ status }) => status !== 'pending') && (
-        <MenuRow
-          icon="refresh"
-          label={t('Reopen')}
-          onPress={() => onReopen(form.getValues('note'))}
-        />
+        <MenuRow icon="refresh" label={t('Reopen')} onPress={() => onReopen(getValues('note'))} />
       )}
       <Hint tone="textSoft" text={whatComesNext(pitches)} />
     </Sheet>

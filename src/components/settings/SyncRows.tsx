@@ -1,16 +1,29 @@
 /** The last sync, what is waiting, and what the server refused. */
+import { use } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
 import { retryFailedChanges, syncNow } from '@/commands/sync';
 import { Hint } from '@/components/ui/blocks';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { MenuRow } from '@/components/ui/MenuSheet';
 import { dotted, t } from '@/i18n';
 import { dateAndTime } from '@/i18n/dates';
+import { IsLive } from '@/store/liveScreen';
 import { useSyncStatus } from '@/store/syncStatus';
 
 const FAILURES_SHOWN = 20;
+const QUIET = useSyncStatus.getInitialState();
+
+/** Settings stays mounted, and each save reports many times, so a hidden one follows only its time. */
+function useShownStatus() {
+  const live = use(IsLive);
+  return useSyncStatus(
+    useShallow((status) => (live ? status : { ...QUIET, lastSyncAt: status.lastSyncAt })),
+  );
+}
 
 export function SyncRows() {
-  const { state, lastSyncAt, waiting, failed } = useSyncStatus();
+  const { state, lastSyncAt, waiting, failed } = useShownStatus();
   const status = dotted(
     lastSyncAt ? t('Last synced {{time}}', { time: dateAndTime(lastSyncAt) }) : t('Not synced yet'),
     waiting > 0 ? t('{{count}} changes waiting', { count: waiting }) : t('Nothing waiting'),

@@ -24,13 +24,12 @@ import { space } from '@/theme/tokens';
 
 import { CopySendLink } from './CopySendLink';
 
-function lastSaidIn({ pitches }: ListedSend) {
+function lastSaidIn(pitches: ListedSend['pitches']) {
   const newest = pitches.reduce((a, b) => ((b.lastSaidAt ?? '') > (a.lastSaidAt ?? '') ? b : a));
   return newest.lastSaid;
 }
 
-export function DueCard({ send, overdue }: { send: ListedSend; overdue: boolean }) {
-  const { pitches } = send;
+export function DueCard({ pitches, overdue }: Pick<ListedSend, 'pitches'> & { overdue: boolean }) {
   const [first] = pitches;
   const large = useLargeText();
   const days = daysBetween(first.sentDate, useToday());
@@ -39,7 +38,7 @@ export function DueCard({ send, overdue }: { send: ListedSend; overdue: boolean 
     days > 0 ? t('sent {{count}} days ago', { count: days }) : t('sent today'),
     chased > 0 && t('chased {{count}} times', { count: chased }),
   );
-  const said = lastSaidIn(send);
+  const said = lastSaidIn(pitches);
   const tracks = pitches.map(({ trackTitle, versionLabel }) => dotted(trackTitle, versionLabel));
   const badge = overdue && <Badge label={t('Overdue')} tone="warning" />;
   const chase = () =>

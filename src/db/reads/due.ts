@@ -64,17 +64,18 @@ async function readSends(
     .orderBy('id')
     .execute();
 
-  type Listed = (typeof pitches)[number];
+  // Without its place and the total, a pitch stays equal when another send leaves the list.
+  type Listed = Omit<(typeof pitches)[number], 'place' | 'total'>;
   const groups = new Map<number, [Listed, ...Listed[]]>();
-  for (const pitch of pitches) {
-    const group = groups.get(pitch.place);
+  for (const { place, total: _, ...pitch } of pitches) {
+    const group = groups.get(place);
     if (group) group.push(pitch);
-    else groups.set(pitch.place, [pitch]);
+    else groups.set(place, [pitch]);
   }
   return [...groups.values()].map((group) => ({
     id: `${group[0].labelId} ${group[0].sentDate}`,
     pitches: group,
-    total: group[0].total,
+    total: pitches[0]?.total ?? 0,
   }));
 }
 
