@@ -75,6 +75,8 @@ for (const [name, open, field, beneath, home = beneath] of FORMS) {
     await back(page);
     await app.tap('Keep editing');
     await app.seeValue(field, '12');
+    // The router puts the address back by going forward, and ignores a Back until it is there.
+    await expect(page).toHaveURL(/\/sheet\//);
     await back(page);
     await app.tap('Discard');
     await app.see(beneath);
