@@ -14,11 +14,15 @@ async function confirmKeeping({ copy }: Account) {
     ...(count > 0
       ? {
           title: t('{{count}} changes have not synced', { count }),
-          body: t('They stay on this device, and are sent when you next sign in to this account here.'),
+          body: t(
+            'They stay on this device, and are sent when you next sign in to this account here.',
+          ),
         }
       : {
           title: t('The server has not confirmed your data'),
-          body: t('A copy stays on this device, for this account only. You can remove it afterwards.'),
+          body: t(
+            'A copy stays on this device, for this account only. You can remove it afterwards.',
+          ),
         }),
     yes: t('Sign out'),
   });
@@ -28,7 +32,9 @@ async function confirmKeeping({ copy }: Account) {
 async function decideFate(account: Account) {
   const asked = askToConfirm({
     title: t('Signing out…'),
-    body: t('Checking that the server has everything. If you do not wait, a copy stays on this device.'),
+    body: t(
+      'Checking that the server has everything. If you do not wait, a copy stays on this device.',
+    ),
     yes: t('Sign out without waiting'),
     busy: true,
   });
@@ -52,7 +58,8 @@ export async function signOut() {
 /** Answers what to tell the user, or null when the account is gone. */
 async function requestDeletion({ api }: Account): Promise<string | null> {
   // A deletion that gets no answer may have happened, so none is sent to a server that is silent.
-  if (!(await api.isReachable())) return t('Deleting your account needs a connection. Nothing was deleted.');
+  if (!(await api.isReachable()))
+    return t('Deleting your account needs a connection. Nothing was deleted.');
   try {
     await api.deleteAccount();
     return null;
@@ -60,7 +67,9 @@ async function requestDeletion({ api }: Account): Promise<string | null> {
     if (failedAs(error, 'accountDeleted')) return null;
     return failedAs(error, 'unauthorized')
       ? t('Sign in again to delete your account. Nothing was deleted.')
-      : t('The server did not answer, so your account may or may not be deleted. The next sync will tell.');
+      : t(
+          'The server did not answer, so your account may or may not be deleted. The next sync will tell.',
+        );
   }
 }
 

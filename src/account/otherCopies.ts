@@ -14,7 +14,8 @@ import { shareBackup } from './backup';
 import { changeCopy, openCopy, removeCopy } from './copies';
 
 async function withStranded<Result>(entry: CopyEntry, work: (copy: LocalCopy) => Promise<Result>) {
-  if (!isStranded(entry)) throw new Error('A copy that was signed out of opens for its account only');
+  if (!isStranded(entry))
+    throw new Error('A copy that was signed out of opens for its account only');
   const copy = await openCopy(entry);
   return work(copy).finally(copy.close);
 }

@@ -98,7 +98,11 @@ export function createApi(baseUrl: string, token?: string, timeoutMs = TIMEOUT_M
     timeoutMs,
     createSession: async (grant: { code: string; codeVerifier: string }) =>
       (await call(post('/auth/session', JSON.stringify(grant)), [200], sessionSchema)).body,
-    isReachable: () => call({ url: '/health' }, [204], z.unknown()).then(() => true, () => false),
+    isReachable: () =>
+      call({ url: '/health' }, [204], z.unknown()).then(
+        () => true,
+        () => false,
+      ),
     endSession: () => remove('/auth/session'),
     readAccount: async () => (await call({ url: '/account' }, [200], accountSchema)).body,
     deleteAccount: () => remove('/account'),

@@ -22,4 +22,5 @@ export type CopyEntry = z.output<typeof copyEntrySchema>;
 /** Left open when another account took over, as after a lost server. That account may take it. */
 export const isStranded = (entry: CopyEntry) => !entry.signedOut;
 
-export const awaitsDecision = (entry: CopyEntry) => isStranded(entry) && !!entry.holds && !entry.putAside;
+export const awaitsDecision = (entry: CopyEntry) =>
+  isStranded(entry) && !!entry.holds && !entry.putAside;

@@ -26,7 +26,10 @@ export function CopyOffer({ entry }: { entry: CopyEntry }) {
     <View role="group" aria-label={owner}>
       <Words>
         {holds
-          ? t('This device still holds {{holdings}} of {{owner}}.', { holdings: holdingsOf(holds), owner })
+          ? t('This device still holds {{holdings}} of {{owner}}.', {
+              holdings: holdingsOf(holds),
+              owner,
+            })
           : t('This device keeps a copy for {{owner}}.', { owner })}
       </Words>
       {isPending && <Words kind="caption">{t('Working…')}</Words>}

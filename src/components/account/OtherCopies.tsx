@@ -11,9 +11,7 @@ import { CopyOffer } from './CopyOffer';
 export function OtherCopies() {
   const signedIn = !!useOpenCopy();
   // One that still waits for a decision stands above the screen instead.
-  const copies = useOtherCopies().filter(
-    (entry) => !(signedIn && awaitsDecision(entry)),
-  );
+  const copies = useOtherCopies().filter((entry) => !(signedIn && awaitsDecision(entry)));
   if (copies.length === 0) return null;
   return (
     <View>

@@ -14,14 +14,23 @@ export function AccountRows() {
     <Card>
       <Fact name={t('Signed in as')} value={name} />
       <Fact name={t('Server')} value={server} />
-      <MenuRow icon="key-outline" label={t('Change password')} onPress={() => changePassword(name)} />
+      <MenuRow
+        icon="key-outline"
+        label={t('Change password')}
+        onPress={() => changePassword(name)}
+      />
       <MenuRow
         icon="shield-checkmark-outline"
         label={t('New recovery code')}
         onPress={() => renewRecoveryCode(name)}
       />
       <TaskRow icon="log-out-outline" label={t('Sign out')} run={signOut} />
-      <TaskRow icon="trash-outline" tone="error" label={t('Delete account and data')} run={deleteAccount} />
+      <TaskRow
+        icon="trash-outline"
+        tone="error"
+        label={t('Delete account and data')}
+        run={deleteAccount}
+      />
     </Card>
   );
 }

@@ -2,15 +2,14 @@
 import { View } from 'react-native';
 
 import { commit } from '@/commands/writes';
+import { Card, Fact, Hint } from '@/components/ui/blocks';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { dismissText, restoreText, type TypedTable } from '@/db/actions/otherTexts';
 import { otherTextsOf } from '@/domain/edits';
 import type { AnyRow } from '@/domain/rows';
 import { dotted, t } from '@/i18n';
 import { dateAndTime } from '@/i18n/dates';
 import { TYPED_FIELD_NAMES } from '@/i18n/terms';
-
-import { Card, Fact, Hint } from '@/components/ui/blocks';
-import { Chip, ChipWrap } from '@/components/ui/Chip';
 
 interface Props {
   table: TypedTable;

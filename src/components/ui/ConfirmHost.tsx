@@ -35,7 +35,9 @@ export function ConfirmHost() {
       }
     >
       <View style={styles.question}>
-        {busy && <ActivityIndicator aria-label={title} color={palette.accent} style={styles.busy} />}
+        {busy && (
+          <ActivityIndicator aria-label={title} color={palette.accent} style={styles.busy} />
+        )}
         <Words role="heading" kind="heading">
           {title}
         </Words>
