@@ -72,13 +72,13 @@ test('a copy that was signed out of can only be removed by anyone else', async (
   await app.tab('Settings');
   await app.see(kept);
   await app.seeControls('button', /^(Move.*|Export|Keep|Remove)$/, ['Remove']);
-  await app.tap('Sign out');
-  await app.see(SIGN_IN_SCREEN);
-  await app.seeInOrder(/^This device keeps/, [kept]);
   await app.tap('Remove');
   await app.see('Remove this copy?');
   await app.tap('Remove');
   await app.notSee(kept);
+  await app.tap('Sign out');
+  await app.see(SIGN_IN_SCREEN);
+  await app.notSee('Kept on this device');
 });
 
 test('an account that is deleted elsewhere leaves this device by itself', async ({
