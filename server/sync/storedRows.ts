@@ -1,4 +1,5 @@
 /** Reads and writes an account's rows, a bounded amount at a time. */
+import { batchesOf } from '@/domain/batches';
 import type { AnyRow, TableName } from '@/domain/rows';
 
 import { nextCheckpoint } from './checkpoints';
@@ -28,10 +29,6 @@ export function encodeRow(table: TableName, row: AnyRow): EncodedRow {
 /** How many of the `wanted` rows one query may read from an account of that size. */
 export const rowsPerRead = (wanted: number, accountBytes: number) =>
   accountBytes > READ_BYTES ? Math.min(wanted, LARGEST_ROWS_PER_READ) : wanted;
-
-function* batchesOf<T>(list: T[], size: number) {
-  for (let start = 0; start < list.length; start += size) yield list.slice(start, start + size);
-}
 
 /** The rows with these ids, by `keyOf`. Null when together they are over `maxBytes`. */
 export async function loadRows(

@@ -3,6 +3,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { BACKUP_LISTS, BACKUP_VERSION, type BackupList, type OnProgress } from '@/domain/backup';
 import { writeInPieces, type Append } from '@/domain/backupJson';
+import { batchesOf } from '@/domain/batches';
 import { FIELDS } from '@/domain/fields';
 import { phrase, Refusal } from '@/domain/phrase';
 import type { RowOf } from '@/domain/rows';
@@ -101,9 +102,8 @@ export const exportBackup = (
     const lists: Record<string, AsyncIterable<string>> = {};
     let [done, total] = [0, 0];
 
-    async function* batchesOf(list: BackupList, rowids: number[]) {
-      for (let start = 0; start < rowids.length; start += ROWS_PER_BATCH) {
-        const batch = rowids.slice(start, start + ROWS_PER_BATCH);
+    async function* textsOf(list: BackupList, rowids: number[]) {
+      for (const batch of batchesOf(rowids, ROWS_PER_BATCH)) {
         yield await readAsJson(db, list, batch);
         done += batch.length;
         onProgress?.(done / total);
@@ -113,7 +113,7 @@ export const exportBackup = (
     for (const list of BACKUP_LISTS) {
       const rowids = await readRowids(db, list);
       total += rowids.length;
-      lists[list] = batchesOf(list, rowids);
+      lists[list] = textsOf(list, rowids);
     }
     const header = {
       schemaVersion: BACKUP_VERSION,

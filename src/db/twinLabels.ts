@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { followMerge, mergeLabels } from '@/domain/labelMerge';
 import type { TableRow } from '@/domain/rows';
 
-import { pitchIsShown } from './reads/visibility';
+import { shownPitches } from './reads/visibility';
 import { readVisibleIds } from './reads/visibleIds';
 import { listOf, loadRows } from './storedRows';
 import type { Db } from './tables';
@@ -23,10 +23,8 @@ export async function mergeTwinLabels(transaction: Transaction): Promise<number>
   if (!(await mayHaveTwins(db))) return 0;
   const visibleIds = new Set(await readVisibleIds(db, 'labels'));
   const { changed, moves } = mergeLabels(await loadRows(db, 'labels'), visibleIds);
-  const strays = await db
-    .selectFrom('submissions')
+  const strays = await shownPitches(db)
     .select('id')
-    .where(pitchIsShown)
     .where('labelId', 'in', listOf([...moves.keys()]))
     .execute();
   const pitches = await loadRows(

@@ -38,7 +38,7 @@ export type ResponseEntry = Extract<HistoryEntry, { kind: 'response' }>;
 /** Edits of these change what the first step says. */
 const SENT_FIELDS: (string | null)[] = ['versionId', 'labelId', 'method', 'sentDate'];
 
-const dayTime = (event: SubmissionEvent) => fieldTime('events', event, 'onDate');
+export const dayTime = (event: SubmissionEvent) => fieldTime('events', event, 'onDate');
 
 /** Other clients may date an event by its stamp alone. This app leaves only an unknown day empty. */
 export function storedDay(event: SubmissionEvent, pitch: Submission): Day | null {

@@ -4,13 +4,11 @@
  */
 import { repair, stampEdit } from './edits';
 import { closeReasonIn, CORRECTED, oldestFirst } from './eventKinds';
-import { storedDay } from './history';
+import { dayTime, storedDay } from './history';
 import { changedValues } from './plan';
 import { replay } from './replay';
 import { daySchema, STATUSES, type Submission, type SubmissionEvent } from './rows';
 import { fieldTime, latestOf, stampAfter, STEP_MS } from './stamps';
-
-const dayTime = (event: SubmissionEvent) => fieldTime('events', event, 'onDate');
 
 /** The first release edits a reply date on the pitch alone. This carries it to the response. */
 function withReplyDaysEdited(pitch: Submission, events: SubmissionEvent[]) {

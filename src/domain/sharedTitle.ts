@@ -1,5 +1,5 @@
 /** Tells a pasted link from a search, and guesses the title of the track that it leads to. */
-import { splitLink } from './links/linkParts';
+import { decoded, splitLink } from './links/linkParts';
 import { cleanLine } from './text';
 
 /** A name with a dot, such as "Mr.Fox", is a search. An address has a scheme, "www" or a path. */
@@ -17,14 +17,6 @@ const SHARE_TEXTS = [
 
 const AUDIO_FILE = /\/([^/]+)\.(?:wav|mp3|aiff?|flac|m4a|aac|ogg)$/i;
 const SOUNDCLOUD_TRACK = /^(?:www\.|m\.)?soundcloud\.com\/[^/]+\/(?:sets\/)?([^/]+)/;
-
-function decoded(part: string) {
-  try {
-    return decodeURIComponent(part);
-  } catch {
-    return part;
-  }
-}
 
 function titleInAddress(url: string) {
   const { host, path } = splitLink(url);

@@ -1,5 +1,6 @@
 /** Saves a reviewed sheet. It is matched again here, since a sync may have brought rows meanwhile. */
 import type { OnProgress } from '@/domain/backup';
+import { batchesOf } from '@/domain/batches';
 import { joinPlans, NO_CHANGE, type Plan } from '@/domain/plan';
 import { planImportedClosing, planImportedPitch } from '@/domain/sheets/pitchPlans';
 import { reviewImport, type ImportChoices, type Review } from '@/domain/sheets/review';
@@ -15,11 +16,6 @@ interface Watcher {
   onProgress?: OnProgress;
 }
 
-function* inSteps<Item>(items: Item[]) {
-  for (let start = 0; start < items.length; start += ROWS_PER_STEP)
-    yield items.slice(start, start + ROWS_PER_STEP);
-}
-
 export const importSheet =
   (choices: ImportChoices, { onReview, onProgress }: Watcher = {}): Action =>
   async ({ db, today, newId, run }) => {
@@ -31,11 +27,11 @@ export const importSheet =
     const advance = (count: number) =>
       onProgress?.((done += count) / (parents.length + pitches.length));
 
-    for (const rows of inSteps(parents)) {
+    for (const rows of batchesOf(parents, ROWS_PER_STEP)) {
       await save({ rows });
       advance(rows.length);
     }
-    for (const step of inSteps(pitches)) {
+    for (const step of batchesOf(pitches, ROWS_PER_STEP)) {
       // Lists order the pitches of one save by id, which keeps the sheet's order.
       const ids = step.map(() => newId()).sort();
       for (const plan of [planImportedPitch, planImportedClosing])

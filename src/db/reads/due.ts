@@ -7,7 +7,7 @@ import { FOLLOWED_UP } from '@/domain/eventKinds';
 import type { Db } from '../tables';
 import { lastSaid, lastSaidAt } from './lastSaid';
 import { withNames } from './pitches';
-import { pitchIsShown } from './visibility';
+import { shownPitches } from './visibility';
 
 const COMING_UP_DAYS = 7;
 
@@ -19,11 +19,7 @@ const isDueBy = (day: Day) => sql<SqlBool>`${dueDate} <= ${day}`;
 
 /** One that was withdrawn has no date, so only a list of undated ones must leave it out. */
 const openPitches = (db: Db, which: Expression<SqlBool>) =>
-  db
-    .selectFrom('submissions')
-    .where(pitchIsShown)
-    .where('status', 'in', ['pending', 'interested'])
-    .where(which);
+  shownPitches(db).where('status', 'in', ['pending', 'interested']).where(which);
 
 const timesChased = sql<number>`(select count(*) from events
   where submissionId = submissions.id and field = ${sql.lit(FOLLOWED_UP)} and not events.deleted)`;

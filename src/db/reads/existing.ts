@@ -5,7 +5,7 @@ import type { Existing } from '@/domain/sheets/catalogue';
 
 import { loadRows } from '../storedRows';
 import type { Db } from '../tables';
-import { isVisible, pitchIsShown } from './visibility';
+import { isVisible, shownPitches } from './visibility';
 
 export async function readExisting(db: Db): Promise<Existing> {
   const versions = await loadRows(db, 'versions', isVisible('versions'));
@@ -13,10 +13,6 @@ export async function readExisting(db: Db): Promise<Existing> {
     tracks: await loadRows(db, 'tracks', isVisible('tracks')),
     versions: versions.sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1)),
     labels: await loadRows(db, 'labels', sql`mergedInto is null and ${isVisible('labels')}`),
-    pitches: await db
-      .selectFrom('submissions')
-      .select(['versionId', 'labelId', 'sentDate'])
-      .where(pitchIsShown)
-      .execute(),
+    pitches: await shownPitches(db).select(['versionId', 'labelId', 'sentDate']).execute(),
   };
 }

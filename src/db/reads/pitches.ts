@@ -10,7 +10,7 @@ import type { Db } from '../tables';
 import { lastSaid } from './lastSaid';
 import { withFoundNotes } from './matching';
 import { foundInHistory, mentions } from './pitchSearch';
-import { isClosedByProducer, pitchIsShown } from './visibility';
+import { isClosedByProducer, shownPitches } from './visibility';
 
 /** A pitch that was withdrawn or replaced is listed as withdrawn, and not under its status. */
 export type ListedStatus = Status | 'withdrawn';
@@ -24,7 +24,6 @@ export interface PitchFilter {
 
 export type StatusCounts = Partial<Record<ListedStatus, number>>;
 
-const shownPitches = (db: Db) => db.selectFrom('submissions').where(pitchIsShown);
 type PitchQuery = ReturnType<typeof shownPitches>;
 
 /**

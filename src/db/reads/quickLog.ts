@@ -6,12 +6,10 @@ import { recentSets, type SentVersions } from '@/domain/trackSets';
 
 import { listOf } from '../storedRows';
 import type { Db } from '../tables';
-import { isVisible, pitchIsShown } from './visibility';
+import { isVisible, pitchIsShown, shownPitches } from './visibility';
 
 /** Sets are looked for among this many of the latest pitches, so a long history costs nothing. */
 const LATEST_PITCHES = 300;
-
-const shownPitches = (db: Db) => db.selectFrom('submissions').where(pitchIsShown);
 
 /** Newest first. A send has a playlist link only if all of its pitches have the same one. */
 async function readSends(pitches: ReturnType<typeof shownPitches>, limit: number) {

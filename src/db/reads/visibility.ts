@@ -4,12 +4,16 @@ import { sql, type SqlBool } from 'kysely';
 import { PARENTS } from '@/domain/fields';
 import type { Method } from '@/domain/rows';
 
+import type { Db } from '../tables';
+
 type Parent = 'tracks' | 'versions' | 'labels';
 
 const REFERENCE = Object.fromEntries(PARENTS.submissions.map(({ table, field }) => [table, field]));
 
 /** Written to the letter as in the partial indexes, so that SQLite uses them. */
 export const pitchIsShown = sql<SqlBool>`submissions.shown`;
+
+export const shownPitches = (db: Db) => db.selectFrom('submissions').where(pitchIsShown);
 
 const pitchesOf = (table: Parent) =>
   sql.raw(
