@@ -1,16 +1,11 @@
 /** The root: starts the app, guards the routes, and hosts the questions and messages. */
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import { useFonts } from 'expo-font';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
-import { startApp } from '@/account/open';
 import { AppFrame } from '@/components/account/AppFrame';
-import { Failure, Interruption } from '@/components/account/Interruption';
+import { Failure } from '@/components/account/Interruption';
+import { Start } from '@/components/account/Start';
 import { SyncBanner } from '@/components/account/SyncBanner';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { NoticeHost } from '@/components/ui/NoticeHost';
@@ -19,7 +14,6 @@ import { DEFAULT_FOLLOW_UP_DAYS } from '@/domain/rows';
 import { useDeviceEvents } from '@/hooks/lifecycle';
 import { DefaultDays, useProfile } from '@/hooks/profile';
 import { useReminders } from '@/hooks/reminders';
-import { t } from '@/i18n';
 import { stackPresentation } from '@/lib/stackPresentation';
 import { useAccountStore } from '@/store/account';
 import { readCache } from '@/store/readCache';
@@ -34,10 +28,6 @@ import './sheet/pitch';
 import './sheet/track';
 import './sheet/version';
 import './track/[id]';
-
-void SplashScreen.preventAutoHideAsync();
-
-const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, ...Ionicons.font };
 
 const SHEETS = ['track', 'version', 'label', 'pitch', 'reply', 'follow-up-days', 'action'];
 
@@ -98,35 +88,12 @@ function Routes() {
   );
 }
 
-function Start() {
-  const phase = useAccountStore((state) => state.phase);
-  const startError = useAccountStore((state) => state.startError);
-  const [fontsLoaded, fontError] = useFonts(FONTS);
-  const ready = (fontsLoaded || !!fontError) && (phase !== 'starting' || !!startError);
-
-  useEffect(() => {
-    if (useAccountStore.getState().phase === 'starting') void startApp();
-  }, []);
-  useEffect(() => {
-    if (ready) SplashScreen.hide();
-  }, [ready]);
-
-  if (!ready) return null;
-  if (startError) return <Failure error={startError} onRetry={startApp} />;
-  if (phase === 'started') return <Routes />;
-  return (
-    <Interruption
-      icon="browsers-outline"
-      title={t('The app is open in another tab')}
-      body={t('Close that tab, and this one takes over.')}
-    />
-  );
-}
-
 export default function AppRoot() {
   return (
     <AppFrame>
-      <Start />
+      <Start>
+        <Routes />
+      </Start>
     </AppFrame>
   );
 }

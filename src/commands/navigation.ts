@@ -8,7 +8,8 @@ import { readAhead } from './reads';
 export type LogStart = {
   trackId?: string;
   versionId?: string;
-  labelId?: string;
+  /** Ticked at the start, with commas between them. */
+  labelIds?: string;
   /** Starts with the switch on that closes the earlier pitch. */
   replaces?: 'yes';
   /** A link or share text, as if it were pasted. */

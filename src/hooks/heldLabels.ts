@@ -8,11 +8,11 @@ import { useLabelChoicesById } from './labels';
 /** A label that `leads` is shown above the list, since the list itself may not reach it. */
 type Held = LabelChoice & { leads: boolean };
 
-export function useHeldLabels(startId: string | undefined) {
+export function useHeldLabels(startIds: string[]) {
   const [tapped, setTapped] = useState<Held[]>([]);
   const savedIds = tapped.filter((label) => !isTyped(label)).map(({ id }) => id);
-  const read = useLabelChoicesById(startId ? [startId, ...savedIds] : savedIds);
-  const asRead = (id: string | undefined, leads: boolean) =>
+  const read = useLabelChoicesById([...startIds, ...savedIds]);
+  const asRead = (id: string, leads: boolean) =>
     read?.labels
       .filter((label) => label.id === id)
       .map((label) => ({ ...label, leads: leads || !!label.mergedInto })) ?? [];
@@ -22,13 +22,13 @@ export function useHeldLabels(startId: string | undefined) {
     ...tapped.flatMap((label) =>
       read?.ids.includes(label.id) ? asRead(label.id, label.leads) : label,
     ),
-    ...asRead(startId, true),
+    ...startIds.flatMap((id) => asRead(id, true)),
   ];
 
   function hold(label: LabelChoice, leads: boolean) {
     setTapped((now) => {
       const before = now.find(({ id }) => id === label.id);
-      if (label.id === startId || before?.leads || (before && !leads)) return now;
+      if (startIds.includes(label.id) || before?.leads || (before && !leads)) return now;
       return [{ ...label, leads }, ...now.filter((other) => other !== before)];
     });
   }

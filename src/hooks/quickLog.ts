@@ -26,19 +26,23 @@ import { useTrackPicks } from './trackPicks';
 
 export type QuickLog = ReturnType<typeof useQuickLog>;
 
-const startingDraft = ({ trackId, versionId, labelId, replaces }: LogStart): PitchDraft => ({
+const startingDraft = (
+  { trackId, versionId, replaces }: LogStart,
+  labelIds: string[],
+): PitchDraft => ({
   ...EMPTY_DRAFT,
   tracks: trackId ? { [trackId]: versionId ?? null } : {},
-  labels: labelId ? { [labelId]: {} } : {},
+  labels: Object.fromEntries(labelIds.map((id) => [id, {}])),
   replaces: replaces === 'yes',
 });
 
 export function useQuickLog(start: LogStart) {
   const today = useToday();
   const defaultDays = useDefaultDays();
-  const [untouched, setUntouched] = useState(() => startingDraft(start));
+  const startIds = start.labelIds?.split(',') ?? [];
+  const [untouched, setUntouched] = useState(() => startingDraft(start, startIds));
   const [draft, setDraft] = useState(untouched);
-  const { labels, hold, release } = useHeldLabels(start.labelId);
+  const { labels, hold, release } = useHeldLabels(startIds);
   const tracks = useTrackPicks(draft, setDraft);
   const { picks, versionIds, playlistUrl } = tracks;
 

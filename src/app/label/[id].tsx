@@ -65,7 +65,7 @@ export default function LabelRoute() {
         picture={<LabelCircle id={label.id} name={name} size={104} />}
         name={name}
         facts={facts}
-        onLogPitch={() => showQuickLog({ labelId: id })}
+        onLogPitch={() => showQuickLog({ labelIds: id })}
       />
       <Fact name={t('Contact note')} value={label.contactNote} />
       {label.submissionUrl && <LinkCard url={label.submissionUrl} of={name} />}

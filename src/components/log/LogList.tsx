@@ -1,24 +1,17 @@
 /** Quick log's scrolling part: the tracks on top, then the labels to tick or add. */
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ComponentRef, type RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Hint } from '@/components/ui/blocks';
-import { Chip } from '@/components/ui/Chip';
-import { Icon } from '@/components/ui/Icon';
-import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
-import { useLargeText } from '@/components/ui/largeText';
-import { Row } from '@/components/ui/Row';
+import type { SearchBoxHandle } from '@/components/ui/inputs';
 import { ScrollList } from '@/components/ui/ScrollList';
-import { Words } from '@/components/ui/Words';
-import { typedLabel, type LabelChoice } from '@/domain/pitchDraft';
+import type { LabelChoice } from '@/domain/pitchDraft';
 import type { LabelItem, LabelSearch } from '@/hooks/labelSearch';
 import type { QuickLog } from '@/hooks/quickLog';
 import { useRecentSets, useRecentTracks } from '@/hooks/tracks';
-import { t } from '@/i18n';
-import { space } from '@/theme/tokens';
 
-import { LabelChoiceRow } from './LabelChoiceRow';
+import { LabelFinder } from './LabelFinder';
+import { LabelListRow, NoLabels } from './LabelListRow';
 import { TrackSection } from './TrackSection';
 import { TrackWarnings } from './TrackWarnings';
 
@@ -33,10 +26,9 @@ interface Props {
 
 export function LogList({ log, labels, labelBox, text, onLinkUnused }: Props) {
   const { tracks, toggleLabel } = log;
-  const { items, searched, onlyUnsent } = labels;
+  const { items, searched } = labels;
   const list = useRef<FlashListRef<LabelItem>>(null);
   const tracksBox = useRef<ComponentRef<typeof View>>(null);
-  const large = useLargeText();
   const recent = useRecentTracks();
   const sets = useRecentSets();
   if (!recent || !sets || !items) return null;
@@ -70,31 +62,10 @@ export function LogList({ log, labels, labelBox, text, onLinkUnused }: Props) {
           labelIds={log.recipients.map(({ labelId }) => labelId)}
         />
       </View>
-      <View style={styles.finder}>
-        <View style={[styles.box, large && styles.wide]}>
-          <SearchBox
-            ref={labelBox}
-            name={t('Find or add a label')}
-            onChange={labels.setQuery}
-            onFocus={scrollPastTracks}
-          />
-        </View>
-        {labels.canHide && (
-          <Chip
-            role="checkbox"
-            label={t('Not sent yet')}
-            checked={onlyUnsent}
-            onPress={() => labels.setOnlyUnsent(!onlyUnsent)}
-          />
-        )}
-      </View>
-      <Hint text={labels.problem} />
+      <LabelFinder labels={labels} box={labelBox} onFocus={scrollPastTracks} />
     </>
   );
 
-  const advice = labels.hidesAll
-    ? t('Every label has had these. Type a name to add another.')
-    : t('Type a label’s name to add it.');
   return (
     <ScrollList
       ref={list}
@@ -104,30 +75,8 @@ export function LogList({ log, labels, labelBox, text, onLinkUnused }: Props) {
       onLayout={() => labelBox.current?.isFocused() && scrollPastTracks()}
       getItemType={(item) => ('offered' in item ? 'offer' : 'label')}
       ListHeaderComponent={header}
-      ListEmptyComponent={searched ? null : <Words tone="textSoft">{advice}</Words>}
-      renderItem={({ item }) =>
-        'offered' in item ? (
-          <Row
-            leading={<Icon name="add-circle" size={40} tone="accent" />}
-            title={t('Save label “{{name}}”', { name: item.offered })}
-            onPress={() => toggle(typedLabel(item.offered))}
-          />
-        ) : (
-          <LabelChoiceRow label={item} log={log} onToggle={toggle} />
-        )
-      }
+      ListEmptyComponent={<NoLabels labels={labels} />}
+      renderItem={({ item }) => <LabelListRow item={item} log={log} onToggle={toggle} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  finder: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    columnGap: space.sm,
-    marginTop: space.xs,
-  },
-  box: { flexGrow: 1, flexBasis: 220 },
-  wide: { flexBasis: '100%' },
-});

@@ -14,7 +14,8 @@ export function NewVersionChip({ pitch: { trackId, labelId, versionId } }: { pit
   const [picking, setPicking] = useState(false);
   if (!versions) return null;
   const others = versions.filter(({ id }) => id !== versionId);
-  const log = (id: string) => showQuickLog({ trackId, labelId, versionId: id, replaces: 'yes' });
+  const log = (id: string) =>
+    showQuickLog({ trackId, labelIds: labelId, versionId: id, replaces: 'yes' });
   const add = () => showVersionForm({ trackId }, log);
   return (
     <>

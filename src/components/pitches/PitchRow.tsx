@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { showPitch } from '@/commands/navigation';
 import { TrackArtwork } from '@/components/ui/Artwork';
+import { useColumnWidth } from '@/components/ui/columnWidth';
 import { useLargeText } from '@/components/ui/largeText';
 import { NoteLine } from '@/components/ui/NoteLine';
 import { Row } from '@/components/ui/Row';
@@ -17,7 +18,6 @@ import { dotted, t } from '@/i18n';
 import { dayAlone } from '@/i18n/dates';
 import { METHOD_NAMES, trackAndVersion } from '@/i18n/terms';
 import { useToday } from '@/store/today';
-import { COLUMN_WIDTH } from '@/theme/tokens';
 
 import { StatusPill } from './StatusPill';
 
@@ -43,8 +43,8 @@ const SHORTEST_TITLE = 14;
 
 /** About how many letters fit on a line. Under large text the row stacks, and lines are free. */
 function useLettersPerLine() {
-  const { width, fontScale } = useWindowDimensions();
-  const room = Math.min(width, COLUMN_WIDTH) - BESIDE_WORDS;
+  const { fontScale } = useWindowDimensions();
+  const room = useColumnWidth() - BESIDE_WORDS;
   return useLargeText() ? Infinity : Math.floor(room / (LETTER_WIDTH * fontScale));
 }
 
