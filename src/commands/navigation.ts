@@ -1,5 +1,5 @@
 /** The ways between screens. They `navigate` rather than `push`, so a double tap opens one once. */
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 import { FIRST_ROWS, RECENT_SETS, RECENT_TRACKS } from '@/db/reads/firstRows';
 
@@ -16,21 +16,23 @@ export type LogStart = {
   text?: string;
 };
 
-export function showPitch(id: string) {
+export type ShowItem = (id: string, open?: (href: Href) => void) => void;
+
+export const showPitch: ShowItem = (id, open = router.navigate) => {
   readAhead('pitch', [id]);
-  router.navigate(`/pitch/${id}`);
-}
+  open(`/pitch/${id}`);
+};
 
-export function showTrack(id: string) {
+export const showTrack: ShowItem = (id, open = router.navigate) => {
   readAhead('track', [id]);
-  router.navigate(`/track/${id}`);
-}
+  open(`/track/${id}`);
+};
 
-export function showLabel(id: string) {
+export const showLabel: ShowItem = (id, open = router.navigate) => {
   readAhead('label', [id]);
   readAhead('pitches', [{ labelId: id }, FIRST_ROWS]);
-  router.navigate(`/label/${id}`);
-}
+  open(`/label/${id}`);
+};
 
 export function showQuickLog(start: LogStart = {}) {
   readAhead('trackChoices', ['', RECENT_TRACKS + 1]);

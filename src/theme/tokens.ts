@@ -15,6 +15,8 @@ export const palette = {
   scrim: 'rgba(0, 0, 0, 0.65)',
   /** A card on any surface. On the page it gives `card`. */
   raised: 'rgba(255, 255, 255, 0.03)',
+  /** Behind the row or card whose item is open. */
+  chosen: 'rgba(255, 255, 255, 0.07)',
   pressed: 'rgba(255, 255, 255, 0.12)',
 } as const;
 

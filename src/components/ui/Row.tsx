@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shortened } from '@/domain/text';
-import { space } from '@/theme/tokens';
+import { currentItem } from '@/lib/currentItem';
+import { corner, palette, space } from '@/theme/tokens';
 
 import { useLargeText } from './largeText';
 import { Tappable, type TappableProps } from './Tappable';
@@ -29,6 +30,8 @@ interface Props extends Pick<
   mark?: ReactNode;
   /** At the end, with taps of their own. Under large text they go below, and the artwork gives way. */
   controls?: ReactNode;
+  /** Its item is open beside the list. */
+  current?: boolean;
 }
 
 export function Row({
@@ -40,6 +43,7 @@ export function Row({
   leading,
   mark,
   controls,
+  current,
   ...tap
 }: Props) {
   const Body = tap.onPress ? Tappable : View;
@@ -50,8 +54,8 @@ export function Row({
     </Words>
   );
   return (
-    <View style={stacked ? styles.stack : styles.row}>
-      <Body style={[styles.body, !stacked && styles.fill]} {...tap}>
+    <View style={[stacked ? styles.stack : styles.row, current && styles.current]}>
+      <Body style={[styles.body, !stacked && styles.fill]} {...tap} {...(current && currentItem)}>
         {!stacked && leading}
         <View style={styles.lines}>
           {badge ? (
@@ -80,6 +84,12 @@ export function Row({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   stack: { marginBottom: space.sm, paddingRight: space.sm },
+  current: {
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: corner.md,
+    backgroundColor: palette.chosen,
+  },
   fill: { flex: 1 },
   body: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 6 },
   lines: { flex: 1, gap: 1, paddingRight: space.xs },

@@ -1,0 +1,3 @@
+/** The props that tell a screen reader which row's item is open. */
+
+export const currentItem = { 'aria-selected': true };
