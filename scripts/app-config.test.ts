@@ -26,10 +26,10 @@ function embeddedConfig(mode, env = {}) {
   return JSON.parse(readFileSync(join(project, 'app.config'), 'utf8'));
 }
 
-test.each([undefined, 'http://pitches.example.com', 'https://example.com/pitches'])(
+test.each(['http://pitches.example.com', 'https://example.com/pitches'])(
   'a release build fails with API_URL %s',
   (API_URL) => {
-    expect(() => embeddedConfig('production', { API_URL })).toThrow('release build needs API_URL');
+    expect(() => embeddedConfig('production', { API_URL })).toThrow('must be an https address');
   },
 );
 
@@ -42,6 +42,17 @@ test('a release build carries the version and the address in .env.production', (
   });
 });
 
-test('a development build needs no address', () => {
-  expect(embeddedConfig('development').extra).not.toHaveProperty('apiUrl');
+test.each(['development', 'production'])('a %s build needs no address', (mode) => {
+  expect(embeddedConfig(mode).extra).not.toHaveProperty('apiUrl');
+});
+
+test('what app.json has in `extra` reaches the build', () => {
+  const file = join(project, 'app.json');
+  const { expo } = JSON.parse(readFileSync(file, 'utf8'));
+  writeFileSync(file, JSON.stringify({ expo: { ...expo, extra: { channel: 'beta' } } }));
+  const apiUrl = 'https://pitches.example.com';
+  expect(embeddedConfig('production', { API_URL: apiUrl }).extra).toMatchObject({
+    channel: 'beta',
+    apiUrl,
+  });
 });

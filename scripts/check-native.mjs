@@ -32,7 +32,17 @@ const { permissions } = JSON.parse(read(root, 'app.json')).expo.android;
 assert.deepEqual([...namesIn(requests).difference(removed)].sort(), permissions);
 
 const keysIn = (file) => read(project, 'ios/PitchTracker', file).match(/(?<=<key>)[^<]+/g) ?? [];
-assert.deepEqual(keysIn('PitchTracker.entitlements'), []);
+// The share extension hands over its text through an App Group.
+assert.deepEqual(keysIn('PitchTracker.entitlements'), ['com.apple.security.application-groups']);
+assert.match(read(project, 'ios/expo-sharing-extension/Info.plist'), /SupportsWebURLWithMaxCount/);
+assert.match(
+  read(project, 'android/app/src/main/AndroidManifest.xml'),
+  /action\.SEND"\/>\s*<data android:mimeType="text\/plain"/,
+);
+assert.match(
+  read(project, 'ios/PitchTracker/Info.plist'),
+  /ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/,
+);
 // The development client adds this one, and strips it from release builds.
 assert.deepEqual(
   keysIn('Info.plist').filter((key) => /UsageDescription|BackgroundModes/.test(key)),

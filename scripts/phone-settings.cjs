@@ -24,7 +24,7 @@ exports.backendSettings = (address, expoPort) => ({
 
 exports.expoSettings = (address, backendPort) => ({
   // It reaches the app in the manifest, so no cached bundle can hold an old address.
-  API_URL: `http://${address}:${backendPort}`,
+  LAN_API_URL: `http://${address}:${backendPort}`,
   REACT_NATIVE_PACKAGER_HOSTNAME: address,
   // Not EXPO_UNSTABLE_HEADLESS, which hides the QR code, nor EXPO_OFFLINE, which hides the login
   // that Expo Go needs on an iPhone.
@@ -32,5 +32,10 @@ exports.expoSettings = (address, backendPort) => ({
   EXPO_NO_DEPENDENCY_VALIDATION: '1',
 });
 
-/** With the first two, the QR code opens a page that offers Expo Go and a development build. */
-exports.expoFlags = (port) => ['--go', '--scheme', scheme, '--port', String(port)];
+/** The app is bundled as for a release, which runs far faster, unless `--dev` is among `args`. */
+exports.expoFlags = (port, args) => [
+  // With these two, the QR code opens a page that offers Expo Go and a development build.
+  ...['--go', '--scheme', scheme],
+  ...['--port', String(port)],
+  ...(args.includes('--dev') ? [] : ['--no-dev', '--minify']),
+];

@@ -2,7 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
 
-import { backendSettings, expoSettings, lanAddress } from './phone-settings.cjs';
+import { backendSettings, expoFlags, expoSettings, lanAddress } from './phone-settings.cjs';
 import appConfig from '../app.config';
 import { createURL } from '../node_modules/expo-linking/build/createURL';
 import {
@@ -52,11 +52,26 @@ test('the script refuses a bad LAN_ADDRESS in one line', () => {
   });
 });
 
-test('the app is pointed at the backend', () => {
-  const env = jest.replaceProperty(process, 'env', expoSettings(wifi.address, 4780));
-  const { extra } = appConfig({ config: {} });
+test('the app is pointed at the backend, and the rest of `extra` stays', () => {
+  const env = jest.replaceProperty(process, 'env', {
+    ...expoSettings(wifi.address, 4780),
+    NODE_ENV: 'production',
+    API_URL: 'https://pitches.example.com',
+  });
+  const { extra } = appConfig({ config: { extra: { router: {} } } });
   env.restore();
-  expect(extra).toEqual({ apiUrl: 'http://192.168.1.20:4780' });
+  expect(extra).toEqual({ router: {}, apiUrl: 'http://192.168.1.20:4780' });
+});
+
+test('the app is bundled as for a release, unless --dev is given', () => {
+  expect(expoFlags(8081, [])).toEqual(expect.arrayContaining(['--no-dev', '--minify']));
+  expect(expoFlags(8081, ['--dev'])).toEqual([
+    '--go',
+    '--scheme',
+    'pitchtracker',
+    '--port',
+    '8081',
+  ]);
 });
 
 test('sign-in returns to Expo Go', async () => {

@@ -40,8 +40,11 @@ async function startBoth() {
   process.on('SIGINT', stopAll).on('SIGTERM', stopAll);
 
   const settings = expoSettings(address, await startBackend(backendSettings(address, expoPort)));
-  start(['node_modules/expo/bin/cli', 'start', ...expoFlags(expoPort)], settings, 'inherit');
-  console.log(`The phone opens exp://${address}:${expoPort} and syncs with ${settings.API_URL}`);
+  const flags = expoFlags(expoPort, process.argv.slice(2));
+  start(['node_modules/expo/bin/cli', 'start', ...flags], settings, 'inherit');
+  console.log(
+    `The phone opens exp://${address}:${expoPort} and syncs with ${settings.LAN_API_URL}`,
+  );
 }
 
 startBoth().catch((error) => {
