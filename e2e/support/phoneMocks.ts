@@ -13,7 +13,9 @@ const mockPhone = (globalThis.phone = {
       haptics: 0,
       permission: 'granted',
       scheduled: [],
+      delivered: [],
       channels: [],
+      sharedPayloads: [],
       failingSql: null,
       statements: [],
       openDatabases: [],
@@ -29,6 +31,16 @@ const mockPhone = (globalThis.phone = {
     mockPhone.latestLink = url;
     mockPhone.emit('url', { url });
   },
+  /** The share sheet leaves its payloads, and then sends a link to an app that is running. */
+  share(...values) {
+    mockPhone.sharedPayloads = values.map((value) => ({
+      value,
+      shareType: /^https?:\S+$/.test(value) ? 'url' : 'text',
+    }));
+    const url = 'pitchtracker://expo-sharing';
+    if (process.env.EXPO_OS === 'ios') mockPhone.receiveLink(url);
+    else mockPhone.emit('url', { url });
+  },
   setAppState: (state) => mockPhone.emit('appState', state),
   /** Shows the keyboard at this height on a screen 844 high, or hides it with 0. */
   setKeyboard(height) {
@@ -42,7 +54,7 @@ const mockPhone = (globalThis.phone = {
 });
 mockPhone.reset();
 
-const { AppState, DeviceEventEmitter, Linking } = require('react-native');
+const { AppState, DeviceEventEmitter, Dimensions, Linking } = require('react-native');
 
 AppState.addEventListener = (_, listener) => DeviceEventEmitter.addListener('appState', listener);
 Linking.addEventListener = (name, listener) => DeviceEventEmitter.addListener(name, listener);
@@ -60,14 +72,15 @@ jest.mock(
 
 jest.mock('../../node_modules/expo-linking/build/ExpoLinking', () => ({
   getLinkingURL: () => mockPhone.latestLink,
+  clearInitialURL: () => (mockPhone.latestLink = null),
 }));
 
 // Android has no auth session: the library opens a tab, and waits for a link or the app's return.
 jest.mock('../../node_modules/expo-web-browser/build/ExpoWebBrowser', () => ({
-  openAuthSessionAsync: (url) => mockPhone.browser(url),
-  async openBrowserAsync(url) {
+  openAuthSessionAsync: (url, _returnUrl, options) => mockPhone.browser(url, options),
+  async openBrowserAsync(url, options) {
     mockPhone.setAppState('background');
-    void mockPhone.browser(url).then((result) => {
+    void mockPhone.browser(url, options).then((result) => {
       if (result.url) mockPhone.receiveLink(result.url);
       mockPhone.setAppState('active');
     });
@@ -143,6 +156,7 @@ jest.mock('../../node_modules/expo-secure-store/build/ExpoSecureStore', () => {
     return mockPhone.secrets;
   }
   return {
+    getValueWithKeySync: (key) => keychain().get(key) ?? null,
     getValueWithKeyAsync: async (key) => keychain().get(key) ?? null,
     setValueWithKeyAsync: async (value, key) => keychain().set(key, value),
     deleteValueWithKeyAsync: async (key) => keychain().delete(key),
@@ -210,6 +224,7 @@ jest.mock('expo-notifications', () => {
       if (mockPhone.inAndroidExpoGo()) throw new Error('java.lang.NullPointerException');
       mockPhone.channels.push(id);
     },
+    dismissAllNotificationsAsync: async () => (mockPhone.delivered = []),
     cancelAllScheduledNotificationsAsync: async () => (mockPhone.scheduled = []),
     async scheduleNotificationAsync(request) {
       // The limits of iOS, which are the tighter ones.
@@ -275,6 +290,11 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 jest.mock('expo-sharing', () => ({
+  getSharedPayloads() {
+    if (mockPhone.expoGoHost) throw new Error('Expo Go has no App Group');
+    return mockPhone.sharedPayloads;
+  },
+  clearSharedPayloads: () => (mockPhone.sharedPayloads = []),
   shareAsync: async (uri) => mockPhone.files.set('shared', mockPhone.files.get(uri)),
 }));
 jest.mock('expo-document-picker', () => ({
@@ -289,3 +309,9 @@ jest.mock('expo-document-picker', () => ({
     return { canceled: false, assets: [{ uri: `${folder}/copy.json`, name }] };
   },
 }));
+
+// The preset's own screen is as large as a tablet's.
+Dimensions.set({
+  window: Dimensions.get('window'),
+  screen: { ...Dimensions.get('screen'), width: 390, height: 844 },
+});

@@ -10,7 +10,6 @@ import { CloseBar } from '@/components/ui/headers';
 import type { SearchBoxHandle } from '@/components/ui/inputs';
 import { Screen } from '@/components/ui/Screen';
 import { logPitches } from '@/db/actions/logPitches';
-import { holdsAddress } from '@/domain/sharedTitle';
 import { useFormExit } from '@/hooks/formExit';
 import { useLabelSearch } from '@/hooks/labelSearch';
 import { useQuickLog } from '@/hooks/quickLog';
@@ -23,7 +22,7 @@ export default function QuickLogRoute() {
   const log = useQuickLog(start);
   const labels = useLabelSearch(log);
   const labelBox = useRef<SearchBoxHandle>(null);
-  const [linkUnused, setLinkUnused] = useState(holdsAddress(start.text ?? ''));
+  const [linkUnused, setLinkUnused] = useState(false);
   const { save, allowAnother, problem } = useSave();
   const { close, closeSaved } = useFormExit('/', log.unsaved || !!labels.unticked);
 
@@ -55,13 +54,7 @@ export default function QuickLogRoute() {
         <LogFooter log={log} failure={problem} onSave={saveAndClose} onSaveAndAdd={saveAndAdd} />
       }
     >
-      <LogList
-        log={log}
-        labels={labels}
-        labelBox={labelBox}
-        text={start.text}
-        onLinkUnused={setLinkUnused}
-      />
+      <LogList log={log} labels={labels} labelBox={labelBox} onLinkUnused={setLinkUnused} />
     </Screen>
   );
 }

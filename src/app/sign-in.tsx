@@ -1,21 +1,54 @@
 /** Sign-in, before the tabs. */
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 
+import { changeServer } from '@/account/server';
 import { signIn } from '@/account/signIn';
+import { showPrivacyPage } from '@/commands/privacy';
+import { explain } from '@/commands/writes';
 import { OtherCopies } from '@/components/account/OtherCopies';
+import { ServerField, ServerLine } from '@/components/account/ServerChoice';
 import { Hint } from '@/components/ui/blocks';
-import { PillButton } from '@/components/ui/buttons';
+import { PillButton, TextButton } from '@/components/ui/buttons';
 import { Screen } from '@/components/ui/Screen';
 import { Words } from '@/components/ui/Words';
+import { shownAddress } from '@/domain/serverAddress';
 import { t } from '@/i18n';
+import { useFocusedFieldInSight } from '@/lib/focusedField';
+import { canChooseServer, serverUrl } from '@/lib/serverUrl';
 import { useAccountStore } from '@/store/account';
+import { useTextIsWaiting } from '@/store/sharedTexts';
 import { space } from '@/theme/tokens';
 
 export default function SignInRoute() {
   const { signingIn, signInProblem } = useAccountStore();
+  const textIsWaiting = useTextIsWaiting();
+  const followsFocus = useFocusedFieldInSight();
+  const [server, setServer] = useState(serverUrl);
+  // Null while the address is not being changed.
+  const [typed, setTyped] = useState(server ? null : '');
+  const change = useMutation({
+    mutationFn: changeServer,
+    onSuccess(chosen) {
+      setServer(chosen);
+      setTyped(null);
+      void signIn();
+    },
+  });
+
+  function proceed() {
+    if (typed === null) void signIn();
+    else if (!change.isPending && !signingIn) change.mutate(typed);
+  }
+
   return (
     <Screen>
-      <ScrollView contentContainerStyle={styles.page}>
+      <ScrollView
+        {...followsFocus}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.page}
+      >
         <View style={styles.pitch}>
           <Image aria-hidden source={require('../../assets/mark.png')} style={styles.mark} />
           <Words role="heading" kind="display" maxFontSizeMultiplier={1.4}>
@@ -27,11 +60,29 @@ export default function SignInRoute() {
             )}
           </Words>
         </View>
-        <Hint text={signInProblem} />
-        <PillButton label={t('Continue')} busy={signingIn} onPress={signIn} />
+        {textIsWaiting && (
+          <Hint tone="textSoft" text={t('What you shared opens once you sign in.')} />
+        )}
+        {typed !== null && (
+          <ServerField
+            value={typed}
+            problem={change.error && explain(change.error, t('Could not sign in. Try again.'))}
+            autoFocus={!!server}
+            onChange={setTyped}
+            onSubmit={proceed}
+          />
+        )}
+        <Hint text={change.error ? null : signInProblem} />
+        <PillButton label={t('Continue')} busy={signingIn || change.isPending} onPress={proceed} />
         <Words kind="caption" style={styles.centred}>
           {t('Sign in or create an account in your browser.')}
         </Words>
+        <View style={styles.links}>
+          {canChooseServer && typed === null && (
+            <ServerLine server={server} onChange={() => setTyped(shownAddress(server))} />
+          )}
+          {!!server && <TextButton label={t('Privacy')} onPress={showPrivacyPage} />}
+        </View>
         <OtherCopies />
       </ScrollView>
     </Screen>
@@ -39,9 +90,10 @@ export default function SignInRoute() {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: space.md, padding: space.xl, paddingBottom: space.xxl * 2 },
+  page: { flexGrow: 1, gap: space.md, padding: space.xl, paddingBottom: space.lg },
   pitch: { flexGrow: 1, justifyContent: 'center', gap: space.md },
   // The picture has the empty margin that launcher icons need.
   mark: { width: 200, height: 200, marginLeft: -48, marginVertical: -48 },
+  links: { alignItems: 'center' },
   centred: { textAlign: 'center' },
 });

@@ -12,8 +12,6 @@ export type LogStart = {
   labelIds?: string;
   /** Starts with the switch on that closes the earlier pitch. */
   replaces?: 'yes';
-  /** A link or share text, as if it were pasted. */
-  text?: string;
 };
 
 export type ShowItem = (id: string, open?: (href: Href) => void) => void;

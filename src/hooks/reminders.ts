@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 import { plusDays } from '@/domain/days';
 import { planReminders, REMINDER_DAYS } from '@/domain/reminders';
 import { t } from '@/i18n';
-import { mayNotify, replaceNotifications } from '@/lib/notifications';
+import { clearDelivered, mayNotify, replaceNotifications } from '@/lib/notifications';
 import { useToday } from '@/store/today';
 
 import { useProfile } from './profile';
@@ -52,6 +52,11 @@ export function useReminders() {
   const fallingDue = useRead('dueByDay', permitted && !off ? [lastDay] : null);
   const time = profile?.reminderTime;
   const replace = useReplaceReminders();
+
+  // A delivered reminder has done its job once the app is open, and its count soon goes stale.
+  useEffect(() => {
+    if (returnedAt) clearDelivered().catch(console.warn);
+  }, [returnedAt]);
 
   // The app may return in another time zone, so that plans them anew too.
   useEffect(() => {

@@ -1,9 +1,12 @@
 /** The tracks ticked in Quick log, each with the version that goes out and its earlier pitches. */
+import { useState } from 'react';
+
 import { withLinked, withSetToggled, toggled, type PitchDraft } from '@/domain/pitchDraft';
 import { currentVersionOf } from '@/domain/tracks';
 import { playlistUrlFor, type SentVersions, type TrackSet } from '@/domain/trackSets';
 
 import { useTrackWork } from './tracks';
+import { createTrackBox } from './trackSearch';
 
 export type TrackPicks = ReturnType<typeof useTrackPicks>;
 export type TrackPick = TrackPicks['picks'][number];
@@ -28,8 +31,11 @@ function usePicks(ticked: PitchDraft['tracks']) {
 
 export function useTrackPicks({ tracks, playlist }: PitchDraft, update: Update) {
   const { trackIds, picks, allRead } = usePicks(tracks);
+  const [box] = useState(createTrackBox);
   const versionIds = picks.flatMap(({ version }) => version?.id ?? []);
   return {
+    /** Held here, so that its text outlives a change of layout. */
+    box,
     ticked: trackIds,
     picks,
     /** Null until every ticked track has its version. */

@@ -1,11 +1,19 @@
 /** Local notifications. Nothing is pushed from a server. */
 import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
+import { LogBox } from 'react-native';
 
 import { t } from '@/i18n';
 
 /** Expo Go on Android fails to create a channel. With none named, the library uses its own. */
 const CHANNEL = isRunningInExpoGo() ? undefined : 'follow-ups';
+
+// In Expo Go the import warns that push notifications are missing. We use none.
+if (isRunningInExpoGo())
+  LogBox.ignoreLogs([
+    '`expo-notifications` functionality is not fully supported in Expo Go',
+    /Push notifications \(remote notifications\)/,
+  ]);
 
 export const remindersAvailable: boolean = true;
 
@@ -39,6 +47,8 @@ export async function replaceNotifications(notifications: { at: Date; body: stri
     });
   }
 }
+
+export const clearDelivered = () => Notifications.dismissAllNotificationsAsync();
 
 export function watchReminderTaps(onTap: () => void) {
   const subscription = Notifications.addNotificationResponseReceivedListener(onTap);

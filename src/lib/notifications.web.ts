@@ -4,4 +4,5 @@ export const remindersAvailable = false;
 export const mayNotify = async () => false;
 export const askToNotify = async () => false;
 export const replaceNotifications = async () => {};
+export const clearDelivered = async () => {};
 export const watchReminderTaps = () => () => {};

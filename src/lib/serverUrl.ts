@@ -5,12 +5,23 @@ import { createURL } from 'expo-linking';
 
 import { APP_REDIRECT_URI } from '@/domain/session';
 
-export function serverUrl(): string {
+import { forgetSecret, keepSecret, readSecretNow } from './secrets';
+
+const CHOSEN = 'server';
+
+export const canChooseServer: boolean = true;
+
+/** From API_URL. Empty in a build that was given none. */
+export function defaultServer(): string {
   const configured: unknown = Constants.expoConfig?.extra?.apiUrl;
-  if (typeof configured !== 'string' || !configured)
-    throw new Error('This build has no backend. Set API_URL and build it again.');
-  return configured.replace(/\/+$/, '');
+  return typeof configured === 'string' ? configured.replace(/\/+$/, '') : '';
 }
+
+export const serverUrl = () => readSecretNow(CHOSEN) ?? defaultServer();
+
+/** The default is not stored, so that a later build can move it. */
+export const chooseServer = (server: string) =>
+  server === defaultServer() ? forgetSecret(CHOSEN) : keepSecret(CHOSEN, server);
 
 /** Expo Go cannot own a scheme, so there it is the development server's address. */
 export const redirectUri = () => (isRunningInExpoGo() ? createURL('signed-in') : APP_REDIRECT_URI);

@@ -1,15 +1,15 @@
 /** Opens the backend's sign-in page with PKCE, and reads what comes back. */
 import { AuthRequest } from 'expo-auth-session';
 
-import { phrase, Refusal } from '@/domain/phrase';
-
 import { forgetSecret, keepSecret, readSecret } from './secrets';
 import { redirectUri, serverUrl } from './serverUrl';
+import { showInBrowser } from './signInBrowser';
 
-/** The request's state and verifier are stored, since the system may end the app behind the browser. */
+/** It is stored, since the app may be ended behind the browser, or leave its window for the page. */
 const ATTEMPT = 'sign-in-attempt';
 
 export interface SignInResult {
+  /** The page's Cancel link returns without one. */
   code?: string;
   state?: string;
 }
@@ -26,29 +26,31 @@ interface PageOptions {
   loginHint?: string;
 }
 
-/** Null when the user cancels. */
+/** Null when the user closes the page, and `left` when the result will come to a later start. */
 export async function openSignInPage({
   path = '/auth/sign-in',
   loginHint,
-}: PageOptions = {}): Promise<SignInResult | null> {
-  const page = { authorizationEndpoint: `${serverUrl()}${path}` };
+}: PageOptions = {}): Promise<SignInResult | 'left' | null> {
+  const server = serverUrl();
   const request = new AuthRequest({
     clientId: 'app',
     redirectUri: redirectUri(),
     extraParams: loginHint ? { login_hint: loginHint } : {},
   });
-  await request.makeAuthUrlAsync(page);
-  await keepSecret(ATTEMPT, `${request.state} ${request.codeVerifier}`);
-  const result = await request.promptAsync(page);
-  // `proofOf` checks the state, as it must for a result that comes as a link after a restart.
+  const url = await request.makeAuthUrlAsync({ authorizationEndpoint: `${server}${path}` });
+  await keepSecret(ATTEMPT, [request.state, request.codeVerifier, server, path].join(' '));
+  const result = await showInBrowser(request, url);
+  if (result.type === 'left') return 'left';
+  // `takeAttempt` checks the state, as it must for a result that comes as a link after a restart.
   return 'params' in result ? result.params : null;
 }
 
-/** The proof to exchange for a session, if the result answers this app's own attempt. */
-export async function proofOf({ code, state }: SignInResult) {
-  const [expectedState, codeVerifier] = (await readSecret(ATTEMPT))?.split(' ') ?? [];
-  if (!code || !codeVerifier || state !== expectedState)
-    throw new Refusal(phrase('This sign-in has expired. Try again.'));
+/** The attempt of this app that a result answers, if any. Each is answered once. */
+export async function takeAttempt({ state }: SignInResult) {
+  const [expectedState, codeVerifier, server, path] = (await readSecret(ATTEMPT))?.split(' ') ?? [];
+  if (!codeVerifier || !server || !path || state !== expectedState) return null;
   await forgetSecret(ATTEMPT);
-  return { code, codeVerifier };
+  return { codeVerifier, server, path };
 }
+
+export type Attempt = NonNullable<Awaited<ReturnType<typeof takeAttempt>>>;

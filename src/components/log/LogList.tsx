@@ -19,12 +19,10 @@ interface Props {
   log: QuickLog;
   labels: LabelSearch;
   labelBox: RefObject<SearchBoxHandle | null>;
-  /** Shared with the app, for the tracks' search box. */
-  text?: string;
   onLinkUnused: (unused: boolean) => void;
 }
 
-export function LogList({ log, labels, labelBox, text, onLinkUnused }: Props) {
+export function LogList({ log, labels, labelBox, onLinkUnused }: Props) {
   const { tracks, toggleLabel } = log;
   const { items, searched } = labels;
   const list = useRef<FlashListRef<LabelItem>>(null);
@@ -48,14 +46,7 @@ export function LogList({ log, labels, labelBox, text, onLinkUnused }: Props) {
   const header = (
     <>
       <View ref={tracksBox} collapsable={false}>
-        <TrackSection
-          key={text}
-          recent={recent}
-          sets={sets}
-          controls={tracks}
-          text={text}
-          onLinkUnused={onLinkUnused}
-        />
+        <TrackSection recent={recent} sets={sets} controls={tracks} onLinkUnused={onLinkUnused} />
         <TrackWarnings
           picks={tracks.picks}
           playlistUrl={tracks.playlistUrl}

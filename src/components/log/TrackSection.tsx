@@ -1,12 +1,12 @@
 /** The tracks of Quick log: recent ones as tiles, the rest by search or link, and new ones in place. */
-import { useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { showTrackForm, showVersionForm } from '@/commands/sheets';
 import { TrackPicker } from '@/components/tracks/TrackPicker';
 import { Hint } from '@/components/ui/blocks';
 import { TextButton } from '@/components/ui/buttons';
-import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
+import { SearchBox } from '@/components/ui/inputs';
 import { Words } from '@/components/ui/Words';
 import { RECENT_TRACKS } from '@/db/reads/firstRows';
 import type { RecentSet } from '@/db/reads/quickLog';
@@ -16,34 +16,32 @@ import { holdsAddress, sharedTitle } from '@/domain/sharedTitle';
 import { shortenedAmong } from '@/domain/text';
 import type { TrackPicks } from '@/hooks/trackPicks';
 import { useFoundTracks } from '@/hooks/tracks';
+import { useTrackSearch } from '@/hooks/trackSearch';
 import { useTrackTiles } from '@/hooks/trackTiles';
 import { say, t } from '@/i18n';
+import { LONGEST_PASTE } from '@/store/sharedTexts';
 import { space } from '@/theme/tokens';
 
 import { PastedLink } from './PastedLink';
 import { PlaylistRow } from './PlaylistRow';
 import { SetTile } from './SetTile';
+import { SharedTextReceiver } from './SharedTexts';
 import { TileGrid } from './Tile';
 import { TrackTile } from './TrackTile';
 import { VersionSheet, VersionStrip } from './VersionChoice';
-
-/** Longer than any link that can be saved, so that none is cut and then taken for whole. */
-const LONGEST_PASTE = 5001;
 
 interface Props {
   recent: TrackChoice[];
   sets: RecentSet[];
   controls: TrackPicks;
-  /** What the search box starts with. */
-  text?: string;
-  /** Says whether a link stands in the search box. */
+  /** Says whether a link stands in the search box that has led to nothing yet. */
   onLinkUnused: (unused: boolean) => void;
 }
 
-export function TrackSection({ recent, sets, controls, text = '', onLinkUnused }: Props) {
+export function TrackSection({ recent, sets, controls, onLinkUnused }: Props) {
   const { ticked, picks, playlistUrl, toggleTrack, toggleSet, pickVersion } = controls;
-  const search = useRef<SearchBoxHandle>(null);
-  const [query, setQuery] = useState(text.trim());
+  const { query, hasLinkBeneath, fills, type, receive, drop } = useTrackSearch(controls.box);
+  const [guess, setGuess] = useState<{ url: string; trackId: string }>();
   const [showingAll, setShowingAll] = useState(false);
   const [choosingFor, setChoosingFor] = useState<string>();
 
@@ -57,34 +55,41 @@ export function TrackSection({ recent, sets, controls, text = '', onLinkUnused }
   const lone = ticked.length === 1 && picks[0];
   const choosing = pickOf(choosingFor);
 
-  function changeQuery(typed: string) {
-    setQuery(typed.trim());
-    onLinkUnused(holdsAddress(typed));
-  }
+  const guessed = guess && guess.url === link?.url ? pickOf(guess.trackId)?.track : undefined;
+  const linkUnused = hasLinkBeneath || (!!link && !guessed);
+  useEffect(() => onLinkUnused(linkUnused), [linkUnused, onLinkUnused]);
+
   const addVersion = (trackId: string) =>
     showVersionForm({ trackId }, (versionId) => pickVersion(trackId, versionId));
   const addTrack = () =>
     showTrackForm(tracks.length === 0 && !link ? { title: query } : {}, (trackId) => {
-      if (!link) search.current?.clear();
+      if (!link) drop(query);
       pickVersion(trackId, null);
       addVersion(trackId);
     });
 
   return (
     <View>
+      <SharedTextReceiver onReceive={receive} />
       <SearchBox
-        ref={search}
+        key={fills}
         name={t('Find a track, or paste a link')}
-        initial={text}
+        initial={query}
         maxLength={LONGEST_PASTE}
-        onChange={changeQuery}
+        onChange={type}
       />
+      {hasLinkBeneath && (
+        <Hint tone="textSoft" text={t('Your earlier link comes back after this one.')} />
+      )}
       {!!link?.url && (
         <PastedLink
+          key={link.url}
           {...controls}
           url={link.url}
           title={sharedTitle(query, link.url)}
-          onUsed={() => search.current?.clear()}
+          guessed={guessed}
+          onGuess={setGuess}
+          onUsed={() => drop(query)}
         />
       )}
       <Hint text={link?.problem && tracks.length === 0 ? say(link.problem) : null} />

@@ -1,0 +1,23 @@
+/** Shows a sign-in page in a popup, which keeps the open screens, or else in this window. */
+import { CodedError } from 'expo';
+import type { AuthRequest } from 'expo-auth-session';
+
+/** On a phone, an installed app's popup opens in a browser that cannot answer it. */
+const isInstalled = () =>
+  matchMedia('(display-mode: standalone)').matches ||
+  ('standalone' in navigator && navigator.standalone === true);
+
+/** The page returns to `/signed-in`, where the app starts again. */
+function leaveFor(url: string) {
+  location.assign(url);
+  return { type: 'left' } as const;
+}
+
+export async function showInBrowser(request: AuthRequest, url: string) {
+  if (isInstalled()) return leaveFor(url);
+  return request.promptAsync({}, { url }).catch((error: unknown) => {
+    if (error instanceof CodedError && error.code === 'ERR_WEB_BROWSER_BLOCKED')
+      return leaveFor(url);
+    throw error;
+  });
+}
