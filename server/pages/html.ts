@@ -8,9 +8,10 @@ export class Markup {
   }
 }
 
-type Part = Markup | string | false | undefined;
+type Part = Markup | Markup[] | string | false | undefined;
 
 function render(part: Part): string {
+  if (Array.isArray(part)) return part.map(render).join('');
   if (part instanceof Markup) return part.source;
   return (part || '').replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }

@@ -1,6 +1,7 @@
 /** The frame of every page, and a content security policy that allows nothing else. */
 import { createHash } from 'node:crypto';
 
+import { PRODUCT_NAME } from '@/domain/serverAddress';
 import { palette } from '@/theme/tokens';
 
 import { html, Markup } from './html';
@@ -53,12 +54,13 @@ export interface Page {
   /** What went wrong, when it belongs to no single field. */
   problem?: string;
   content?: Markup;
+  footer?: Markup;
 }
 
 export function sendPage(
   { reply, language, link }: Reader & { link?: SignInLink },
   status: number,
-  { title, lead, problem, content }: Page,
+  { title, lead, problem, content, footer }: Page,
 ) {
   const page = html`<!doctype html>
     <html lang="${language}">
@@ -66,17 +68,17 @@ export function sendPage(
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="theme-color" content="${palette.page}" />
-        <title>${title} · Music Pitching Tracker</title>
+        <title>${title} · ${PRODUCT_NAME}</title>
         ${new Markup(`<style>${STYLE}</style>`)}
       </head>
       <body>
         <main>
           <header>
-            <p class="product">Music Pitching Tracker</p>
+            <p class="product">${PRODUCT_NAME}</p>
             <h1>${title}</h1>
             <p>${lead}</p>
           </header>
-          ${problem && html`<p class="problem" role="alert">${problem}</p>`} ${content}
+          ${problem && html`<p class="problem" role="alert">${problem}</p>`} ${content} ${footer}
         </main>
         ${new Markup(`<script>${SCRIPT}</script>`)}
       </body>

@@ -1,9 +1,11 @@
-/** The account pages that the app opens in a browser. */
+/** The pages that the app opens in a browser: the account's forms, and the privacy page. */
 import accepts from '@fastify/accepts';
 import cookie from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
 import formbody from '@fastify/formbody';
 import type { FastifyPluginAsync, FastifyReply, FastifyRequest } from 'fastify';
+
+import { PRIVACY_PAGE } from '@/domain/serverAddress';
 
 import { findHeldCode } from '../auth/heldCodes';
 import type { ServerContext } from '../context';
@@ -11,8 +13,9 @@ import { browserOf, pageCookie, recognizeBrowsers } from './browserCookie';
 import { PAGE_PATHS, type PageName } from './fields';
 import { formHandlers, showRecoveryCode, type Handler } from './forms';
 import { sendPage } from './layout';
+import { privacyPage } from './privacy';
 import { FormRefusal, type Problems } from './refusal';
-import { formPageAt } from './views';
+import { formFooter, formPageAt } from './views';
 import { readerOf, visitOf, type Visit } from './visit';
 import { statusFor, type RequestError } from '../http/errors';
 import { addressOf, limitRequests } from '../http/limits';
@@ -28,7 +31,7 @@ function refuseLink(reply: FastifyReply) {
 /** The form that the visitor is on, for showing it or showing it again. */
 function showForm(visit: Visit, status = 200, problems: Problems = {}) {
   const page = formPageAt(visit.reply.request.routeOptions.url);
-  return sendPage(visit, status, page(visit, problems));
+  return sendPage(visit, status, { ...page(visit, problems), footer: formFooter(visit) });
 }
 
 /** A browser that has signed in counts with its account, as strangers may share its address. */
@@ -37,10 +40,9 @@ function visitorOf(request: FastifyRequest) {
   return account === undefined ? addressOf(request) : `account ${account}`;
 }
 
-export const pageRoutes: FastifyPluginAsync<ServerContext> = async (app, context) => {
+const formRoutes: FastifyPluginAsync<ServerContext> = async (app, context) => {
   const { settings } = context;
   const csrfCookie = pageCookie('csrf', settings);
-  await app.register(accepts);
   await app.register(formbody);
   await app.register(cookie);
   await app.register(csrfProtection, {
@@ -81,4 +83,14 @@ export const pageRoutes: FastifyPluginAsync<ServerContext> = async (app, context
     app.get(PAGE_PATHS[page], withVisit(showCodeOrForm));
     app.post(PAGE_PATHS[page], { preHandler: app.csrfProtection }, withVisit(forms[page]));
   }
+};
+
+export const pageRoutes: FastifyPluginAsync<ServerContext> = async (app, context) => {
+  await app.register(accepts);
+  // Outside the forms' scope, so that reading it sets no cookie.
+  app.get(PRIVACY_PAGE, (_request, reply) => {
+    const reader = readerOf(reply);
+    return sendPage(reader, 200, privacyPage(reader.t));
+  });
+  await app.register(formRoutes, context);
 };

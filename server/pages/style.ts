@@ -19,14 +19,15 @@ body {
   background: linear-gradient(${palette.accent}33, transparent 240px) no-repeat;
   overflow-wrap: anywhere;
 }
-main, form, header, .field { display: grid; grid-template-columns: minmax(0, 1fr); }
+main, form, header, section, .field { display: grid; grid-template-columns: minmax(0, 1fr); }
 main {
   gap: ${space.xl}px; max-width: 420px; margin: 0 auto;
   padding: clamp(${space.xl}px, 8vh, 96px) ${space.xl}px ${space.xl}px;
 }
-header, .field { gap: ${space.sm}px; }
+header, section, .field { gap: ${space.sm}px; }
 form { gap: ${space.lg}px; }
 h1 { font-size: ${rem(typeSize.xxl)}; font-weight: 800; line-height: 1.15; letter-spacing: -0.02em; }
+h2 { font-size: ${rem(typeSize.lg)}; font-weight: 800; }
 p { color: ${palette.textSoft}; }
 .product { color: ${palette.text}; }
 .product, label { font-size: ${rem(typeSize.sm)}; font-weight: 600; }
@@ -41,6 +42,7 @@ input {
 input:focus-visible { outline-color: ${palette.accent}; outline-offset: -1px; }
 input[aria-invalid] { border-color: ${palette.error}; outline-color: ${palette.error}; }
 .actions { display: grid; gap: ${space.md}px; margin-top: ${space.sm}px; }
+footer { display: flex; flex-wrap: wrap; justify-content: center; font-size: ${rem(typeSize.sm)}; }
 button, a {
   display: grid; place-items: center; padding: ${space.md}px ${space.lg}px; border: 0;
   border-radius: ${corner.pill}px; font-weight: 600; text-align: center; cursor: pointer;

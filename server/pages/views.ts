@@ -1,4 +1,6 @@
 /** The pages: four forms, and the recovery code. */
+import { PRIVACY_PAGE } from '@/domain/serverAddress';
+
 import {
   addressOf,
   currentPasswordField,
@@ -16,6 +18,17 @@ import type { Visit } from './visit';
 
 const forgotPasswordLink = (visit: Visit) =>
   html`<a href="${addressOf(visit, 'recover')}">${visit.t('Forgot password')}</a>`;
+
+/** A phone's browser has its own button to close it. An installed web app has not even Back. */
+export function formFooter({ t, link }: Visit) {
+  const back = new URL(link.redirect_uri);
+  back.searchParams.set('error', 'access_denied');
+  back.searchParams.set('state', link.state);
+  return html`<footer>
+    ${back.protocol.startsWith('http') && html`<a href="${back.href}">${t('Cancel')}</a>`}
+    <a href="${PRIVACY_PAGE}" target="_blank">${t('Privacy')}</a>
+  </footer>`;
+}
 
 function signInPage(visit: Visit, problems: Problems): Page {
   const { t, signUpsOpen } = visit;
