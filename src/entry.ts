@@ -1,7 +1,3 @@
-/** The app's first module. It runs before the router reads the address, and so could keep it. */
+/** The app's first module. The router reads the address as it is imported, so it comes last. */
+import '@/commands/launchText';
 import 'expo-router/entry';
-
-import { takeTextFromAddress } from '@/lib/incomingShare';
-import { receiveText } from '@/store/sharedTexts';
-
-receiveText(takeTextFromAddress());
