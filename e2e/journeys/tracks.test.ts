@@ -73,9 +73,12 @@ test('deleting a track states its counts, takes its pitches, and can be undone',
   await app.menu('Delete track');
   await app.see('This also deletes 2 versions and 3 pitches.');
   await app.tap('Delete');
+  await app.see('Track deleted');
   await app.tab('Pitches');
   await app.seeControls('radio', /^All/, ['All 1']);
+  await app.tab('Tracks');
   await app.tap('Undo');
+  await app.tab('Pitches');
   await app.seeControls('radio', /^All/, ['All 4']);
 });
 

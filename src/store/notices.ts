@@ -1,4 +1,4 @@
-/** The short message at the bottom of the screen. A new one replaces the last. */
+/** The short message at the bottom of a screen. A new one replaces the last. */
 import { create } from 'zustand';
 
 export interface Notice {
@@ -9,15 +9,18 @@ export interface Notice {
 
 interface NoticeState {
   notice: Notice | null;
-  /** How far the screen's own bottom controls reach, which a message must not cover. */
-  clearance: number;
+  /** The route that first drew a message. No other draws it. */
+  home?: { notice: Notice; routeKey: string };
 }
 
-export const useNoticeStore = create<NoticeState>(() => ({ notice: null, clearance: 0 }));
+export const useNoticeStore = create<NoticeState>(() => ({ notice: null }));
 
 let lastId = 0;
 
 export const showNotice = (text: string, action?: Notice['action']) =>
   useNoticeStore.setState({ notice: { id: ++lastId, text, action } });
 
-export const clearNotice = () => useNoticeStore.setState({ notice: null });
+export const clearNotice = () => useNoticeStore.setState({ notice: null, home: undefined });
+
+/** Long enough to reach Undo, or to read a reason. */
+export const durationOf = ({ text, action }: Notice) => (action || text.length > 40 ? 8000 : 3000);

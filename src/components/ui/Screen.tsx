@@ -1,13 +1,12 @@
-/** A screen's frame: clear of the system bars, with an optional footer or floating button. */
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+/** A screen's frame: clear of the system bars, with its message, and a footer or floating button. */
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useNoticeStore } from '@/store/notices';
+import { useWide } from '@/store/panes';
 import { palette, space, TOUCH_SIZE } from '@/theme/tokens';
 
-import { TABS_HEIGHT } from './TabBar';
+import { ScreenNotice } from './ScreenNotice';
 
 export const FLOATING_HEIGHT = TOUCH_SIZE + space.lg;
 
@@ -23,25 +22,17 @@ interface Props {
 
 export function Screen({ header, children, footer, floating, inTabs, bleeds }: Props) {
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
-  const clearance =
-    Math.max(0, footerHeight - insets.bottom) +
-    (inTabs ? TABS_HEIGHT : 0) +
-    (floating ? FLOATING_HEIGHT : 0);
-  useFocusEffect(useCallback(() => useNoticeStore.setState({ clearance }), [clearance]));
-
+  const aboveTabs = !useWide() && inTabs;
   return (
     <View style={[styles.screen, !bleeds && { paddingTop: insets.top }]}>
       {header && <View style={styles.header}>{header}</View>}
-      <View style={styles.content}>{children}</View>
-      {floating && <View style={styles.floating}>{floating}</View>}
+      <View style={styles.content}>
+        {children}
+        {floating && <View style={styles.floating}>{floating}</View>}
+      </View>
+      <ScreenNotice above={footer ? 'footer' : aboveTabs ? 'tabs' : 'edge'} />
       {footer && (
-        <View
-          style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        >
-          {footer}
-        </View>
+        <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
       )}
     </View>
   );

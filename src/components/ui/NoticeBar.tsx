@@ -1,0 +1,116 @@
+/**
+ * The bar of a message. It takes its own room in the screen, so it covers nothing. Where the build
+ * has the native bar, that lies on this room until something moves.
+ */
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useCovered } from '@/lib/FocusScope';
+import { useKeyboardHeight } from '@/lib/keyboard';
+import { nativeSnackbar } from '@/lib/nativeSnackbar';
+import { clearNotice, durationOf, type Notice } from '@/store/notices';
+import { COLUMN_WIDTH, corner, palette, space, TOUCH_SIZE, typeface } from '@/theme/tokens';
+
+import { unlessStray } from './strayTaps';
+import { TABS_HEIGHT } from './TabBar';
+
+/** What lies right below the bar. */
+export type NoticePlace = 'tabs' | 'footer' | 'edge';
+
+/** Paper's own fade redraws the bar on every frame, just while the saved change is being read. */
+const STILL = { animation: { scale: 0 } };
+
+function takeAction({ action }: Notice) {
+  clearNotice();
+  action?.onPress();
+}
+
+/**
+ * Answers whether the native bar shows the message. That bar spans the window, lies above sheets,
+ * and can only be moved by showing it anew, which blinks. So it is shown once, on a screen at rest,
+ * and at the first movement the drawn bar takes over for good.
+ */
+function useNativeBar(notice: Notice, above: NoticePlace) {
+  const { bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const [focused, covered, keyboard] = [useIsFocused(), useCovered(), useKeyboardHeight()];
+  const atRest = focused && !covered && !keyboard && above !== 'footer' && width <= COLUMN_WIDTH;
+  const [isNative, setIsNative] = useState(!!nativeSnackbar && atRest);
+  if (isNative && !atRest) setIsNative(false);
+
+  // Android's bar has its own margin, and keeps clear of the system's bar by itself.
+  const lift = Platform.OS === 'ios' ? bottom + space.sm : 0;
+  const [marginBottom] = useState(Math.round(lift + (above === 'tabs' ? TABS_HEIGHT : 0)));
+
+  useEffect(() => {
+    if (!isNative) return;
+    const { text, action } = notice;
+    nativeSnackbar?.show({
+      text,
+      numberOfLines: 4,
+      // On iOS a bar that is dismissed while it waits for its turn still comes, so it ends by itself.
+      duration: durationOf(notice),
+      marginBottom,
+      backgroundColor: palette.control,
+      textColor: palette.text,
+      action: action && {
+        text: action.label,
+        textColor: palette.accent,
+        onPress: () => takeAction(notice),
+      },
+    });
+    return () => nativeSnackbar?.dismiss();
+  }, [isNative, notice, marginBottom]);
+  return isNative;
+}
+
+export function NoticeBar({ notice, above }: { notice: Notice; above: NoticePlace }) {
+  const { bottom } = useSafeAreaInsets();
+  const isNative = useNativeBar(notice, above);
+  const [fadesIn] = useState(!useReducedMotion() && !isNative);
+  return (
+    <Animated.View
+      aria-hidden={isNative}
+      style={[styles.room, isNative && styles.unseen, fadesIn && motion.fadeIn]}
+    >
+      <Snackbar
+        visible
+        theme={STILL}
+        duration={Infinity}
+        maxFontSizeMultiplier={1.5}
+        // Paper calls this after any press on the action, a stray one too.
+        onDismiss={() => {}}
+        action={
+          notice.action && {
+            label: notice.action.label,
+            onPress: unlessStray(() => takeAction(notice)),
+            maxFontSizeMultiplier: 1.5,
+            labelStyle: styles.action,
+            contentStyle: styles.target,
+          }
+        }
+        wrapperStyle={[styles.inFlow, { paddingBottom: above === 'edge' ? bottom : 0 }]}
+        style={styles.bar}
+      >
+        {notice.text}
+      </Snackbar>
+    </Animated.View>
+  );
+}
+
+const motion = css.create({
+  fadeIn: { animationName: { from: { opacity: 0 } }, animationDuration: 200 },
+});
+
+const styles = StyleSheet.create({
+  room: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  unseen: { opacity: 0 },
+  inFlow: { position: 'relative' },
+  bar: { marginHorizontal: space.lg, borderRadius: corner.md },
+  action: { fontFamily: typeface.heavy },
+  target: { minHeight: TOUCH_SIZE },
+});
