@@ -20,7 +20,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test('a long drag closes a sheet, and a short or interrupted one does not', async ({ app }) => {
   async function drag(translationY, state) {
-    const [{ props }] = screen.container.queryAll((node) => node.props.handlerTags);
+    const [{ props }] = screen.getByTestId('modal').queryAll((node) => node.props.handlerTags);
     const event = { handlerTag: props.handlerTags[0], oldState: State.ACTIVE, state };
     await act(async () =>
       props.onGestureHandlerStateChange({

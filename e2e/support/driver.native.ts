@@ -7,6 +7,7 @@ import { act, cleanup, fireEvent, render, screen, within } from '@testing-librar
 import { ExpoRoot } from 'expo-router';
 import { createElement } from 'react';
 import { Linking, Platform } from 'react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { closeAccount } from '@/account/open';
 import { noonOf } from '@/domain/days';
@@ -88,6 +89,13 @@ const controls = (role, name, { within: group, ...state }) =>
     matches(nameOf(node), name),
   );
 
+/** The gesture of the nearest detector. The library keeps it on the React element alone. */
+export function gestureAround(node) {
+  let fiber = node.unstable_fiber;
+  while (!fiber.memoizedProps?.gesture) fiber = fiber.return;
+  return fiber.memoizedProps.gesture;
+}
+
 function phoneApp() {
   const opened = [];
   jest.spyOn(Linking, 'openURL').mockImplementation(async (url) => opened.push(url));
@@ -158,6 +166,25 @@ function phoneApp() {
         await fireEvent(currentTarget, 'press', { currentTarget, nativeEvent, timeStamp: at });
         await pause();
       },
+      /** Puts a finger on a text and moves it sideways. Answers the ways to end that. */
+      async drag(text, translationX) {
+        const node = await find(text, () => inReadingOrder(front().queryAllByText(text))[0]);
+        const gesture = createGestureController(gestureAround(node));
+        const touch = { nativeEvent: {}, timeStamp: performance.now() };
+        await fireEvent(node, 'touchStartCapture', touch);
+        await fireEvent(node, 'touchStart', touch);
+        await act(async () => {
+          gesture.begin();
+          gesture.activate();
+          gesture.update({ translationX });
+        });
+        await pause();
+        const ending = (how) => async () => {
+          await act(async () => gesture[how]({ translationX, velocityX: 0 }));
+          await pause();
+        };
+        return { lift: ending('end'), cancel: ending('cancel') };
+      },
       async doubleTap(name) {
         const button = await enabled('button', name);
         await act(() => [1, 2].forEach(() => button.props.onClick({ nativeEvent: {} })));
@@ -213,6 +240,9 @@ function phoneApp() {
   );
   return app;
 }
+
+/** A phone always has one. */
+export const withTouchScreen = () => {};
 
 export const test = (name, journey) =>
   globalThis.test(name, () => journey({ app: phoneApp(), server }));

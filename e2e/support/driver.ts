@@ -96,6 +96,23 @@ export function browserApp(page, serverUrl) {
             const event = new MouseEvent('click', { bubbles: true, clientX: x, clientY: y });
             button.dispatchEvent(Object.defineProperty(event, 'timeStamp', { value: at }));
           }, point),
+      /** Puts a finger on a text and moves it. Answers the ways to end that. Needs `withTouchScreen`. */
+      async drag(text, right, down = 0) {
+        const target = front().getByText(text, { exact: true }).and(shown).first();
+        await target.click({ trial: true });
+        const box = await target.boundingBox();
+        const [x, y] = [page.viewportSize().width / 2, box.y + box.height / 2];
+        const browser = await page.context().newCDPSession(page);
+        const touch = (type, ...touchPoints) =>
+          browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+        // A swipe is measured from where it was recognised.
+        const reach = right + 20 * Math.sign(right);
+        const steps = Math.ceil(Math.hypot(reach, down) / 10);
+        await touch('touchStart', { x, y });
+        for (let step = 1; step <= steps; step++)
+          await touch('touchMove', { x: x + (reach * step) / steps, y: y + (down * step) / steps });
+        return { lift: () => touch('touchEnd'), cancel: () => touch('touchCancel') };
+      },
       doubleTap: (name) =>
         front()
           .getByRole('button', { name, exact: true })
@@ -157,3 +174,6 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 });
+
+/** For all the tests of a file. */
+export const withTouchScreen = () => test.use({ hasTouch: true });

@@ -1,3 +1,3 @@
-/** A phone's screen reader orders rows by their place on screen, so the list's default cell is fine. */
+/** A phone's screen reader orders rows by their place on screen, so a plain view is fine. */
 
-export const ListCell = undefined;
+export { View as ListCell } from 'react-native';

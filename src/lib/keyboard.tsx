@@ -16,6 +16,9 @@ export const AboveKeyboard = ({ children }: { children: ReactNode }) => (
   </KeyboardProvider>
 );
 
+/** The props for a scroll view. */
+export const dragDismissesKeyboard = { keyboardDismissMode: 'on-drag' } as const;
+
 export const useKeyboardHeight = () => useKeyboardState(({ height }) => height);
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -3,22 +3,26 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { showPitch } from '@/commands/navigation';
+import { showPitchAction } from '@/commands/sheets';
 import { TrackArtwork } from '@/components/ui/Artwork';
 import { useColumnWidth } from '@/components/ui/columnWidth';
 import { useLargeText } from '@/components/ui/largeText';
 import { NoteLine } from '@/components/ui/NoteLine';
 import { Row } from '@/components/ui/Row';
+import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Words } from '@/components/ui/Words';
 import { piecesOf } from '@/domain/excerpt';
 import { hasOldLink, isOverdue, type Pitch } from '@/domain/pitchState';
 import { matchIn, type FoundNote } from '@/domain/search';
 import { shortened } from '@/domain/text';
+import { useItemLink } from '@/hooks/itemLink';
 import { useDefaultDays } from '@/hooks/profile';
 import { dotted, t } from '@/i18n';
 import { dayAlone } from '@/i18n/dates';
 import { METHOD_NAMES, trackAndVersion } from '@/i18n/terms';
 import { useToday } from '@/store/today';
 
+import { pitchSwipes } from './pitchSwipes';
 import { StatusPill } from './StatusPill';
 
 interface Props {
@@ -55,6 +59,7 @@ function trackWithin(letters: number, { trackTitle, versionLabel }: Pitch) {
 
 export function PitchRow({ pitch, search = '', title, subtitle, leading }: Props) {
   const today = useToday();
+  const link = useItemLink(showPitch, pitch.id);
   const { trackTitle, versionLabel, labelName, lastSaid, found = [] } = pitch;
   const overdue = isOverdue(pitch, useDefaultDays(), today);
   const warnings = dotted(overdue && t('overdue'), hasOldLink(pitch) && t('old link'));
@@ -83,32 +88,34 @@ export function PitchRow({ pitch, search = '', title, subtitle, leading }: Props
   const whole = subtitle ?? trackAndVersion(trackTitle, versionLabel);
   const unseen = [whole, day, method, warnings].filter((part) => !seen.includes(part));
   return (
-    <Row
-      aria-label={dotted(seen, ...unseen)}
-      leading={leading ?? <PitchArtwork pitch={pitch} />}
-      title={title ?? labelName}
-      onPress={() => showPitch(pitch.id)}
-      controls={<StatusPill pitch={pitch} />}
-    >
-      <Words kind="caption">
-        <Words kind="caption">{what}</Words>
-        {what && second && ' · '}
-        {second}
-      </Words>
-      <NoteLine pieces={pieces}>
-        {!!third && (
-          <Words kind="caption" tone="textFaint">
-            {third}
-            {warned && ' · '}
-          </Words>
-        )}
-        {!!warned && (
-          <Words kind="caption" tone="warning">
-            {warned}
-          </Words>
-        )}
-        {warned && said && ' · '}
-      </NoteLine>
-    </Row>
+    <SwipeRow {...pitchSwipes(pitch, (kind) => showPitchAction(kind, pitch))}>
+      <Row
+        aria-label={dotted(seen, ...unseen)}
+        leading={leading ?? <PitchArtwork pitch={pitch} />}
+        title={title ?? labelName}
+        {...link}
+        controls={<StatusPill pitch={pitch} />}
+      >
+        <Words kind="caption">
+          <Words kind="caption">{what}</Words>
+          {what && second && ' · '}
+          {second}
+        </Words>
+        <NoteLine pieces={pieces}>
+          {!!third && (
+            <Words kind="caption" tone="textFaint">
+              {third}
+              {warned && ' · '}
+            </Words>
+          )}
+          {!!warned && (
+            <Words kind="caption" tone="warning">
+              {warned}
+            </Words>
+          )}
+          {warned && said && ' · '}
+        </NoteLine>
+      </Row>
+    </SwipeRow>
   );
 }

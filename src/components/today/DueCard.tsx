@@ -4,25 +4,28 @@ import { StyleSheet, View } from 'react-native';
 import { showPitch } from '@/commands/navigation';
 import { showCardAction } from '@/commands/sheets';
 import { commit } from '@/commands/writes';
-import { ContactLine } from '@/components/labels/ContactLine';
+import { pitchSwipes } from '@/components/pitches/pitchSwipes';
 import { PitchesArtwork } from '@/components/pitches/sendLooks';
 import { Badge, STATUS_LOOKS } from '@/components/pitches/StatusPill';
 import { Card } from '@/components/ui/blocks';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { useLargeText } from '@/components/ui/largeText';
 import { Row } from '@/components/ui/Row';
+import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 import { chaseDue } from '@/db/actions/sends';
 import type { ListedSend } from '@/db/reads/due';
 import { daysBetween } from '@/domain/days';
+import { useItemLink } from '@/hooks/itemLink';
 import { withCount } from '@/hooks/sheetPitches';
 import { dotted, t } from '@/i18n';
 import { STATUS_NAMES } from '@/i18n/terms';
+import { currentItem } from '@/lib/currentItem';
 import { useToday } from '@/store/today';
 import { space } from '@/theme/tokens';
 
-import { CopySendLink } from './CopySendLink';
+import { ChaserLine } from './ChaserLine';
 
 function lastSaidIn(pitches: ListedSend['pitches']) {
   const newest = pitches.reduce((a, b) => ((b.lastSaidAt ?? '') > (a.lastSaidAt ?? '') ? b : a));
@@ -31,6 +34,7 @@ function lastSaidIn(pitches: ListedSend['pitches']) {
 
 export function DueCard({ pitches, overdue }: Pick<ListedSend, 'pitches'> & { overdue: boolean }) {
   const [first] = pitches;
+  const { current, onPress } = useItemLink(showPitch, first.id);
   const large = useLargeText();
   const days = daysBetween(first.sentDate, useToday());
   const chased = Math.max(...pitches.map(({ timesChased }) => timesChased));
@@ -45,43 +49,43 @@ export function DueCard({ pitches, overdue }: Pick<ListedSend, 'pitches'> & { ov
     commit(chaseDue(pitches.map(({ id }) => id)), withCount(t('Follow-up recorded'), pitches));
 
   return (
-    <Card>
-      <View role="group" aria-label={first.labelName}>
-        <Tappable onPress={() => showPitch(first.id)}>
-          <Row
-            leading={!large && <PitchesArtwork pitches={pitches} />}
-            title={first.labelName}
-            subtitle={age}
-            mark={!large && badge}
-          >
-            {large && <ChipWrap>{badge}</ChipWrap>}
-          </Row>
-          {pitches.map(({ id, status }, position) => (
-            <View key={id} style={styles.track}>
-              <Words style={styles.title}>{tracks[position]}</Words>
-              {status === 'interested' && (
-                <Words kind="tag" tone={STATUS_LOOKS.interested.tone}>
-                  {STATUS_NAMES.interested}
-                </Words>
-              )}
-            </View>
-          ))}
-          {!!said && <Words tone="textSoft" numberOfLines={3}>{`“${said}”`}</Words>}
-        </Tappable>
-        <ContactLine name={first.labelName} contact={first}>
-          <CopySendLink pitches={pitches} />
-        </ContactLine>
-        <ChipWrap>
-          <Chip
-            snug
-            label={t('Mark response')}
-            onPress={() => showCardAction('response', pitches)}
-          />
-          <Chip snug label={t('Postpone')} onPress={() => showCardAction('postpone', pitches)} />
-          <Chip snug label={t('I followed up')} onPress={chase} />
-        </ChipWrap>
-      </View>
-    </Card>
+    <SwipeRow rounded {...pitchSwipes(first, (kind) => showCardAction(kind, pitches))}>
+      <Card>
+        <View role="group" aria-label={first.labelName}>
+          <Tappable onPress={onPress} {...(current && currentItem)}>
+            <Row
+              leading={!large && <PitchesArtwork pitches={pitches} />}
+              title={first.labelName}
+              subtitle={age}
+              mark={!large && badge}
+            >
+              {large && <ChipWrap>{badge}</ChipWrap>}
+            </Row>
+            {pitches.map(({ id, status }, position) => (
+              <View key={id} style={styles.track}>
+                <Words style={styles.title}>{tracks[position]}</Words>
+                {status === 'interested' && (
+                  <Words kind="tag" tone={STATUS_LOOKS.interested.tone}>
+                    {STATUS_NAMES.interested}
+                  </Words>
+                )}
+              </View>
+            ))}
+            {!!said && <Words tone="textSoft" numberOfLines={3}>{`“${said}”`}</Words>}
+          </Tappable>
+          <ChaserLine pitches={pitches} />
+          <ChipWrap>
+            <Chip
+              snug
+              label={t('Mark response')}
+              onPress={() => showCardAction('response', pitches)}
+            />
+            <Chip snug label={t('Postpone')} onPress={() => showCardAction('postpone', pitches)} />
+            <Chip snug label={t('I followed up')} onPress={chase} />
+          </ChipWrap>
+        </View>
+      </Card>
+    </SwipeRow>
   );
 }
 

@@ -2,6 +2,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
 
+import { dragDismissesKeyboard } from '@/lib/keyboard';
 import { ListCell } from '@/lib/ListCell';
 import { space } from '@/theme/tokens';
 
@@ -24,6 +25,7 @@ export const ScrollList = <Item extends { id: string }>({
     keyExtractor={({ id }) => id}
     CellRendererComponent={ListCell}
     keyboardShouldPersistTaps="handled"
+    {...dragDismissesKeyboard}
     maintainVisibleContentPosition={noAnchor}
     drawDistance={150}
     overrideProps={firstDraw}

@@ -1,4 +1,7 @@
-/** A sheet that rises from the bottom while it is mounted. Its handle drags it away. */
+/**
+ * A sheet that rises from the bottom while it is mounted. Its handle drags it away.
+ * In a wide window it is a dialog in the middle.
+ */
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -7,6 +10,7 @@ import Animated, {
   css,
   Easing,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -15,6 +19,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { useFocusedFieldInSight } from '@/lib/focusedField';
 import { FocusScope } from '@/lib/FocusScope';
+import { dragDismissesKeyboard } from '@/lib/keyboard';
+import { useWide } from '@/store/panes';
 import { COLUMN_WIDTH, corner, palette, space } from '@/theme/tokens';
 
 import { CloseBar } from './headers';
@@ -40,6 +46,8 @@ function SheetPanel({ title, onClose, header, children, footer, holdsList }: She
   const insets = useSafeAreaInsets();
   // On iOS, Paper's modal is two nested views, and `maxWidth` would reach only one of them.
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+  const wide = useWide();
+  const reducedMotion = useReducedMotion();
   const followsFocus = useFocusedFieldInSight();
   const drop = useSharedValue(0);
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
@@ -58,21 +66,31 @@ function SheetPanel({ title, onClose, header, children, footer, holdsList }: She
       visible
       onDismiss={unlessStray(onClose)}
       overlayAccessibilityLabel={t('Dismiss')}
-      style={[styles.modal, { marginTop: insets.top + space.xl }]}
-      contentContainerStyle={[styles.frame, { width }, holdsList && styles.tall]}
+      style={[
+        styles.modal,
+        { marginTop: insets.top + space.xl },
+        wide && { justifyContent: 'center', marginBottom: insets.bottom + space.xl },
+      ]}
+      contentContainerStyle={[
+        styles.frame,
+        { width },
+        holdsList && styles.tall,
+        holdsList && wide && styles.tallDialog,
+      ]}
     >
       <Animated.View
         style={[
           styles.sheet,
           holdsList && styles.fill,
           { paddingBottom: insets.bottom + space.md },
-          motion.rise,
+          wide && styles.dialog,
+          !reducedMotion && motion.rise,
           position,
         ]}
       >
         <GestureDetector gesture={drag}>
           <View style={styles.margins} collapsable={false}>
-            <View style={styles.handle} />
+            <View style={[styles.handle, wide && styles.unseen]} />
             {header ?? <CloseBar title={title} onClose={onClose} />}
           </View>
         </GestureDetector>
@@ -81,6 +99,7 @@ function SheetPanel({ title, onClose, header, children, footer, holdsList }: She
         ) : (
           <ScrollView
             {...followsFocus}
+            {...dragDismissesKeyboard}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.margins}
           >
@@ -114,6 +133,9 @@ const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0 },
   frame: { maxHeight: '100%', shadowOpacity: 0 },
   tall: { height: '100%' },
+  tallDialog: { maxHeight: 720 },
+  dialog: { borderRadius: corner.lg, paddingBottom: space.lg },
+  unseen: { opacity: 0 },
   fill: { flex: 1 },
   sheet: {
     flexShrink: 1,

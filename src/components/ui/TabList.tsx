@@ -9,7 +9,9 @@ import { useSyncStatus } from '@/store/syncStatus';
 import { palette } from '@/theme/tokens';
 
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { MovingCell, RowMotion, useRowMotion } from './rowMotion';
 import { ScrollList, type ScrollListProps } from './ScrollList';
+import { SwipeArea } from './SwipeArea';
 
 type Props<Item> = ScrollListProps<Item> & {
   empty: EmptyStateProps;
@@ -37,6 +39,7 @@ export function EmptyOrSyncing(empty: EmptyStateProps) {
 export function TabList<Item extends { id: string }>({ empty, filterKey, ...list }: Props<Item>) {
   const ref = useRef<FlashListRef<Item>>(null);
   const [refreshing, setRefreshing] = useState(false);
+  const motion = useRowMotion(list.data, filterKey);
   useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 
   async function refresh() {
@@ -46,13 +49,22 @@ export function TabList<Item extends { id: string }>({ empty, filterKey, ...list
   }
 
   return (
-    <ScrollList
-      ref={ref}
-      ListEmptyComponent={list.data && <EmptyOrSyncing {...empty} />}
-      refreshControl={
-        <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={palette.textSoft} />
-      }
-      {...list}
-    />
+    <SwipeArea>
+      <RowMotion value={motion}>
+        <ScrollList
+          ref={ref}
+          CellRendererComponent={MovingCell}
+          ListEmptyComponent={list.data && <EmptyOrSyncing {...empty} />}
+          refreshControl={
+            <RefreshControl
+              refreshing={refreshing}
+              onRefresh={refresh}
+              tintColor={palette.textSoft}
+            />
+          }
+          {...list}
+        />
+      </RowMotion>
+    </SwipeArea>
   );
 }
