@@ -6,6 +6,7 @@ import { sql, type Kysely } from 'kysely';
 
 import { FIELDS, valueOf, type FieldFacts } from '@/domain/fields';
 import { linkKey } from '@/domain/links/services';
+import { lookalikeKey } from '@/domain/lookalikes';
 import { TABLES, type RowOf, type TableName } from '@/domain/rows';
 import { nameTerms, noteTerms } from '@/domain/search';
 import { nameKey, searchable } from '@/domain/text';
@@ -33,7 +34,11 @@ function searchColumns(table: TableName) {
 const KEYS: { [T in TableName]?: Derive<T> } = {
   tracks: { sortName: ({ title }) => searchable(title) },
   versions: { linkKey: ({ demoUrl }) => demoUrl && linkKey(demoUrl) },
-  labels: { sortName: ({ name }) => searchable(name), nameKey: ({ name }) => nameKey(name) },
+  labels: {
+    sortName: ({ name }) => searchable(name),
+    nameKey: ({ name }) => nameKey(name),
+    lookalikeKey: ({ name }) => lookalikeKey(name),
+  },
   submissions: { linkKey: ({ playlistUrl }) => playlistUrl && linkKey(playlistUrl) },
 };
 

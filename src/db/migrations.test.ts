@@ -21,7 +21,7 @@ test('tracks and labels stored under the first schema are found by their letters
 
   const device = await openDevice({ file });
   expect(await readTracks(device.db, { search: 'lowtide' })).toMatchObject([{ title: 'Low Tide' }]);
-  expect(await readLabels(device.db, 'r and s')).toMatchObject([{ name: 'R&S' }]);
+  expect(await readLabels(device.db, { search: 'r and s' })).toMatchObject([{ name: 'R&S' }]);
 });
 
 test('what the first release stored is searched and compared as new rows are', async () => {
@@ -83,7 +83,7 @@ test('what the first release stored is searched and compared as new rows are', a
   expect(await pitches('dontwait clubmix saltcellar maras well 2000')).toHaveLength(1);
   expect(await pitches('stale')).toEqual([]);
   expect(await readTracks(device.db, { search: 'dubtechno louder' })).toHaveLength(1);
-  expect(await readLabels(device.db, 'zoe')).toHaveLength(1);
+  expect(await readLabels(device.db, { search: 'zoe' })).toHaveLength(1);
   expect(
     await readVersionsWithLink(device.db, 'https://drive.google.com/file/d/1Kq/view'),
   ).toHaveLength(1);

@@ -145,6 +145,23 @@ const migrations: Record<string, Migration> = {
       on submissions (status, sentDate, createdAt, id, closeReason, followUpDate) where shown;
     create index closedPitches on submissions (sentDate, createdAt, id)
       where shown and closeReason is not null`),
+
+  '008_label_records': {
+    async up(db) {
+      await statements(`
+        alter table labels add column closedUntil text;
+        alter table labels add column lookalikeKey text;
+        create index labelsAlike on labels (lookalikeKey);
+        create index closedLabels on labels (closedUntil) where closedUntil is not null;
+        create index sendsByLabel on submissions
+          (labelId, sentDate, createdAt, id, status, closeReason, respondedAt, shown) where shown;
+        create index repliesByPitch on events (submissionId, onDate, toValue)
+          where not deleted and type = 'status_changed'
+            and toValue in ('interested', 'accepted', 'rejected')
+            and coalesce(field, '') not in ('withdrawn', 'replaced')`).up(db);
+      await rebuildColumns(db, 'labels', { columns: ['lookalikeKey'], from: ['name'] });
+    },
+  },
 };
 
 /** Answers whether the file had an earlier schema. */

@@ -30,7 +30,7 @@ export interface OutboxItem {
 interface LocalColumns {
   tracks: Named;
   versions: Detailed & { linkKey: string | null };
-  labels: Named & { nameKey: string };
+  labels: Named & { nameKey: string; lookalikeKey: string };
   submissions: Searched<string | null> & {
     linkKey: string | null;
     /** Whether it is live and its track, version and label have all arrived. */

@@ -1,41 +1,41 @@
 /** Applies the same-label merge to the local copy. */
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 
 import { followMerge, mergeLabels } from '@/domain/labelMerge';
 import type { TableRow } from '@/domain/rows';
 
-import { shownPitches } from './reads/visibility';
-import { readVisibleIds } from './reads/visibleIds';
+import { isVisible } from './reads/visibility';
 import { listOf, loadRows } from './storedRows';
-import type { Db } from './tables';
 import { storeAndSend, type Transaction } from './transaction';
 
-/** Spares most accounts from loading every label after every pull. */
-async function mayHaveTwins(db: Db) {
-  const { rows } = await sql`select count(*) from labels
-    having count(mergedInto) > 0 or count(distinct nameKey) < count(*)`.execute(db);
-  return rows.length > 0;
-}
+/** Spares a pull from loading every label. A numbered name is one that a merge must not give again. */
+const isConcerned = sql<SqlBool>`id in (select id from labels where mergedInto is not null
+  union select mergedInto from labels where mergedInto is not null
+  union select id from labels where nameKey glob '* ([0-9]*)'
+    or nameKey in (select nameKey from labels group by nameKey having count(*) > 1))`;
 
 /** Says how many rows it wrote. */
 export async function mergeTwinLabels(transaction: Transaction): Promise<number> {
   const { db } = transaction;
-  if (!(await mayHaveTwins(db))) return 0;
-  const visibleIds = new Set(await readVisibleIds(db, 'labels'));
-  const { changed, moves } = mergeLabels(await loadRows(db, 'labels'), visibleIds);
-  const strays = await shownPitches(db)
+  const labels = await loadRows(db, 'labels', isConcerned);
+  if (labels.length === 0) return 0;
+  const visible = await db
+    .selectFrom('labels')
     .select('id')
-    .where('labelId', 'in', listOf([...moves.keys()]))
+    .where('id', 'in', listOf(labels.map(({ id }) => id)))
+    .where(isVisible('labels'))
     .execute();
+  const { changed, moves } = mergeLabels(labels, new Set(visible.map(({ id }) => id)));
   const pitches = await loadRows(
     db,
     'submissions',
-    strays.map(({ id }) => id),
+    sql`shown and labelId in ${listOf([...moves.keys()])}`,
   );
   const rows = [
     ...changed.map((row): TableRow => ({ table: 'labels', row })),
     ...pitches.map((pitch): TableRow => ({ table: 'submissions', row: followMerge(pitch, moves) })),
   ];
   await storeAndSend(transaction, rows);
-  return rows.length;
+  // A label may now have the name of one that was not concerned before.
+  return rows.length && rows.length + (await mergeTwinLabels(transaction));
 }

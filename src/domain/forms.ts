@@ -70,6 +70,7 @@ export const labelForm = z.object({
   submissionUrl: linkInput,
   followUpDays: wholeNumber(label.followUpDays),
   favorite: label.favorite,
+  closedUntil: label.closedUntil,
 });
 
 export const noteForm = z.object({ note: noteInput });

@@ -14,7 +14,7 @@ interface Pair {
   gone: Label;
 }
 
-const SETTINGS = ['preferredMethod', 'followUpDays', 'favorite'] as const;
+const SETTINGS = ['preferredMethod', 'followUpDays', 'favorite', 'closedUntil'] as const;
 
 const timeOf = (label: Label, field: string) => fieldTime('labels', label, field);
 const wasEdited = (label: Label, field: string) => timeOf(label, field) > label.createdAt;

@@ -1,4 +1,5 @@
 /** Two devices can each add the same label. Every device folds them into one in the same way. */
+import { laterDay } from './days';
 import { repair, stampEdit } from './edits';
 import { handOver } from './labelHandover';
 import { noteSchema, rowSchemas, type Label, type Submission } from './rows';
@@ -22,13 +23,14 @@ function survivorOf(label: Label, labels: Labels): Label {
 const hasLateNote = (label: Label) =>
   label.contactNote !== null && timeOf(label, 'contactNote') >= timeOf(label, 'mergedInto');
 
-/** `mergedInto` is stamped past the note that was handed over, which is how a late one shows. */
-function mergedAway(label: Label, winnerId: string): Label {
-  const handed = latestOf(timeOf(label, 'contactNote'), timeOf(label, 'mergedInto'));
-  return stampEdit('labels', label, { mergedInto: winnerId }, stampAfter(handed, STEP_MS.repair));
-}
+/** `mergedInto` is stamped just past the note that was handed over, which is how a late one shows. */
+export const mergeTime = (label: Label) =>
+  stampAfter(latestOf(timeOf(label, 'contactNote'), timeOf(label, 'mergedInto')), STEP_MS.repair);
 
-function joinNotes(kept: string | null, other: string | null) {
+const mergedAway = (label: Label, winnerId: string) =>
+  stampEdit('labels', label, { mergedInto: winnerId }, mergeTime(label));
+
+export function joinNotes(kept: string | null, other: string | null) {
   if (!other || holdsLines(kept ?? '', other)) return kept;
   return kept ? `${kept}\n\n${other}` : other;
 }
@@ -43,14 +45,19 @@ function numberedName(name: string, labels: Labels): string {
   }
 }
 
+/** The first label's, and the other's where it has none. Of two closures, the longer holds. */
+export const settingsOfBoth = (first: Label, other: Label) => ({
+  preferredMethod: first.preferredMethod ?? other.preferredMethod,
+  followUpDays: first.followUpDays ?? other.followUpDays,
+  favorite: first.favorite || other.favorite,
+  closedUntil: laterDay(first.closedUntil ?? '', other.closedUntil ?? '') || null,
+});
+
 /** The winner now stands for both, so an Undo of adding it must not take it away. */
 function filledFrom(winner: Label, other: Label): Label {
   const at = stampAfter(timeOf(winner, 'deleted'), STEP_MS.outliveUndo);
-  return repair('labels', stampEdit('labels', winner, { deleted: false }, at), {
-    preferredMethod: winner.preferredMethod ?? other.preferredMethod,
-    followUpDays: winner.followUpDays ?? other.followUpDays,
-    favorite: winner.favorite || other.favorite,
-  });
+  const live = stampEdit('labels', winner, { deleted: false }, at);
+  return repair('labels', live, settingsOfBoth(winner, other));
 }
 
 /** Folds `other` into `winner`, or sets it apart under a new name if its note would not fit. */
@@ -71,7 +78,7 @@ function fold(winner: Label, other: Label, labels: Labels): void {
 }
 
 /**
- * Takes every stored label, tombstones too. Answers the labels that change, and for each one that
+ * Takes the stored labels that a merge can concern, tombstones too. Answers the labels that change, and for each one that
  * is merged away the id that its pitches follow to.
  */
 export function mergeLabels(stored: Label[], visibleIds: Set<string>) {

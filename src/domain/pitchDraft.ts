@@ -1,5 +1,7 @@
 /** The Quick log form while it is being filled, and what it would save. */
 import { plusDays, type Day } from './days';
+import type { LabelRecord } from './labelRecord';
+import { lookalikeKey } from './lookalikes';
 import type { Sending } from './newPitches';
 import type { Label, Method, ResponseStatus } from './rows';
 import { nameKey } from './text';
@@ -8,21 +10,26 @@ import type { SetLink, SentVersions, TrackSet } from './trackSets';
 /** A saved label, or a typed name that becomes one when the pitch is saved. */
 export interface LabelChoice extends Pick<
   Label,
-  'id' | 'name' | 'preferredMethod' | 'followUpDays' | 'submissionUrl' | 'favorite'
+  'id' | 'name' | 'preferredMethod' | 'followUpDays' | 'submissionUrl' | 'favorite' | 'closedUntil'
 > {
   nameKey: string;
+  lookalikeKey: string;
   lastMethod: Method | null;
+  record: LabelRecord;
 }
 
 export const typedLabel = (name: string): LabelChoice => ({
   id: `typed ${nameKey(name)}`,
   name,
   nameKey: nameKey(name),
+  lookalikeKey: lookalikeKey(name),
   preferredMethod: null,
   lastMethod: null,
   followUpDays: null,
   submissionUrl: null,
   favorite: false,
+  closedUntil: null,
+  record: { answered: 0, settled: 0, usualWait: null, liked: null, owesAnswer: false },
 });
 
 export const isTyped = ({ id }: LabelChoice) => id.startsWith('typed ');

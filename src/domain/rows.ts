@@ -26,6 +26,7 @@ export type Status = (typeof STATUSES)[number];
 
 export const MAX_LINK_LENGTH = 500;
 export const DEFAULT_FOLLOW_UP_DAYS = 7;
+export const MAX_FOLLOW_UP_DAYS = 90;
 
 const idSchema = z.guid();
 export const timestampSchema = z.iso.datetime({ precision: 3 });
@@ -38,7 +39,7 @@ export const webLinkSchema = z
 
 const text = (max: number) => z.string().min(1).max(max);
 const optional = <T extends z.ZodType>(schema: T) => schema.nullable().default(null);
-const followUpDays = z.int().min(1).max(90);
+const followUpDays = z.int().min(1).max(MAX_FOLLOW_UP_DAYS);
 
 const typed = <T extends z.ZodType>(schema: T) => withTraits(schema, { typed: true });
 const searchedAs = <T extends z.ZodType>(kind: 'name' | 'note', schema: T) =>
@@ -108,6 +109,7 @@ export const rowSchemas = {
     followUpDays: optional(followUpDays),
     favorite: z.boolean(),
     mergedInto: optional(idSchema),
+    closedUntil: newer(daySchema),
     textEdits,
   }),
   submissions: z.object({

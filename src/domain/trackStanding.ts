@@ -29,6 +29,9 @@ export const acceptancesIn = (pitches: Pitch[]) => pitches.filter(isAccepted);
 export const exclusivesIn = (pitches: Pitch[], today: Day) =>
   pitches.filter((pitch) => exclusivityOf(pitch, today));
 
+export const isFreeToPitch = (pitches: Pitch[], today: Day) =>
+  !pitches.some((pitch) => isAccepted(pitch) || exclusivityOf(pitch, today));
+
 /** Once a track is accepted: its open pitches, each with the reason that it would be closed for. */
 export function leftOpen(pitches: Pitch[]): { pitch: Pitch; reason: CloseReason }[] {
   const signers = acceptancesIn(pitches).map(({ labelId }) => labelId);

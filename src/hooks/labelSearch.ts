@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { FIRST_ROWS } from '@/db/reads/firstRows';
 import { labelForm } from '@/domain/forms';
+import { lookalikeKey } from '@/domain/lookalikes';
 import { typedLabel, type LabelChoice } from '@/domain/pitchDraft';
 import { nameTerms, searchWords } from '@/domain/search';
 import { cleanLine, nameKey } from '@/domain/text';
@@ -14,13 +15,16 @@ import type { QuickLog } from './quickLog';
 /** Saved labels that match are suggested before the typed name is offered as a new one. */
 const MATCHES_BEFORE_OFFER = 3;
 
-export type LabelItem = LabelChoice | { id: 'offer'; offered: string };
+export type LabelItem = LabelChoice | { id: 'offer'; offered: string; lookalike?: string };
 export type LabelSearch = ReturnType<typeof useLabelSearch>;
+
+const looksLike = (label: LabelChoice, name: string) => label.lookalikeKey === lookalikeKey(name);
 
 function withLeading(saved: LabelChoice[], leading: LabelChoice[], name: string) {
   const words = searchWords(name);
-  const first = leading.filter((label) =>
-    words.every((word) => nameTerms(label.name).includes(word)),
+  const first = leading.filter(
+    (label) =>
+      looksLike(label, name) || words.every((word) => nameTerms(label.name).includes(word)),
   );
   // By name, since a sync can bring the label that was typed.
   const keys = first.map((label) => label.nameKey);
@@ -32,7 +36,8 @@ const named = (labels: LabelChoice[], name: string) =>
 
 function withOffer(labels: LabelChoice[], name: string): LabelItem[] {
   if (named(labels, name) || !labelForm.shape.name.safeParse(name).success) return labels;
-  const offer: LabelItem = { id: 'offer', offered: name };
+  const lookalike = labels.find((label) => looksLike(label, name))?.name;
+  const offer: LabelItem = { id: 'offer', offered: name, lookalike };
   return [...labels.slice(0, MATCHES_BEFORE_OFFER), offer, ...labels.slice(MATCHES_BEFORE_OFFER)];
 }
 
@@ -56,13 +61,14 @@ export function useLabelSearch({ draft, leading, tracks: { picks } }: QuickLog) 
     if (runsShort) loadMore();
   }, [runsShort, loadMore]);
 
-  const inBox = name.success ? (named(labels, typed) ?? typedLabel(typed)) : null;
+  const alike = labels.find((label) => looksLike(label, typed) && !(label.id in draft.labels));
+  const inBox = name.success ? (named(labels, typed) ?? alike ?? typedLabel(typed)) : null;
   return {
     items: rows && withOffer(labels, readFor),
     searched: !!readFor,
     hidesAll: hiding && !!rows?.length && labels.length === 0,
     problem: typed ? name.error?.issues[0]?.message : undefined,
-    /** The label whose name stands in the box, unless it is ticked. */
+    /** The label whose name, or one like it, stands in the box, unless it is ticked. */
     unticked: inBox && !(inBox.id in draft.labels) ? inBox : null,
     canHide: served.size > 0,
     onlyUnsent,

@@ -1,9 +1,13 @@
 /** Queries for labels. */
+import { useSorts } from '@/store/sorts';
+import { useToday } from '@/store/today';
+
 import { useList, useRead } from './reads';
 
 export const useHasLabels = () => useRead('hasLabels', []);
 
-export const useLabels = (search: string) => useList('labels', search);
+export const useLabels = (search: string) =>
+  useList('labels', { search, sort: useSorts(({ labels }) => labels) });
 
 export const useLabelChoices = (search: string) => useList('labelChoices', search);
 
@@ -13,4 +17,9 @@ export const useLabelChoicesById = (ids: string[]) =>
 
 export const useLabel = (id: string | undefined) => useRead('label', id ? [id] : null);
 
-export const useLabelsNamed = (name: string) => useRead('labelsNamed', [name]);
+export const useNextLabels = (trackId: string) => useRead('nextLabels', [trackId, useToday()]);
+
+export const useLabelDetail = (id: string) => useRead('labelDetail', [id]);
+
+export const useLabelsAlike = (name: string | undefined) =>
+  useRead('labelsAlike', name ? [name] : null);

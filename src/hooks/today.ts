@@ -1,7 +1,8 @@
 /** Today as one list: the cards that are due, then the two short sections below them. */
 import { useState } from 'react';
 
-import type { ListedSend } from '@/db/reads/due';
+import { firstDueDate, type ListedSend } from '@/db/reads/due';
+import type { ReopeningLabel } from '@/db/reads/labels';
 import type { Day } from '@/domain/days';
 import { t } from '@/i18n';
 
@@ -16,6 +17,7 @@ export type TodayItem = { id: string } & (
   | { kind: 'heading'; title: string }
   | { kind: 'due'; send: ListedSend; overdue: boolean }
   | { kind: 'lead' | 'coming'; send: ListedSend }
+  | { kind: 'reopening'; label: ReopeningLabel }
   | { kind: 'fold'; label: string; onPress: () => void }
 );
 
@@ -32,35 +34,61 @@ function dueItems(sends: ListedSend[], today: Day): TodayItem[] {
   ]);
 }
 
-function useSection(kind: 'lead' | 'coming', title: string) {
+const leadRows = (sends: ListedSend[]) =>
+  sends.map((send): TodayItem => ({ kind: 'lead', id: `lead ${send.id}`, send }));
+
+/** Sends and reopening labels, by their days. */
+const comingRows = (sends: ListedSend[], labels: ReopeningLabel[]): TodayItem[] =>
+  [
+    ...labels.map((label) => ({ kind: 'reopening' as const, id: label.id, label, day: label.day })),
+    ...sends.map((send) => ({
+      kind: 'coming' as const,
+      id: `coming ${send.id}`,
+      send,
+      day: firstDueDate(send),
+    })),
+  ].sort((a, b) => Number(a.day > b.day) - Number(a.day < b.day));
+
+function useSection(title: string) {
   const [unfolded, setUnfolded] = useState(false);
-  function itemsOf(sends: ListedSend[] = []): TodayItem[] {
-    const count = sends[0]?.total ?? 0;
+  function itemsOf(rows: TodayItem[], count: number): TodayItem[] {
     if (count === 0) return [];
-    const rows = sends.map((send): TodayItem => ({ kind, id: `${kind} ${send.id}`, send }));
     const label = unfolded ? t('Show fewer') : t('Show all {{count}}', { count });
     const fold: TodayItem = {
       kind: 'fold',
-      id: `${kind} fold`,
+      id: `${title} fold`,
       label,
       onPress: () => setUnfolded(!unfolded),
     };
-    return [heading(title), ...rows, ...(count > FOLDED_ROWS ? [fold] : [])];
+    const shown = unfolded ? rows : rows.slice(0, FOLDED_ROWS);
+    return [heading(title), ...shown, ...(count > FOLDED_ROWS ? [fold] : [])];
   }
   return { limit: unfolded ? ALL_ROWS : FOLDED_ROWS, itemsOf };
 }
 
+const totalOf = (sends: ListedSend[]) => sends[0]?.total ?? 0;
+
 export function useTodayItems(today: Day) {
   const { rows: due, loadMore } = useList('due', today);
   const count = useRead('dueByDay', [today])?.reduce((sum, day) => sum + day.count, 0);
-  const leads = useSection('lead', t('Interested, no date'));
-  const coming = useSection('coming', t('Coming up'));
+  const leads = useSection(t('Interested, no date'));
+  const coming = useSection(t('Coming up'));
   // The sections come after the last card, so they are not read while more cards wait.
-  const hasAllCards = !due || due.length === (due[0]?.total ?? 0);
+  const hasAllCards = !due || due.length === totalOf(due);
   const keepPrevious = { keepPrevious: true };
-  const leadSends = useRead('undatedLeads', hasAllCards ? [leads.limit] : null, keepPrevious);
-  const comingSends = useRead('comingUp', hasAllCards ? [today, coming.limit] : null, keepPrevious);
-  const below = hasAllCards ? [...leads.itemsOf(leadSends), ...coming.itemsOf(comingSends)] : [];
+  const leadSends = useRead('undatedLeads', hasAllCards ? [leads.limit] : null, keepPrevious) ?? [];
+  const comingSends =
+    useRead('comingUp', hasAllCards ? [today, coming.limit] : null, keepPrevious) ?? [];
+  const reopening = useRead('reopeningLabels', hasAllCards ? [today] : null) ?? [];
+  const below = hasAllCards
+    ? [
+        ...leads.itemsOf(leadRows(leadSends), totalOf(leadSends)),
+        ...coming.itemsOf(
+          comingRows(comingSends, reopening),
+          totalOf(comingSends) + reopening.length,
+        ),
+      ]
+    : [];
   return {
     items: due && [...dueItems(due, today), ...below],
     count,

@@ -1,12 +1,13 @@
 /** Queries for tracks and versions. */
 import { RECENT_SETS, RECENT_TRACKS } from '@/db/reads/firstRows';
+import { useSorts } from '@/store/sorts';
 
 import { useList, useRead } from './reads';
 
 export const useTrackKinds = () => useRead('trackKinds', []);
 
 export const useTracks = (search: string, archived: boolean) =>
-  useList('tracks', { search, archived });
+  useList('tracks', { search, archived, sort: useSorts(({ tracks }) => tracks) });
 
 export const useTrackChoices = (search: string, withArchived = false) =>
   useList(withArchived ? 'allTrackChoices' : 'trackChoices', search);

@@ -2,7 +2,7 @@
 import { importAction } from '@/components/import/importAction';
 import { logPitchAction, LogPitchButton } from '@/components/pitches/LogPitchButton';
 import { DueCard } from '@/components/today/DueCard';
-import { ComingRow, LeadRow } from '@/components/today/LaterRows';
+import { ComingRow, LeadRow, ReopeningRow } from '@/components/today/LaterRows';
 import { SectionTitle } from '@/components/ui/blocks';
 import { TextButton } from '@/components/ui/buttons';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
@@ -41,6 +41,8 @@ function renderItem({ item }: { item: TodayItem }) {
       return <LeadRow send={item.send} />;
     case 'coming':
       return <ComingRow send={item.send} />;
+    case 'reopening':
+      return <ReopeningRow label={item.label} />;
     case 'fold':
       return <TextButton label={item.label} onPress={item.onPress} />;
   }

@@ -5,9 +5,11 @@ import { showLabelForm } from '@/commands/sheets';
 import { importAction } from '@/components/import/importAction';
 import { LabelRow } from '@/components/labels/LabelRow';
 import { PillButton } from '@/components/ui/buttons';
+import { ChipWrap } from '@/components/ui/Chip';
 import { TabTitle } from '@/components/ui/headers';
 import { SearchBox } from '@/components/ui/inputs';
 import { Screen } from '@/components/ui/Screen';
+import { SortChip } from '@/components/ui/SortChip';
 import { TabList } from '@/components/ui/TabList';
 import { useHasLabels, useLabels } from '@/hooks/labels';
 import { t } from '@/i18n';
@@ -28,13 +30,18 @@ export default function LabelsRoute() {
           onChange={setQuery}
         />
       )}
+      {any && (
+        <ChipWrap>
+          <SortChip list="labels" />
+        </ChipWrap>
+      )}
     </>
   );
   return (
     <Screen inTabs header={header} floating={any && <PillButton icon="add" {...add} />}>
       <TabList
         data={any === undefined ? undefined : rows}
-        filterKey={readFor}
+        filterKey={JSON.stringify(readFor)}
         onEndReached={loadMore}
         empty={
           any
@@ -47,7 +54,7 @@ export default function LabelsRoute() {
                 otherAction: importAction,
               }
         }
-        renderItem={({ item }) => <LabelRow label={item} search={readFor} />}
+        renderItem={({ item }) => <LabelRow label={item} {...readFor} />}
       />
     </Screen>
   );

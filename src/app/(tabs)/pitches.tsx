@@ -14,6 +14,7 @@ import type { PitchFilter } from '@/db/reads/pitches';
 import { useLabel } from '@/hooks/labels';
 import { usePitches, useStatusCounts } from '@/hooks/pitches';
 import { t } from '@/i18n';
+import { useSorts } from '@/store/sorts';
 
 const NO_PITCHES: EmptyStateProps = {
   icon: 'paper-plane-outline',
@@ -34,7 +35,8 @@ export default function PitchesRoute() {
   // Another device can merge the label into its twin, which then has its pitches.
   const label = useLabel(filter.labelId);
   if (label && label.id !== filter.labelId) setFilter({ ...filter, labelId: label.id });
-  const { rows, readFor, loadMore } = usePitches(filter);
+  const sorted = { ...filter, sort: useSorts(({ pitches }) => pitches) };
+  const { rows, readFor, loadMore } = usePitches(sorted);
   const counts = useStatusCounts(filter);
   const totals = useStatusCounts({});
   const none = totals !== undefined && Object.keys(totals).length === 0;
@@ -51,7 +53,7 @@ export default function PitchesRoute() {
       <TabTitle title={t('Pitches')} />
       {(!none || filtered) && (
         <PitchFilters
-          filter={filter}
+          filter={sorted}
           counts={counts}
           searchRef={search}
           onChange={change}

@@ -10,6 +10,7 @@ import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { TabTitle } from '@/components/ui/headers';
 import { SearchBox } from '@/components/ui/inputs';
 import { Screen } from '@/components/ui/Screen';
+import { SortChip } from '@/components/ui/SortChip';
 import { TabList } from '@/components/ui/TabList';
 import { useTrackKinds, useTracks } from '@/hooks/tracks';
 import { t } from '@/i18n';
@@ -35,15 +36,18 @@ export default function TracksRoute() {
           onChange={setQuery}
         />
       )}
-      {anyArchived && (
+      {any && (
         <ChipWrap>
-          <Chip
-            role="checkbox"
-            icon="archive-outline"
-            label={t('Archived')}
-            checked={showArchived}
-            onPress={() => setShowArchived(!showArchived)}
-          />
+          <SortChip list="tracks" />
+          {anyArchived && (
+            <Chip
+              role="checkbox"
+              icon="archive-outline"
+              label={t('Archived')}
+              checked={showArchived}
+              onPress={() => setShowArchived(!showArchived)}
+            />
+          )}
         </ChipWrap>
       )}
     </>

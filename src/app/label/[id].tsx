@@ -1,29 +1,37 @@
-/** A label: how to reach it, and the pitches sent to it. */
+/** A label: how it answers, how to reach it, and the pitches sent to it. */
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { goBack, showQuickLog } from '@/commands/navigation';
 import { showLabelForm } from '@/commands/sheets';
 import { commit } from '@/commands/writes';
+import { ContactLine } from '@/components/labels/ContactLine';
+import { LabelFigures } from '@/components/labels/LabelFigures';
+import { MergeSheets } from '@/components/labels/MergeSheets';
+import { closedWords } from '@/components/labels/recordWords';
 import { LinkCard } from '@/components/links/LinkCard';
 import { PitchRow } from '@/components/pitches/PitchRow';
 import { OtherTexts } from '@/components/sync/OtherTexts';
 import { LabelCircle } from '@/components/ui/Artwork';
-import { Fact, SectionTitle } from '@/components/ui/blocks';
-import { Hero } from '@/components/ui/Hero';
+import { Card, Hint, SectionTitle } from '@/components/ui/blocks';
+import { Hero, HERO_PICTURE_SIZE } from '@/components/ui/Hero';
 import { AbsentPage, HeroPage } from '@/components/ui/HeroPage';
 import { Words } from '@/components/ui/Words';
 import { deleteLabel } from '@/db/actions/labels';
-import { useLabel } from '@/hooks/labels';
+import { useLabelDetail } from '@/hooks/labels';
 import { usePitches } from '@/hooks/pitches';
 import { dotted, t } from '@/i18n';
 import { METHOD_NAMES, pitchCount } from '@/i18n/terms';
 import { askToConfirm } from '@/store/confirm';
+import { useToday } from '@/store/today';
 
 export default function LabelRoute() {
   const params = useLocalSearchParams<{ id: string }>();
-  const label = useLabel(params.id);
+  const label = useLabelDetail(params.id);
   const { id } = label ?? params;
   const { rows, loadMore } = usePitches({ labelId: id });
+  const today = useToday();
+  const [merging, setMerging] = useState(false);
   if (!label) return <AbsentPage row={label} title={t('This label is not here')} />;
 
   const { name, pitchCount: count, preferredMethod, followUpDays } = label;
@@ -49,9 +57,14 @@ export default function LabelRoute() {
     <HeroPage
       title={name}
       colourId={id}
-      collapseAt={150}
+      collapseAt={70}
       menu={[
         { icon: 'create-outline', label: t('Edit label'), onPress: () => showLabelForm({ id }) },
+        {
+          icon: 'git-merge-outline',
+          label: t('Merge with another label'),
+          onPress: () => setMerging(true),
+        },
         { icon: 'trash-outline', tone: 'error', label: t('Delete label'), onPress: remove },
       ]}
       data={rows}
@@ -62,15 +75,22 @@ export default function LabelRoute() {
       )}
     >
       <Hero
-        picture={<LabelCircle id={label.id} name={name} size={104} />}
+        picture={<LabelCircle id={label.id} name={name} size={HERO_PICTURE_SIZE} />}
         name={name}
         facts={facts}
         onLogPitch={() => showQuickLog({ labelIds: id })}
       />
-      <Fact name={t('Contact note')} value={label.contactNote} />
+      <Hint tone="warning" text={closedWords(label, today)} />
+      <LabelFigures label={label} />
+      {label.contactNote && (
+        <Card>
+          <ContactLine whole name={name} contact={{ ...label, submissionUrl: null }} />
+        </Card>
+      )}
       {label.submissionUrl && <LinkCard url={label.submissionUrl} of={name} />}
       <OtherTexts table="labels" row={label} />
-      <SectionTitle title={t('Pitches')} />
+      <SectionTitle title={t('Sent to them')} />
+      {merging && <MergeSheets label={label} onClose={() => setMerging(false)} />}
     </HeroPage>
   );
 }

@@ -8,25 +8,32 @@ import { showTrackForm } from '@/commands/sheets';
 import { Holders } from '@/components/pitches/Holders';
 import { PitchRow } from '@/components/pitches/PitchRow';
 import { OtherTexts } from '@/components/sync/OtherTexts';
+import { NextLabels } from '@/components/tracks/NextLabels';
 import { confirmTrackDelete, setArchived } from '@/components/tracks/trackActions';
 import { TrackStanding } from '@/components/tracks/TrackStanding';
 import { VersionList } from '@/components/tracks/VersionList';
 import { LABEL_CIRCLE_SIZE, LabelCircle, TrackArtwork } from '@/components/ui/Artwork';
 import { Fact, SectionTitle } from '@/components/ui/blocks';
 import { TextButton } from '@/components/ui/buttons';
-import { Hero } from '@/components/ui/Hero';
+import { Hero, HERO_PICTURE_SIZE } from '@/components/ui/Hero';
 import { AbsentPage, HeroPage } from '@/components/ui/HeroPage';
 import { Words } from '@/components/ui/Words';
 import { groupByLabel } from '@/domain/pitchState';
+import { isFreeToPitch } from '@/domain/trackStanding';
+import { useNextLabels } from '@/hooks/labels';
 import { useTrackDetail } from '@/hooks/tracks';
 import { dotted, t } from '@/i18n';
 import { pitchCount } from '@/i18n/terms';
+import { useToday } from '@/store/today';
 
 export default function TrackRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const detail = useTrackDetail(id);
+  const nextLabels = useNextLabels(id);
+  const today = useToday();
   const [selectedId, setSelectedId] = useState<string>();
-  if (!detail) return <AbsentPage row={detail} title={t('This track is not here')} />;
+  if (!detail || !nextLabels)
+    return <AbsentPage row={detail ? undefined : detail} title={t('This track is not here')} />;
 
   const { track, versions, pitches } = detail;
   const selected = versions.find((version) => version.id === selectedId);
@@ -44,7 +51,7 @@ export default function TrackRoute() {
     <HeroPage
       title={track.title}
       colourId={id}
-      collapseAt={190}
+      collapseAt={70}
       menu={[
         { icon: 'create-outline', label: t('Edit track'), onPress: () => showTrackForm({ id }) },
         {
@@ -80,7 +87,7 @@ export default function TrackRoute() {
       }
     >
       <Hero
-        picture={<TrackArtwork id={id} title={track.title} size={140} />}
+        picture={<TrackArtwork id={id} title={track.title} size={HERO_PICTURE_SIZE} />}
         name={track.title}
         facts={facts}
         onLogPitch={() => showQuickLog({ trackId: id })}
@@ -93,6 +100,9 @@ export default function TrackRoute() {
         <OtherTexts key={version.id} table="versions" row={version} of={version.label} />
       ))}
       <VersionList {...detail} selectedId={selected?.id} onSelect={setSelectedId} />
+      {!track.archived && isFreeToPitch(pitches, today) && (
+        <NextLabels trackId={id} labels={nextLabels} />
+      )}
       <SectionTitle
         title={selected ? t('Who has {{version}}', { version: selected.label }) : t('Who has what')}
         action={

@@ -11,15 +11,17 @@ import { t } from '@/i18n';
 interface Props {
   name: string;
   contact: Contact;
+  /** Shows a long note to its end. */
+  whole?: boolean;
   /** More buttons, at the end of the line. */
   children?: ReactNode;
 }
 
-export function ContactLine({ name, contact, children }: Props) {
+export function ContactLine({ name, contact, whole, children }: Props) {
   const { address, page } = waysToReach(contact);
   return (
     <View style={styles.line}>
-      <Words selectable tone="textSoft" numberOfLines={4} style={styles.note}>
+      <Words selectable tone="textSoft" numberOfLines={whole ? undefined : 4} style={styles.note}>
         {contact.contactNote}
       </Words>
       {address && (

@@ -10,12 +10,16 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { addLabel, editLabel } from '@/db/actions/labels';
 import { labelForm } from '@/domain/forms';
 import { nameTaken } from '@/domain/labels';
+import { lookalikeKey } from '@/domain/lookalikes';
 import type { Label } from '@/domain/rows';
 import { nameKey } from '@/domain/text';
 import { useSchemaForm } from '@/hooks/forms';
-import { useLabelsNamed } from '@/hooks/labels';
+import { useLabelsAlike } from '@/hooks/labels';
 import { useDefaultDays } from '@/hooks/profile';
 import { say, t } from '@/i18n';
+
+import { ClosedField } from './ClosedField';
+import { Lookalike } from './Lookalike';
 
 const PREFERENCES = [{ value: null, label: t('No preference') }, ...METHOD_CHOICES];
 
@@ -28,13 +32,17 @@ export function LabelFormSheet({ label }: { label?: Label }) {
     submissionUrl: label?.submissionUrl ?? '',
     followUpDays: String(label?.followUpDays ?? ''),
     favorite: label?.favorite ?? false,
+    closedUntil: label?.closedUntil ?? null,
   });
   const { control } = form;
   const { field: method } = useController({ control, name: 'preferredMethod' });
   const name = useWatch({ control, name: 'name' });
-  const [namesake] = useLabelsNamed(name) ?? [];
+  const { field: closedUntil } = useController({ control, name: 'closedUntil' });
+  const alike = useLabelsAlike(name) ?? [];
   // By name and not by id, since a merge can give the label's name to another row meanwhile.
-  const twin = label && nameKey(label.name) === nameKey(name) ? undefined : namesake;
+  const isOwn = (keyOf: (name: string) => string) => label && keyOf(label.name) === keyOf(name);
+  const twin = isOwn(nameKey) ? undefined : alike.find((other) => other.nameKey === nameKey(name));
+  const lookalike = twin || isOwn(lookalikeKey) ? undefined : alike[0];
 
   return (
     <FormSheet
@@ -55,6 +63,7 @@ export function LabelFormSheet({ label }: { label?: Label }) {
         autoCorrect={false}
         autoFocus={!label}
       />
+      {lookalike && <Lookalike label={lookalike} isNew={!label} />}
       <FieldFrame label={t('Preferred method')}>
         <ChipWrap>
           <ChoiceChip
@@ -74,6 +83,9 @@ export function LabelFormSheet({ label }: { label?: Label }) {
         placeholder={t('{{days}}, as in Settings', { days: defaultDays })}
         inputMode="numeric"
       />
+      <ChipWrap>
+        <ClosedField value={closedUntil.value ?? null} onChange={closedUntil.onChange} />
+      </ChipWrap>
       <FormSwitch control={control} field="favorite" label={t('Favourite')} />
     </FormSheet>
   );

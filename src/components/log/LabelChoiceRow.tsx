@@ -19,7 +19,7 @@ import { dotted, say, t } from '@/i18n';
 import { useToday } from '@/store/today';
 import { space } from '@/theme/tokens';
 
-import { duplicateLine, pastLine, pitchesTo } from './labelPast';
+import { lineUnder } from './labelPast';
 
 interface Props {
   label: LabelChoice;
@@ -58,14 +58,11 @@ export function LabelChoiceRow({ label, log, onToggle }: Props & { log: QuickLog
   const { picks } = log.tracks;
   const today = useToday();
   const terms = log.recipients.find(({ labelId }) => labelId === id);
-  const sent = pitchesTo(id, picks);
-  const duplicate = terms && duplicateLine(sent, picks, today);
   return (
     <View role="group" aria-label={name}>
       <LabelCheck
         label={label}
-        line={duplicate ?? pastLine(sent, picks, today)}
-        warns={!!duplicate}
+        {...lineUnder(label, picks, !!terms, today)}
         checked={!!terms}
         onToggle={onToggle}
       />

@@ -20,6 +20,7 @@ export const LabelListRow = ({ item, log, onToggle }: Props) =>
     <Row
       leading={<Icon name="add-circle" size={40} tone="accent" />}
       title={t('Save label “{{name}}”', { name: item.offered })}
+      subtitle={item.lookalike && t('Only if it is not {{name}}', { name: item.lookalike })}
       onPress={() => onToggle(typedLabel(item.offered))}
     />
   ) : (

@@ -1,5 +1,7 @@
-/** The one line under a label's name: what it has had of the ticked tracks. */
+/** The one line under a label's name: what it has had of the ticked tracks, or why to try it. */
+import { capitalised, closedWords, reasonWords } from '@/components/labels/recordWords';
 import { laterDay, type Day } from '@/domain/days';
+import type { LabelChoice } from '@/domain/pitchDraft';
 import { closeReasonOf, type Pitch } from '@/domain/pitchState';
 import { shortened } from '@/domain/text';
 import type { TrackPick } from '@/hooks/trackPicks';
@@ -9,7 +11,7 @@ import { duplicateWarning } from '@/i18n/duplicates';
 import { STATUS_NAMES } from '@/i18n/terms';
 
 /** For each ticked track that the label got: its pitch of the chosen version, else its latest. */
-export const pitchesTo = (labelId: string, picks: TrackPick[]) =>
+const pitchesTo = (labelId: string, picks: TrackPick[]) =>
   picks.flatMap(({ version, pitches }) => {
     const sent = pitches.filter((pitch) => pitch.labelId === labelId);
     return sent.find(({ versionId }) => versionId === version?.id) ?? sent[0] ?? [];
@@ -28,7 +30,7 @@ function lastDayOf(pitches: Pitch[], today: Day) {
     : dayAlone(day, today);
 }
 
-export function pastLine(sent: Pitch[], picks: TrackPick[], today: Day): string {
+function pastLine(sent: Pitch[], picks: TrackPick[], today: Day): string {
   const [first] = sent;
   if (!first) return picks.length > 0 ? t('Not sent') : '';
   const day = lastDayOf(sent, today);
@@ -42,7 +44,7 @@ export function pastLine(sent: Pitch[], picks: TrackPick[], today: Day): string 
 }
 
 /** Null unless the label already has a version that is about to go out. */
-export function duplicateLine(sent: Pitch[], picks: TrackPick[], today: Day): string | null {
+function duplicateLine(sent: Pitch[], picks: TrackPick[], today: Day): string | null {
   const twins = sent.filter(({ versionId }) =>
     picks.some(({ version }) => version?.id === versionId),
   );
@@ -52,4 +54,13 @@ export function duplicateLine(sent: Pitch[], picks: TrackPick[], today: Day): st
   return twins.length === 1
     ? t('Already has {{version}}', { version: `${titleOf(twin)} ${versionOf(twin)}` })
     : t('Already has {{count}} of these versions', { count: twins.length });
+}
+
+export function lineUnder(label: LabelChoice, picks: TrackPick[], ticked: boolean, today: Day) {
+  const sent = pitchesTo(label.id, picks);
+  const duplicate = ticked && duplicateLine(sent, picks, today);
+  const closed = closedWords(label, today);
+  const past = duplicate || pastLine(sent, picks, today);
+  if (sent.length > 0) return { line: dotted(closed, past), warns: !!(closed || duplicate) };
+  return { line: closed ?? capitalised(dotted(past, reasonWords(label))), warns: !!closed };
 }

@@ -1,10 +1,12 @@
-/** The rows below Today's cards: a lead with no date, and a send that falls due soon. */
-import { showPitch } from '@/commands/navigation';
+/** The rows below Today's cards: a lead with no date, a send that falls due soon, a label that reopens. */
+import { showLabel, showPitch } from '@/commands/navigation';
 import { showCardAction } from '@/commands/sheets';
 import { PitchesArtwork, whatWasSent } from '@/components/pitches/sendLooks';
+import { LabelCircle } from '@/components/ui/Artwork';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
-import type { ListedSend } from '@/db/reads/due';
+import { firstDueDate, type ListedSend } from '@/db/reads/due';
+import type { ReopeningLabel } from '@/db/reads/labels';
 import { daysBetween, laterDay } from '@/domain/days';
 import { dotted, t } from '@/i18n';
 import { longDay } from '@/i18n/dates';
@@ -33,7 +35,15 @@ export function LeadRow({ send }: { send: ListedSend }) {
   );
 }
 
-export function ComingRow({ send }: { send: ListedSend }) {
-  const day = send.pitches.map(({ dueDate }) => dueDate).reduce((a, b) => (a < b ? a : b));
-  return <Row {...rowOf(send, longDay(day))} />;
-}
+export const ComingRow = ({ send }: { send: ListedSend }) => (
+  <Row {...rowOf(send, longDay(firstDueDate(send)))} />
+);
+
+export const ReopeningRow = ({ label: { id, name, day } }: { label: ReopeningLabel }) => (
+  <Row
+    leading={<LabelCircle id={id} name={name} size={52} />}
+    title={name}
+    subtitle={dotted(t('Takes demos again'), day === useToday() ? t('today') : longDay(day))}
+    onPress={() => showLabel(id)}
+  />
+);

@@ -16,6 +16,8 @@ export interface PickerProps<Item> {
   chosenIds: (string | undefined)[];
   onPick: (item: Item) => void;
   onClose: () => void;
+  /** Its owner goes on to another sheet after a pick. */
+  staysOpen?: boolean;
 }
 
 interface Props<Item> extends PickerProps<Item> {
@@ -46,7 +48,7 @@ export function PickerSheet<Item extends { id: string }>(props: Props<Item>) {
             {...describe(item)}
             mark={chosenIds.includes(item.id) && <Icon name="checkmark" tone="accent" />}
             onPress={() => {
-              onClose();
+              if (!props.staysOpen) onClose();
               onPick(item);
             }}
           />

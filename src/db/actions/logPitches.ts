@@ -6,7 +6,7 @@ import { editRow, joinPlans, type Plan } from '@/domain/plan';
 import type { Action } from '../localCopy';
 import { inTurn } from './compose';
 import { closePitch } from './pitches';
-import { readLabelsNamed } from '../reads/labels';
+import { readLabelOrItsTwin, readLabelsNamed } from '../reads/labels';
 import { loadRows } from '../storedRows';
 
 export interface PitchesToLog extends Sending {
@@ -36,7 +36,8 @@ const addPitches =
     for (const { name, ...recipient } of labels) {
       // While the form is open, a sync can bring a label of the typed name, or merge a ticked one.
       const own = saved.find(({ id }) => id === recipient.labelId);
-      const label = own && !own.mergedInto ? own : ((await readLabelsNamed(db, name))[0] ?? own);
+      const twin = own?.mergedInto ? await readLabelOrItsTwin(db, own.id) : null;
+      const label = twin ?? own ?? (await readLabelsNamed(db, name))[0];
       const labelId = label?.id ?? newId();
       recipients.set(labelId, { ...recipient, labelId });
       labelPlans.push(label ? { rows: reviveLabel(label) } : planNewLabel(labelId, { name }));

@@ -10,7 +10,10 @@ import {
   readLabelChoicesById,
   readLabelOrItsTwin,
   readLabels,
-  readLabelsNamed,
+  readLabelsAlike,
+  readLabelDetail,
+  readNextLabels,
+  readReopeningLabels,
 } from './labels';
 import { readPitchDetail, readPitchToCorrect } from './pitchDetail';
 import { countByStatus, readPitchPage, readSend } from './pitches';
@@ -32,6 +35,7 @@ const from = <Read>(tables: TableName[], read: Read) => ({ tables, read });
 
 // Pitches are in nearly all of them, because a deleted row stays visible while a pitch needs it.
 const LABELS: TableName[] = ['labels', 'submissions'];
+const RECORDS: TableName[] = [...LABELS, 'events', 'tracks'];
 const TRACKS: TableName[] = ['tracks', 'versions', 'submissions'];
 const PITCHES: TableName[] = ['submissions', 'tracks', 'versions', 'labels'];
 const SENDS: TableName[] = [...PITCHES, 'events', 'profile'];
@@ -40,11 +44,14 @@ const catalogue = {
   profile: from(['profile'], readProfile),
 
   hasLabels: from(LABELS, hasLabels),
-  labels: from(LABELS, readLabels),
+  labels: from(RECORDS, readLabels),
   label: from(LABELS, readLabelOrItsTwin),
-  labelsNamed: from(LABELS, readLabelsNamed),
-  labelChoices: from(LABELS, readLabelChoices),
-  labelChoicesById: from(LABELS, async (db: Db, ids: string[]) => ({
+  labelDetail: from(RECORDS, readLabelDetail),
+  labelsAlike: from(RECORDS, readLabelsAlike),
+  nextLabels: from(RECORDS, readNextLabels),
+  reopeningLabels: from(LABELS, readReopeningLabels),
+  labelChoices: from(RECORDS, readLabelChoices),
+  labelChoicesById: from(RECORDS, async (db: Db, ids: string[]) => ({
     ids,
     labels: await readLabelChoicesById(db, ids),
   })),

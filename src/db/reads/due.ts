@@ -5,11 +5,10 @@ import { plusDays, type Day } from '@/domain/days';
 import { FOLLOWED_UP } from '@/domain/eventKinds';
 
 import type { Db } from '../tables';
+import { COMING_UP_DAYS } from './firstRows';
 import { lastSaid, lastSaidAt } from './lastSaid';
 import { withNames } from './pitches';
 import { shownPitches } from './visibility';
-
-const COMING_UP_DAYS = 7;
 
 /** `dueDateOf` in SQL, so that lists stay short. A test holds the two together. */
 const dueDate = sql<Day>`coalesce(followUpDate, case when status = 'pending' then
@@ -76,6 +75,9 @@ async function readSends(
 }
 
 export type ListedSend = Awaited<ReturnType<typeof readSends>>[number];
+
+export const firstDueDate = ({ pitches }: ListedSend) =>
+  pitches.map((pitch) => pitch.dueDate).reduce((a, b) => (a < b ? a : b));
 
 /** Each send stands where its most urgent pitch would: overdue first, then the oldest. */
 export const readDuePage = (db: Db, today: Day, limit: number) =>

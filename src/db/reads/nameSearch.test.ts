@@ -20,7 +20,7 @@ const NAMES = [
 
 const LISTS = {
   Tracks: (db, search, page) => readTracks(db, { search }, page),
-  Labels: readLabels,
+  Labels: (db, search, limit) => readLabels(db, { search }, limit),
   'tracks to pick': readTrackChoices,
   'labels to pick': readLabelChoices,
 };
@@ -120,7 +120,7 @@ describe('beyond names', () => {
   test('Labels finds a contact note', async () => {
     await own.addLabel('Deep Field', { contactNote: 'Ask Zoë: demos@deep.example' });
     for (const search of ['zoe field', 'demos@deep.example'])
-      expect(await readLabels(own.db, search)).toMatchObject([{ name: 'Deep Field' }]);
+      expect(await readLabels(own.db, { search })).toMatchObject([{ name: 'Deep Field' }]);
   });
 
   test('a filter offers archived tracks after the others', async () => {

@@ -1,5 +1,5 @@
 /** Searching a list of tracks or labels. */
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 
 import { searchWords } from '@/domain/search';
 
@@ -23,23 +23,24 @@ export const foundInVersions = (search: string) =>
   );
 
 /**
- * Rows that have each word in their name or in one of the other `places`. Whole names come first,
- * then matches at a word's start, then the rest of the names, so call it before `orderBy`.
+ * Rows that have each word in their name or in one of the other `places`, or that are `alike`. Whole
+ * names come first, then those alike, then matches at a word's start, so call it before `orderBy`.
  */
 export function pageByName<Table extends 'tracks' | 'labels', Row>(
   query: SelectQueryBuilder<LocalTables, Table, Row>,
   search: string,
   limit: number,
-  places: Place[] = [],
+  { places = [] as Place[], alike = sql<SqlBool>`false` } = {},
 ) {
   const page = query.limit(limit);
   const words = searchWords(search);
   if (words.length === 0) return page;
   const anywhere = (word: string) => anyOf([inText, ...places].map((place) => place(word)));
-  return page.where(allOf(words.map(anywhere))).orderBy(sql`case
-    when not ${allOf(words.map(inText))} then 4
+  return page.where(anyOf([allOf(words.map(anywhere)), alike])).orderBy(sql`case
     when instr(searchText || ' ', ${`${words.join('')} `}) = 1 then 0
-    when instr(' ' || sortName, ${` ${words[0]}`}) then 1
-    when instr(searchText, ${words[0]}) = 1 then 2
-    else 3 end`);
+    when ${alike} then 1
+    when not ${allOf(words.map(inText))} then 5
+    when instr(' ' || sortName, ${` ${words[0]}`}) then 2
+    when instr(searchText, ${words[0]}) = 1 then 3
+    else 4 end`);
 }

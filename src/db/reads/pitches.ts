@@ -1,9 +1,10 @@
 /** Reads of pitches. */
-import { sql, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 import type { Pitch } from '@/domain/pitchState';
 import type { Status } from '@/domain/rows';
 import { searchWords } from '@/domain/search';
+import type { SortOf } from '@/domain/sorts';
 
 import { listOf } from '../storedRows';
 import type { Db } from '../tables';
@@ -20,6 +21,7 @@ export interface PitchFilter {
   trackId?: string;
   labelId?: string;
   search?: string;
+  sort?: SortOf<'pitches'>;
 }
 
 export type StatusCounts = Partial<Record<ListedStatus, number>>;
@@ -58,18 +60,37 @@ export const withNames = (query: PitchQuery) =>
     ),
   ]);
 
-const newestFirst = (query: PitchQuery) =>
-  withNames(query).orderBy('sentDate', 'desc').orderBy('createdAt', 'desc').orderBy('id', 'desc');
+const NEWEST = sql`sentDate desc, createdAt desc, id desc`;
 
-export const readPitchPage = (db: Db, filter: PitchFilter, limit: number) =>
-  newestFirst(matching(db, filter))
+const ORDERS: Record<SortOf<'pitches'>, RawBuilder<unknown>> = {
+  newest: NEWEST,
+  oldest: sql`sentDate, createdAt, id`,
+  lastReply: sql`iif(status <> 'no_response', respondedAt, null) desc, ${NEWEST}`,
+  byLabel: sql`(select sortName from labels where id = labelId), labelId, ${NEWEST}`,
+  byTrack: sql`(select sortName from tracks where id = trackId), trackId, ${NEWEST}`,
+};
+
+const newestFirst = (query: PitchQuery) => withNames(query).orderBy(NEWEST);
+
+const inOrder = (query: PitchQuery, { sort = 'newest' }: PitchFilter) =>
+  query.orderBy(ORDERS[sort]);
+
+/** The page is chosen first, or SQLite would look up the names of every pitch that it sorts. */
+export function readPitchPage(db: Db, filter: PitchFilter, limit: number) {
+  const page = inOrder(matching(db, filter), filter)
+    .select(sql`rowid`.as('place'))
+    .limit(limit);
+  const pitches = db.selectFrom('submissions').where(sql<SqlBool>`rowid in ${page}`);
+  return withNames(inOrder(pitches, filter))
     .select([lastSaid.as('lastSaid'), foundInHistory(filter.search ?? '').as('found')])
-    .limit(limit)
     .execute()
     .then(withFoundNotes);
+}
 
 export const readPitchesToExport = (db: Db, filter: PitchFilter) =>
-  newestFirst(matching(db, filter)).select(lastSaid.as('lastReply')).execute();
+  withNames(inOrder(matching(db, filter), filter))
+    .select(lastSaid.as('lastReply'))
+    .execute();
 
 /** How many pitches of each status match the rest of the filter. */
 export async function countByStatus(db: Db, filter: Omit<PitchFilter, 'status'>) {

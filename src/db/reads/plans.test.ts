@@ -1,5 +1,5 @@
 import { countByDueDate, readDuePage } from './due';
-import { readLabelChoices, readLabels } from './labels';
+import { readLabelChoices, readLabelDetail, readLabels, readNextLabels } from './labels';
 import { readPitchDetail } from './pitchDetail';
 import { countByStatus, readPitchesOfTracks, readPitchPage, readSend } from './pitches';
 import { readLinkedVersions, readRecentSets } from './quickLog';
@@ -39,7 +39,7 @@ test.each([
   ['Pitches', 'pitchesByDate', (db) => readPitchPage(db, {}, 40)],
   ['a status', 'pitchesByStatus', (db) => readPitchPage(db, { status: 'pending' }, 40)],
   ['withdrawn ones', 'closedPitches', (db) => readPitchPage(db, { status: 'withdrawn' }, 40)],
-  ['a label’s pitches', 'pitchesByLabel', (db) => readPitchPage(db, { labelId: 'x' }, 40)],
+  ['a label’s pitches', 'sendsByLabel', (db) => readPitchPage(db, { labelId: 'x' }, 40)],
   ['a track’s pitches', 'pitchesByTrack', (db) => readPitchesOfTracks(db, ['x'])],
   ['the counts', 'pitchesByStatus', (db) => countByStatus(db, {})],
   ['a search', 'eventsWithNotes', (db) => countByStatus(db, { search: 'x' })],
@@ -50,7 +50,9 @@ test.each([
   ['the due counts', 'pitchesByStatus', (db) => countByDueDate(db, '2027-01-06')],
   ['Tracks', 'pitchesByTrack', readTracks],
   ['tracks to pick', 'pitchesByTrack', readTrackChoices],
-  ['Labels', 'pitchesByLabel', readLabels],
+  ['Labels', 'sendsByLabel', readLabels],
+  ['a label’s figures', 'repliesByPitch', (db) => readLabelDetail(db, 'x')],
+  ['who is next', 'pitchesByStatus', (db) => readNextLabels(db, 'x', '2027-01-06')],
   ['labels to pick', 'pitchesByLabel', readLabelChoices],
   ['versions', 'versionsByTrack', (db) => readVersions(db, ['x'])],
   ['recent sets', 'pitchesByDate', (db) => readRecentSets(db, 2)],
@@ -73,7 +75,11 @@ test('a page of Tracks or Labels comes in index order, with no sort', async () =
   for (const read of [readTracks, readLabels]) expect(await planOf(read)).not.toContain('ORDER BY');
 });
 
-test('a page of Pitches comes in index order, with no sort', async () => {
-  for (const filter of [{}, { status: 'pending' }, { search: 'x' }])
-    expect(await planOf((db) => readPitchPage(db, filter, 40))).not.toContain('ORDER BY');
+test('a page of Pitches is chosen in index order, and only its own rows are sorted', async () => {
+  for (const filter of [{}, { status: 'pending' }, { search: 'x' }, { labelId: 'x' }]) {
+    const steps = await planOf((db) => readPitchPage(db, filter, 40));
+    expect(steps).toContain('SEARCH submissions USING INTEGER PRIMARY KEY');
+    // Those that pick a row's last reply, and the notes that a search found.
+    expect(steps.match(/a sort within one row/g)).toHaveLength(filter.search ? 2 : 1);
+  }
 });

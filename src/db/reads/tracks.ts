@@ -1,7 +1,8 @@
 /** Reads of tracks and their versions. */
-import { sql, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 import { linkKey } from '@/domain/links/services';
+import type { SortOf } from '@/domain/sorts';
 import { holdersIn } from '@/domain/trackStanding';
 
 import { readContacts } from './pitchDetail';
@@ -11,7 +12,7 @@ import { FIRST_ROWS } from './firstRows';
 import { inDetails, withFoundNotes } from './matching';
 import { foundInVersions, inVersions, pageByName } from './nameSearch';
 import { readPitchesOfTracks, readQuotedPitchesOf } from './pitches';
-import { isAccepted, isVisible, lastLoggedAt, pitchCountOf } from './visibility';
+import { isAccepted, isVisible, lastLoggedAt, lastSentOfTrack, pitchCountOf } from './visibility';
 
 export type TrackChoice = Awaited<ReturnType<typeof readTrackChoices>>[number];
 export type ListedTrack = Awaited<ReturnType<typeof readTracks>>[number];
@@ -49,12 +50,26 @@ export function readTrackKinds(db: Db) {
     .executeTakeFirstOrThrow();
 }
 
-/** Newest first. A search also looks in the genre, the notes and the versions. */
-export const readTracks = (db: Db, { search = '', archived = false } = {}, limit = FIRST_ROWS) =>
-  pageByName(listedTracks(db).where(isArchived(archived)), search, limit, [inDetails, inVersions])
+const NEWEST = sql`createdAt desc, id desc`;
+
+const ORDERS: Record<SortOf<'tracks'>, RawBuilder<unknown>> = {
+  newest: NEWEST,
+  title: sql`sortName, id`,
+  lastSent: sql`${lastSentOfTrack} desc, ${NEWEST}`,
+  mostPitched: sql`pitchCount desc, ${NEWEST}`,
+};
+
+/** A search also looks in the genre, the notes and the versions. */
+export const readTracks = (
+  db: Db,
+  { search = '', archived = false, sort = 'newest' as SortOf<'tracks'> } = {},
+  limit = FIRST_ROWS,
+) =>
+  pageByName(listedTracks(db).where(isArchived(archived)), search, limit, {
+    places: [inDetails, inVersions],
+  })
     .select(['notes', pitchCountOf('tracks').as('pitchCount'), foundInVersions(search).as('found')])
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
+    .orderBy(ORDERS[sort])
     .execute()
     .then(withFoundNotes);
 

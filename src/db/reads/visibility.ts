@@ -35,6 +35,8 @@ export const isAccepted = sql<SqlBool>`exists (select 1 ${pitchesOf('tracks')}
 export const lastLoggedAt = (table: Parent) =>
   sql<string | null>`(select max(pitch.createdAt) ${pitchesOf(table)})`;
 
+export const lastSentOfTrack = sql`(select max(pitch.sentDate) ${pitchesOf('tracks')})`;
+
 /** By the day that it was sent, since an old pitch may be entered after a newer one. */
 export const lastMethodOfLabel = sql<Method | null>`(select pitch.method ${pitchesOf('labels')}
   order by pitch.sentDate desc, pitch.createdAt desc limit 1)`;

@@ -52,6 +52,14 @@ export const EDITS = {
     label && app.editLabel(label, { submissionUrl: linkOf(text) }),
   renameLabel: ({ app, label, text }) => label && app.editLabel(label, { name: text }),
   renameToTwin: ({ app, label, pick }) => label && app.editLabel(label, { name: pick(NAMES) }),
+  mergeLabels: ({ app, label, labels }) =>
+    labels.length > 1 &&
+    app.mergeTwoLabels?.(
+      label,
+      labels.findLast((id) => id !== label),
+    ),
+  closeLabel: ({ app, label, today }) =>
+    label && app.mergeTwoLabels && app.editLabel(label, { closedUntil: plusDays(today, 30) }),
   restoreText: ({ app, other }) => other && app.restoreText(...other),
   dismissText: ({ app, other }) => other && app.dismissText(...other),
   deletePitch: ({ app, pitch }) => pitch && app.deletePitch(pitch),

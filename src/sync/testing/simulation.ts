@@ -94,6 +94,7 @@ export async function startSimulation(world, { skews, withOlderApp }) {
         track: pick(before.tracks),
         version: pick(before.versions),
         label: pick(before.labels),
+        labels: before.labels,
         pitch: pick(before.submissions),
         other: pick(before.others),
         reply: pick(before.replies),

@@ -1,0 +1,29 @@
+/** Offers the saved label that a typed name looks like. Saving both stays possible. */
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Hint } from '@/components/ui/blocks';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
+import type { Label } from '@/domain/rows';
+import { shortened } from '@/domain/text';
+import { t } from '@/i18n';
+
+export function Lookalike({ label, isNew }: { label: Pick<Label, 'id' | 'name'>; isNew: boolean }) {
+  const name = shortened(label.name, 48);
+  const advice = isNew
+    ? t('You already have {{name}}. Save only if this is another label.', { name })
+    : t('You already have {{name}}. If they are one label, merge them from its menu.', { name });
+  return (
+    <View>
+      <Hint tone="warning" text={advice} />
+      {isNew && (
+        <ChipWrap>
+          <Chip
+            label={t('Open {{name}}', { name })}
+            onPress={() => router.replace(`/label/${label.id}`)}
+          />
+        </ChipWrap>
+      )}
+    </View>
+  );
+}
