@@ -9,18 +9,20 @@ import { useTappedPitches } from '@/store/tappedPitches';
 import { readAhead } from './reads';
 
 export type TrackFormParams = { id?: string; title?: string };
-export type VersionFormParams = { trackId: string; id?: string; demoUrl?: string };
+export type VersionFormParams = { trackId: string; id?: string };
 
-function showAddingForm(href: Href, onAdded?: OnAdded) {
-  useFormOpener.setState({ onAdded });
+function showAddingForm(href: Href, onAdded?: OnAdded, demoUrl?: string) {
+  useFormOpener.setState({ onAdded, demoUrl });
   router.navigate(href);
 }
 
 export const showTrackForm = (params: TrackFormParams, onAdded?: OnAdded) =>
   showAddingForm({ pathname: '/sheet/track', params }, onAdded);
 
-export const showVersionForm = (params: VersionFormParams, onAdded?: OnAdded) =>
-  showAddingForm({ pathname: '/sheet/version', params }, onAdded);
+export const showVersionForm = (
+  { demoUrl, ...params }: VersionFormParams & { demoUrl?: string },
+  onAdded?: OnAdded,
+) => showAddingForm({ pathname: '/sheet/version', params }, onAdded, demoUrl);
 
 export const showLabelForm = (params: { id?: string }) =>
   router.navigate({ pathname: '/sheet/label', params });

@@ -164,8 +164,16 @@ const migrations: Record<string, Migration> = {
   },
 };
 
+/** Spares an ordinary start the migrator's eight statements. A new file lacks the table. */
+const isUpToDate = <Tables>(db: Kysely<Tables>) =>
+  sql`select count(*) from kysely_migration having count(*) <> ${Object.keys(migrations).length}`
+    .execute(db)
+    .then(({ rows }) => rows.length === 0)
+    .catch(() => false);
+
 /** Answers whether the file had an earlier schema. */
 export async function migrate<Tables>(db: Kysely<Tables>, upTo?: string): Promise<boolean> {
+  if (!upTo && (await isUpToDate(db))) return false;
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error, results = [] } = await (upTo
     ? migrator.migrateTo(upTo)

@@ -25,6 +25,8 @@ export const MAX_KNOWN_CHECKPOINTS = 20;
 export const SYNC_HEADERS = {
   /** In a request: the checkpoints that the device has seen, separated by commas. */
   known: 'sync-checkpoints',
+  /** In a request: a name that the device chose. Its push does not end its own waiting pull. */
+  device: 'sync-device',
   /** In an answer: the account's latest checkpoint, which covers every row of that call. */
   latest: 'sync-checkpoint',
   /** In an answer: `true` when the server lacks one of the known checkpoints. */
