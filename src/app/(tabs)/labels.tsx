@@ -5,11 +5,9 @@ import { showLabelForm } from '@/commands/sheets';
 import { importAction } from '@/components/import/importAction';
 import { LabelRow } from '@/components/labels/LabelRow';
 import { PillButton } from '@/components/ui/buttons';
-import { ChipWrap } from '@/components/ui/Chip';
-import { TabTitle } from '@/components/ui/headers';
 import { SearchBox } from '@/components/ui/inputs';
 import { Screen } from '@/components/ui/Screen';
-import { SortChip } from '@/components/ui/SortChip';
+import { SortedTitle } from '@/components/ui/SortedTitle';
 import { TabList } from '@/components/ui/TabList';
 import { useHasLabels, useLabels } from '@/hooks/labels';
 import { t } from '@/i18n';
@@ -22,18 +20,13 @@ export default function LabelsRoute() {
 
   const header = (
     <>
-      <TabTitle title={t('Labels')} />
+      <SortedTitle title={t('Labels')} list={any ? 'labels' : undefined} />
       {(any || !!query) && (
         <SearchBox
           name={t('Search labels')}
           placeholder={t('Name or contact note')}
           onChange={setQuery}
         />
-      )}
-      {any && (
-        <ChipWrap>
-          <SortChip list="labels" />
-        </ChipWrap>
       )}
     </>
   );

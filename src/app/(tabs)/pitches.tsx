@@ -6,9 +6,9 @@ import { logPitchAction, LogPitchButton } from '@/components/pitches/LogPitchBut
 import { PitchFilters } from '@/components/pitches/PitchFilters';
 import { PitchRow } from '@/components/pitches/PitchRow';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
-import { TabTitle } from '@/components/ui/headers';
 import type { SearchBoxHandle } from '@/components/ui/inputs';
 import { Screen } from '@/components/ui/Screen';
+import { SortedTitle } from '@/components/ui/SortedTitle';
 import { TabList } from '@/components/ui/TabList';
 import type { PitchFilter } from '@/db/reads/pitches';
 import { useLabel } from '@/hooks/labels';
@@ -50,7 +50,7 @@ export default function PitchesRoute() {
 
   const header = (
     <>
-      <TabTitle title={t('Pitches')} />
+      <SortedTitle title={t('Pitches')} list={none ? undefined : 'pitches'} />
       {(!none || filtered) && (
         <PitchFilters
           filter={sorted}

@@ -7,10 +7,9 @@ import { importAction } from '@/components/import/importAction';
 import { CatalogueRow } from '@/components/tracks/CatalogueRow';
 import { PillButton } from '@/components/ui/buttons';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
-import { TabTitle } from '@/components/ui/headers';
 import { SearchBox } from '@/components/ui/inputs';
 import { Screen } from '@/components/ui/Screen';
-import { SortChip } from '@/components/ui/SortChip';
+import { SortedTitle } from '@/components/ui/SortedTitle';
 import { TabList } from '@/components/ui/TabList';
 import { useTrackKinds, useTracks } from '@/hooks/tracks';
 import { t } from '@/i18n';
@@ -28,7 +27,7 @@ export default function TracksRoute() {
 
   const header = (
     <>
-      <TabTitle title={t('Tracks')} />
+      <SortedTitle title={t('Tracks')} list={any ? 'tracks' : undefined} />
       {(any || !!query) && (
         <SearchBox
           name={t('Search tracks')}
@@ -36,18 +35,16 @@ export default function TracksRoute() {
           onChange={setQuery}
         />
       )}
-      {any && (
+      {anyArchived && (
         <ChipWrap>
-          <SortChip list="tracks" />
-          {anyArchived && (
-            <Chip
-              role="checkbox"
-              icon="archive-outline"
-              label={t('Archived')}
-              checked={showArchived}
-              onPress={() => setShowArchived(!showArchived)}
-            />
-          )}
+          {' '}
+          <Chip
+            role="checkbox"
+            icon="archive-outline"
+            label={t('Archived')}
+            checked={showArchived}
+            onPress={() => setShowArchived(!showArchived)}
+          />
         </ChipWrap>
       )}
     </>

@@ -6,6 +6,7 @@ import { openLink, writeTo } from '@/commands/links';
 import { IconButton } from '@/components/ui/buttons';
 import { Words } from '@/components/ui/Words';
 import { waysToReach, type Contact } from '@/domain/contact';
+import { describeLink } from '@/domain/links/services';
 import { t } from '@/i18n';
 
 interface Props {
@@ -22,7 +23,7 @@ export function ContactLine({ name, contact, whole, children }: Props) {
   return (
     <View style={styles.line}>
       <Words selectable tone="textSoft" numberOfLines={whole ? undefined : 4} style={styles.note}>
-        {contact.contactNote}
+        {contact.contactNote || (page && describeLink(page).name)}
       </Words>
       {address && (
         <IconButton

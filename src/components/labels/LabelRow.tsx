@@ -8,6 +8,7 @@ import type { ListedLabel } from '@/db/reads/labels';
 import { piecesOf } from '@/domain/excerpt';
 import { matchIn } from '@/domain/search';
 import type { SortOf } from '@/domain/sorts';
+import { useItemLink } from '@/hooks/itemLink';
 import { dotted, t } from '@/i18n';
 import { dayInSentence } from '@/i18n/dates';
 import { METHOD_NAMES, pitchCount } from '@/i18n/terms';
@@ -24,6 +25,7 @@ interface Props {
 
 export function LabelRow({ label, search = '', sort }: Props) {
   const { id, name, preferredMethod, lastSent } = label;
+  const link = useItemLink(showLabel, id);
   const today = useToday();
   const match = matchIn([{ text: label.contactNote }], [name], search);
   const sent =
@@ -35,7 +37,7 @@ export function LabelRow({ label, search = '', sort }: Props) {
       leading={<LabelCircle id={id} name={name} size={48} />}
       title={name}
       badge={label.favorite && <FavouriteStar />}
-      onPress={() => showLabel(id)}
+      {...link}
     >
       <Words kind="caption" tone={closed ? 'warning' : undefined}>
         {dotted(

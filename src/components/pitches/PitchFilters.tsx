@@ -6,7 +6,6 @@ import { LabelPicker } from '@/components/labels/LabelPicker';
 import { TrackPicker } from '@/components/tracks/TrackPicker';
 import { Chip, ChipStrip, ChipWrap } from '@/components/ui/Chip';
 import { SearchBox, type SearchBoxHandle } from '@/components/ui/inputs';
-import { SortChip } from '@/components/ui/SortChip';
 import type { ListedStatus, PitchFilter, StatusCounts } from '@/db/reads/pitches';
 import { STATUSES } from '@/domain/rows';
 import { useLabel } from '@/hooks/labels';
@@ -102,7 +101,6 @@ export function PitchFilters({ filter, counts, onChange, onClear, searchRef }: P
           onOpen={() => setPicking('label')}
           onRemove={() => onChange({ labelId: undefined })}
         />
-        <SortChip list="pitches" />
         <Chip
           icon="share-outline"
           label=""

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { firstDueDate, type ListedSend } from '@/db/reads/due';
 import type { ReopeningLabel } from '@/db/reads/labels';
 import { daysBetween, laterDay } from '@/domain/days';
+import { useItemLink } from '@/hooks/itemLink';
 import { dotted, t } from '@/i18n';
 import { longDay } from '@/i18n/dates';
 import { useToday } from '@/store/today';
@@ -16,7 +17,6 @@ const rowOf = ({ pitches }: ListedSend, when: string | false) => ({
   leading: <PitchesArtwork pitches={pitches} />,
   title: pitches[0].labelName,
   subtitle: dotted(whatWasSent(pitches), when),
-  onPress: () => showPitch(pitches[0].id),
 });
 
 export function LeadRow({ send }: { send: ListedSend }) {
@@ -28,6 +28,7 @@ export function LeadRow({ send }: { send: ListedSend }) {
   return (
     <Row
       {...rowOf(send, count > 0 && t('quiet for {{count}} days', { count }))}
+      {...useItemLink(showPitch, send.pitches[0].id)}
       controls={
         <Chip label={t('Set a date')} onPress={() => showCardAction('postpone', send.pitches)} />
       }
@@ -36,7 +37,10 @@ export function LeadRow({ send }: { send: ListedSend }) {
 }
 
 export const ComingRow = ({ send }: { send: ListedSend }) => (
-  <Row {...rowOf(send, longDay(firstDueDate(send)))} />
+  <Row
+    {...rowOf(send, longDay(firstDueDate(send)))}
+    {...useItemLink(showPitch, send.pitches[0].id)}
+  />
 );
 
 export const ReopeningRow = ({ label: { id, name, day } }: { label: ReopeningLabel }) => (
@@ -44,6 +48,6 @@ export const ReopeningRow = ({ label: { id, name, day } }: { label: ReopeningLab
     leading={<LabelCircle id={id} name={name} size={52} />}
     title={name}
     subtitle={dotted(t('Takes demos again'), day === useToday() ? t('today') : longDay(day))}
-    onPress={() => showLabel(id)}
+    {...useItemLink(showLabel, id)}
   />
 );

@@ -7,11 +7,13 @@ import { Words } from '@/components/ui/Words';
 import type { ListedTrack } from '@/db/reads/tracks';
 import { piecesOf } from '@/domain/excerpt';
 import { matchIn } from '@/domain/search';
+import { useItemLink } from '@/hooks/itemLink';
 import { dotted, t } from '@/i18n';
 import { pitchCount, STATUS_NAMES, trackAndVersion } from '@/i18n/terms';
 
 export function CatalogueRow({ track, search = '' }: { track: ListedTrack; search?: string }) {
   const { id, title, genre, versionLabel } = track;
+  const link = useItemLink(showTrack, id);
   const match = matchIn(
     [{ text: track.notes }, ...track.found],
     [title, genre, versionLabel],
@@ -21,7 +23,7 @@ export function CatalogueRow({ track, search = '' }: { track: ListedTrack; searc
     <Row
       leading={<TrackArtwork id={id} title={title} />}
       title={trackAndVersion(title, versionLabel)}
-      onPress={() => showTrack(id)}
+      {...link}
     >
       <Words kind="caption">
         {!!track.accepted && (

@@ -20,11 +20,10 @@ export const FigureTiles = ({ figures }: { figures: Figure[] }) => (
 );
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: space.sm, marginVertical: space.sm },
-  stacked: { flexDirection: 'column' },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginVertical: space.sm },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap' },
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: '28%',
     padding: space.md,
     borderRadius: corner.lg,

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
-import { space } from '@/theme/tokens';
+import { space, typeSize } from '@/theme/tokens';
 
 import { RoundButton } from './buttons';
+import { useColumnWidth } from './columnWidth';
 import { useLargeText } from './largeText';
 import { Words } from './Words';
 
@@ -18,20 +19,30 @@ interface Props {
 
 export const HERO_PICTURE_SIZE = 80;
 
-/** A long name is set smaller rather than cut. */
-const sizeFor = ({ length }: string) => (length > 24 ? 'heading' : 'title');
+/** What stands beside the name: the margins, the picture and the button. */
+const BESIDE_NAME = 192;
+const LETTER_WIDTH = 0.62;
+
+/** A long name is set smaller rather than cut, and goes below the picture rather than break a word. */
+function useSetting(name: string) {
+  const room = useColumnWidth() - BESIDE_NAME;
+  const longestWord = Math.max(...name.split(' ').map(({ length }) => length));
+  const fits = (size: number, lines: number) =>
+    Math.max(longestWord, name.length / lines) * size * LETTER_WIDTH <= room;
+  const kind = fits(typeSize.xl, 2) ? 'title' : 'heading';
+  return { kind, stacked: useLargeText() || !fits(typeSize.lg, 3) } as const;
+}
 
 export function Hero({ picture, name, facts, onLogPitch }: Props) {
+  const { kind, stacked } = useSetting(name);
   const names = (
     <>
-      <Words role="heading" kind={sizeFor(name)} maxFontSizeMultiplier={1.4}>
+      <Words role="heading" kind={kind} maxFontSizeMultiplier={1.4}>
         {name}
       </Words>
       <Words tone="textSoft">{facts}</Words>
     </>
   );
-  // Between the picture and the button, a long name would break inside its words.
-  const stacked = useLargeText() || name.length > 40;
   return (
     <View style={styles.hero}>
       <View style={styles.line}>

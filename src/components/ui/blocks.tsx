@@ -31,8 +31,9 @@ export const SectionTitle = ({ title, action, small }: SectionProps) => (
   </View>
 );
 
-export const Card = ({ children }: { children: ReactNode }) => (
-  <View style={styles.card}>{children}</View>
+/** It is `current` while its item is open beside it. */
+export const Card = ({ children, current }: { children: ReactNode; current?: boolean }) => (
+  <View style={[styles.card, current && styles.current]}>{children}</View>
 );
 
 export const Column = ({ children }: { children: ReactNode }) => (
@@ -101,6 +102,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.lg,
     backgroundColor: palette.raised,
   },
+  current: { backgroundColor: palette.chosen },
   column: { gap: space.md },
   hint: { flexDirection: 'row', gap: 6, paddingVertical: space.xs },
   fact: { gap: 2, paddingVertical: 6 },

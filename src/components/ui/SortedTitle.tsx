@@ -1,9 +1,13 @@
-/** Shows a list's order, and offers the others. */
+/** A tab's title, beside the order of its list. */
+import { StyleSheet, View } from 'react-native';
+
 import { SORTS, type SortedList, type SortOf } from '@/domain/sorts';
 import { t } from '@/i18n';
 import { chooseSort, useSorts } from '@/store/sorts';
+import { space } from '@/theme/tokens';
 
 import { ChoiceChip } from './ChoiceChip';
+import { TabTitle } from './headers';
 
 const NAMES: Record<SortOf<SortedList>, string> = {
   newest: t('Newest'),
@@ -19,7 +23,7 @@ const NAMES: Record<SortOf<SortedList>, string> = {
   fastest: t('Fastest'),
 };
 
-export function SortChip({ list }: { list: SortedList }) {
+function SortChip({ list }: { list: SortedList }) {
   const sort = useSorts((sorts) => sorts[list]);
   return (
     <ChoiceChip
@@ -31,3 +35,26 @@ export function SortChip({ list }: { list: SortedList }) {
     />
   );
 }
+
+/** An empty list has no `list`. */
+export const SortedTitle = ({ title, list }: { title: string; list?: SortedList }) => (
+  <View style={styles.line}>
+    <TabTitle title={title} />
+    {list && (
+      <View style={styles.chip}>
+        <SortChip list={list} />
+      </View>
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  chip: { marginBottom: space.sm },
+});
