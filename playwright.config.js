@@ -16,6 +16,8 @@ module.exports = defineConfig({
     locale: 'en-GB',
     actionTimeout: 10_000,
     permissions: ['clipboard-read', 'clipboard-write'],
+    // Each context would cache the whole build. The tests of the installed app allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: chromiumPath },
   },

@@ -10,8 +10,13 @@ const shared = ['pnpm-lock.yaml', 'tsconfig.json', 'scripts/build.mjs'];
 const targets = [
   {
     name: 'web',
-    sources: ['{src,assets,public}/**/*.*', 'app.*', '{babel,metro}.config.js'],
-    build: () => expo('export', '--platform', 'web', '--output-dir', 'dist/web'),
+    sources: ['{src,assets,public,service-worker}/**/*.*', 'app.*', '{babel,metro}.config.js'],
+    build() {
+      // The service worker caches every file that it finds there.
+      rmSync(join(root, 'dist/web'), { recursive: true, force: true });
+      expo('export', '--platform', 'web', '--output-dir', 'dist/web');
+      run('tsdown/dist/run.mjs', ['--config', 'service-worker/tsdown.config.mjs']);
+    },
   },
   {
     name: 'server',

@@ -30,7 +30,12 @@ try {
   const [url] = /http:\S+/.exec(await once(command.stdout, 'data'));
   assert.equal((await fetch(`${url}/health`)).status, 204);
   const [, script] = /<script src="([^"]+)"/.exec(await (await fetch(url)).text());
-  assert.equal((await fetch(url + script, { method: 'HEAD' })).status, 200);
+  // One missing file would keep the service worker from installing.
+  const worker = await (await fetch(`${url}/service-worker.js`)).text();
+  const cached = [...worker.matchAll(/url:["`](\/[^"`]+)/g)].map(([, path]) => path);
+  assert.ok(cached.includes(script) && cached.includes('/manifest.webmanifest'));
+  for (const path of cached)
+    assert.equal((await fetch(url + path, { method: 'HEAD' })).status, 200, path);
 } finally {
   command.kill();
 }

@@ -1,4 +1,5 @@
 /** The browser's Back button and a reload, while a form is open. */
+import { storedDrafts } from '../support/browserStorage';
 import { expect, test } from '../support/driver';
 import { catalogue, onePitch } from '../support/seeds';
 
@@ -82,24 +83,19 @@ for (const [name, open, field, beneath, home = beneath] of FORMS) {
     await app.see(beneath);
   });
 
-  test(`${name}: a reload asks first once it holds text, and opens it again`, async ({
+  test(`${name}: a reload opens it again with its text, until that is discarded`, async ({
     app,
     page,
   }) => {
     await app.start(onePitch);
     await open(app);
     await app.fill(field, '12');
-    async function reload(answer) {
-      const asked = page.waitForEvent('dialog');
-      await page.evaluate(() => void setTimeout(() => location.reload()));
-      await (await asked)[answer]();
-    }
-    await reload('dismiss');
+    await page.reload();
     await app.seeValue(field, '12');
-    await Promise.all([page.waitForEvent('load'), reload('accept')]);
-    await app.seeValue(field, '');
     await app.tap('Close');
+    await app.tap('Discard');
     await app.see(home);
+    await app.until(() => storedDrafts(page), []);
   });
 }
 

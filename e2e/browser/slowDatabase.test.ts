@@ -1,23 +1,7 @@
 /** What a tap does while the database is busy, as it is during a large sync. */
 import { expect, test } from '../support/driver';
 import { catalogue } from '../support/seeds';
-
-/** Keeps every message from SQLite's worker until the steps are done. */
-async function whileBusy(page, steps) {
-  const release = await page.evaluateHandle(() => {
-    const { postMessage } = Worker.prototype;
-    const held = [];
-    Worker.prototype.postMessage = function hold(...message) {
-      held.push(() => postMessage.apply(this, message));
-    };
-    return () => {
-      Worker.prototype.postMessage = postMessage;
-      for (const send of held) send();
-    };
-  });
-  await steps();
-  await release.evaluate((call) => call());
-}
+import { whileBusy } from '../support/slowDatabase';
 
 test('Close during a save leaves no question behind', async ({ app, page }) => {
   await app.start(catalogue);

@@ -12,7 +12,14 @@ const WASM = `/assets/node_modules/@scope/sqlite.${HASH}.wasm`;
 
 const dist = mkdtempSync(join(tmpdir(), 'pitch-web-'));
 const webDir = join(dist, 'web');
-for (const file of ['/index.html', '/favicon.ico', SCRIPT, WASM, '/../private.txt']) {
+for (const file of [
+  '/index.html',
+  '/favicon.ico',
+  '/service-worker.js',
+  SCRIPT,
+  WASM,
+  '/../private.txt',
+]) {
   mkdirSync(dirname(join(webDir, file)), { recursive: true });
   writeFileSync(join(webDir, file), `${file}\n`.repeat(200));
 }
@@ -62,6 +69,19 @@ test('hashed files are compressed and cached for good', async () => {
     });
   }
   expect((await send(`${url}/favicon.ico`)).headers['cache-control']).not.toContain('immutable');
+});
+
+test('the page and the service worker are never answered as unchanged', async () => {
+  const { url } = await start({ webDir });
+  for (const path of ['/', '/service-worker.js']) {
+    const headers = { 'if-modified-since': new Date(2100, 0).toUTCString() };
+    const answer = await send(url + path, { headers });
+    expect(answer).toMatchObject({
+      status: 200,
+      headers: { 'cache-control': 'public, max-age=0' },
+    });
+    expect(answer.headers).not.toHaveProperty('etag');
+  }
 });
 
 test('without the export, the API still answers', async () => {

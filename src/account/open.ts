@@ -7,8 +7,9 @@ import type { LocalCopy } from '@/db/localCopy';
 import type { CopyEntry } from '@/domain/copies';
 import { sessionSchema, type Session } from '@/domain/session';
 import { t } from '@/i18n';
-import { askForLastingStorage, claimDatabase, isSignInPopup } from '@/lib/appWindow';
+import { askForLastingStorage, isSignInPopup } from '@/lib/appWindow';
 import { removeCachedBackups } from '@/lib/backupFile';
+import { forgetDrafts } from '@/lib/drafts';
 import { forgetSecret, keepSecret, readSecret } from '@/lib/secrets';
 import { serverUrl } from '@/lib/serverUrl';
 import { useAccountStore } from '@/store/account';
@@ -31,6 +32,7 @@ import {
 } from './copies';
 import { keepReadsLive } from './liveReads';
 import { surveyStranded } from './otherCopies';
+import { claimWindow } from './window';
 
 const SESSION = 'session';
 
@@ -112,6 +114,7 @@ export async function closeAccount(fate: 'remove' | 'keep' | 'strand') {
   useAccountStore.setState({ account: null });
   clearNotice();
   withdrawQuestion();
+  forgetDrafts();
   useTappedPitches.setState({ pitches: [] });
   try {
     // Marked first, so that no crash leaves a signed-out copy for another account to take.
@@ -131,7 +134,7 @@ export async function startApp() {
   if (isSignInPopup()) return;
   useAccountStore.setState({ phase: 'starting', startError: null });
   try {
-    await claimDatabase(() => useAccountStore.setState({ phase: 'elsewhere' }));
+    if (!(await claimWindow())) return useAccountStore.setState({ phase: 'elsewhere' });
     await loadCopies();
     const session = storedSession.safeParse(JSON.parse((await readSecret(SESSION)) ?? 'null')).data;
     // The first release listed no copies, so its open one is known only by its session.

@@ -1,16 +1,18 @@
 /** Import: a spreadsheet's rows become tracks, labels and pitches. */
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { pastedSheet, pickSheet, type SheetSource } from '@/account/spreadsheets';
 import { explain } from '@/commands/writes';
 import { ChooseSource } from '@/components/import/ChooseSource';
 import { SourceRow } from '@/components/import/SourceRow';
 import { TableImport } from '@/components/import/TableImport';
+import { useDraftState } from '@/hooks/drafts';
 import { t } from '@/i18n';
 
+type Chosen = { source: SheetSource; at: number; turn: number };
+
 export default function ImportRoute() {
-  const [chosen, setChosen] = useState<{ source: SheetSource; at: number; turn: number }>();
+  const [chosen, setChosen] = useDraftState<Chosen | null>('source', null);
   const show = (source: SheetSource, at = 0) =>
     setChosen((last) => ({ source, at, turn: (last?.turn ?? 0) + 1 }));
   const {
@@ -39,7 +41,7 @@ export default function ImportRoute() {
         source={chosen.source}
         table={table}
         onSheet={(at) => show(chosen.source, at)}
-        onChange={() => setChosen(undefined)}
+        onChange={() => setChosen(null)}
       />
     </TableImport>
   );

@@ -5,6 +5,8 @@ import { useState } from 'react';
 import { t } from '@/i18n';
 import { askToConfirm } from '@/store/confirm';
 
+import { useForgetDrafts } from './drafts';
+
 export const confirmDiscard = () =>
   askToConfirm({
     title: t('Discard what you entered?'),
@@ -16,6 +18,7 @@ export const confirmDiscard = () =>
 /** `home` is where it leads when there is no screen beneath, as after a reload. */
 export function useFormExit(home: Href, unsaved: boolean) {
   const navigation = useNavigation();
+  const forgetDrafts = useForgetDrafts();
   const [guarded, setGuarded] = useState(true);
   const liftGuard = usePreventRemove(unsaved && guarded, async ({ repeat }) => {
     if (!(await confirmDiscard())) return;
@@ -32,6 +35,7 @@ export function useFormExit(home: Href, unsaved: boolean) {
   }
 
   function closeSaved() {
+    forgetDrafts();
     setGuarded(false);
     liftGuard();
     close();

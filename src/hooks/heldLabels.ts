@@ -6,10 +6,10 @@ import { isTyped, type LabelChoice } from '@/domain/pitchDraft';
 import { useLabelChoicesById } from './labels';
 
 /** A label that `leads` is shown above the list, since the list itself may not reach it. */
-type Held = LabelChoice & { leads: boolean };
+export type Held = LabelChoice & { leads: boolean };
 
-export function useHeldLabels(startIds: string[]) {
-  const [tapped, setTapped] = useState<Held[]>([]);
+export function useHeldLabels(startIds: string[], tappedBefore: Held[] = []) {
+  const [tapped, setTapped] = useState(tappedBefore);
   const savedIds = tapped.filter((label) => !isTyped(label)).map(({ id }) => id);
   const read = useLabelChoicesById([...startIds, ...savedIds]);
   const asRead = (id: string, leads: boolean) =>
@@ -33,5 +33,5 @@ export function useHeldLabels(startIds: string[]) {
     });
   }
 
-  return { labels, hold, release: () => setTapped([]) };
+  return { labels, tapped, hold, release: () => setTapped([]) };
 }

@@ -1,5 +1,5 @@
 /** The state of Quick log, and what follows from it: the versions, recipients and problems. */
-import { useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 
 import type { LogStart } from '@/commands/navigation';
 import type { PitchesToLog } from '@/db/actions/logPitches';
@@ -20,9 +20,10 @@ import { say } from '@/i18n';
 import { describeIssue } from '@/i18n/issues';
 import { useToday } from '@/store/today';
 
-import { useHeldLabels } from './heldLabels';
+import { useDraft } from './drafts';
+import { useHeldLabels, type Held } from './heldLabels';
 import { useDefaultDays } from './profile';
-import { useTrackPicks } from './trackPicks';
+import { useTrackPicks, type TrackPicks } from './trackPicks';
 
 export type QuickLog = ReturnType<typeof useQuickLog>;
 
@@ -36,15 +37,31 @@ const startingDraft = (
   replaces: replaces === 'yes',
 });
 
+function useTrackBoxDraft(box: TrackPicks['box']) {
+  const { left, store } = useDraft<string[]>('track box');
+  useLayoutEffect(
+    () => box.subscribe(({ texts }) => store(texts.some(Boolean) ? texts : undefined)),
+    [box, store],
+  );
+  // Before a shared text arrives, which goes on top of these.
+  useLayoutEffect(() => {
+    if (left) box.setState(({ fills }) => ({ texts: left, fills: fills + 1 }));
+  }, [box, left]);
+}
+
 export function useQuickLog(start: LogStart) {
   const today = useToday();
   const defaultDays = useDefaultDays();
   const startIds = start.labelIds?.split(',') ?? [];
   const [untouched, setUntouched] = useState(() => startingDraft(start, startIds));
-  const [draft, setDraft] = useState(untouched);
-  const { labels, hold, release } = useHeldLabels(startIds);
+  const { left, store } = useDraft<{ draft: PitchDraft; tapped: Held[] }>('pitches');
+  const [draft, setDraft] = useState({ ...untouched, ...left?.draft });
+  const { labels, tapped, hold, release } = useHeldLabels(startIds, left?.tapped);
+  const unsaved = JSON.stringify(draft) !== JSON.stringify(untouched);
+  useEffect(() => store(unsaved ? { draft, tapped } : undefined), [store, unsaved, draft, tapped]);
   const tracks = useTrackPicks(draft, setDraft);
   const { picks, versionIds, playlistUrl } = tracks;
+  useTrackBoxDraft(tracks.box);
 
   const sentDate = draft.sentDate ?? today;
   const outcome = outcomeOf(draft, today);
@@ -112,7 +129,7 @@ export function useQuickLog(start: LogStart) {
     problem,
     ready,
     toLogWith,
-    unsaved: JSON.stringify(draft) !== JSON.stringify(untouched),
+    unsaved,
     change,
     setTerms,
     toggleLabel,

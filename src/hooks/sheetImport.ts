@@ -9,6 +9,7 @@ import { previewImport, type Review } from '@/domain/sheets/review';
 import type { Table } from '@/domain/sheets/table';
 import { useToday } from '@/store/today';
 
+import { useDraftState, useForgetDrafts } from './drafts';
 import { useRead } from './reads';
 import { useSave } from './save';
 
@@ -19,9 +20,12 @@ export interface Imported {
 
 export function useSheetImport(table: Table) {
   const today = useToday();
-  const [uses, setUses] = useState(() => guessColumns(table));
-  const [answers, setAnswers] = useState<Answers>({});
-  const [closeOld, setCloseOld] = useState(false);
+  // A table too large to be a draft is chosen again, and must then find only its own answers.
+  const shape = [table.name, table.rows.length, ...table.headings].join();
+  const [uses, setUses] = useDraftState(`uses ${shape}`, () => guessColumns(table));
+  const [answers, setAnswers] = useDraftState<Answers>(`answers ${shape}`, {});
+  const [closeOld, setCloseOld] = useDraftState(`close old ${shape}`, false);
+  const forgetDrafts = useForgetDrafts();
   const [progress, setProgress] = useState<number | null>(null);
   const [imported, setImported] = useState<Imported | null>(null);
   const { save, allowAnother, problem } = useSave();
@@ -37,6 +41,7 @@ export function useSheetImport(table: Table) {
     const watcher = { onReview: (saved: Review) => reviews.push(saved), onProgress: setProgress };
     setProgress(0);
     const receipt = await save(importSheet({ table, uses, answers, closeOld }, watcher));
+    if (receipt) forgetDrafts();
     if (receipt && reviews[0]) setImported({ review: reviews[0], receipt });
     setProgress(null);
   }

@@ -11,6 +11,7 @@ import { dotted } from '@/i18n';
 import { pitchCount } from '@/i18n/terms';
 import { useTappedPitches } from '@/store/tappedPitches';
 
+import { useDraftState } from './drafts';
 import { useFormExit } from './formExit';
 import { useRead } from './reads';
 import { useSave } from './save';
@@ -44,8 +45,8 @@ function useSend(id: string) {
 export function useSheetPitches(kind: PitchAction, id: string, cardIds?: string[]) {
   const found = useSend(id);
   const atFirst: Ticks = cardIds ? 'all' : [id];
-  const [ticks, setTicks] = useState(atFirst);
-  const [dealtWith, setDealtWith] = useState<string[]>([]);
+  const [ticks, setTicks] = useDraftState('ticks', atFirst);
+  const [dealtWith, setDealtWith] = useDraftState<string[]>('dealt with', []);
   if (!found) return found;
 
   const { own, send } = found;

@@ -1,29 +1,86 @@
-/** Only one tab can hold the database, so the others wait their turn. */
+/** Only one tab can hold the database, until its page unloads. The newest asks the holder for it. */
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { phrase, Refusal } from '@/domain/phrase';
 
-const LOCK = 'local-copy';
+import type { Claim } from './appWindow';
+import { untilFilesAreFree } from './databaseFile';
+import { allowReloadWhileFrozen, reloadFrozenTab } from './frozenTab';
+
+const DATABASE_LOCK = 'local-copy';
+/** Held by a page that is finishing its work before it reloads. */
+const LEAVING_LOCK = 'leaving';
+/** The latest claim: in local storage that of any tab, and in session storage that of this one. */
+const CLAIM = 'claim';
+/** A tab that has shown no sign of leaving by then is taken to be frozen. */
+const PATIENCE_MS = 2000;
 
 /** Hands the sign-in result to the tab that asked for it, which then closes this window. */
 export const isSignInPopup = () =>
   window.opener !== null && maybeCompleteAuthSession().type === 'success';
 
-let claim: Promise<void> | undefined;
-
-/** The lock is held until the tab closes, as the database's files are. */
-export async function claimDatabase(onWait: () => void): Promise<void> {
-  if (!window.isSecureContext)
-    throw new Refusal(phrase('Open this app over HTTPS, or at localhost.'));
-  claim ??= new Promise((claimed) => {
-    const hold = () => new Promise(() => claimed());
-    void navigator.locks.request(LOCK, { ifAvailable: true }, (lock) => {
-      if (lock) return hold();
-      onWait();
-      return navigator.locks.request(LOCK, hold);
+/** Answers whether this page has the lock, which it then keeps until it unloads. */
+const hold = (name: string, options: LockOptions = {}) =>
+  new Promise<boolean>((resolve) => {
+    void navigator.locks.request(name, options, (lock) => {
+      resolve(lock !== null);
+      return lock && new Promise(() => {});
     });
   });
-  return claim;
+
+function announceClaim(onAsked: () => void) {
+  const own = crypto.randomUUID();
+  sessionStorage.setItem(CLAIM, own);
+  localStorage.setItem(CLAIM, own);
+  window.addEventListener('storage', ({ key }) => {
+    // Of two tabs that claim at once, each hears of the other, and only one has lost.
+    if (key === CLAIM && localStorage.getItem(CLAIM) !== own) onAsked();
+  });
+}
+
+/** True once, on the page that a tab shows after it has given way. */
+function hasGivenWay() {
+  const own = sessionStorage.getItem(CLAIM);
+  sessionStorage.removeItem(CLAIM);
+  return own !== null && own !== localStorage.getItem(CLAIM);
+}
+
+const untilShown = () =>
+  new Promise((resolve) => document.addEventListener('visibilitychange', resolve, { once: true }));
+
+async function waitForHolder() {
+  const timer = setInterval(async () => {
+    const { held = [] } = await navigator.locks.query();
+    if (!held.some(({ name }) => name === LEAVING_LOCK)) reloadFrozenTab();
+  }, PATIENCE_MS);
+  await hold(DATABASE_LOCK);
+  clearInterval(timer);
+}
+
+/** False when this tab has given way to another, which still has the database. */
+export async function claimDatabase({ onWait, onAsked }: Claim): Promise<boolean> {
+  if (!window.isSecureContext)
+    throw new Refusal(phrase('Open this app over HTTPS, or at localhost.'));
+  const isFree = await hold(DATABASE_LOCK, { ifAvailable: true });
+  if (!isFree && hasGivenWay()) return false;
+  // A tab that opens in the background must not take the app from under the user's hands.
+  if (!isFree && document.hidden) await untilShown();
+  announceClaim(onAsked);
+  if (!isFree) {
+    onWait();
+    await waitForHolder();
+    await untilFilesAreFree();
+  }
+  allowReloadWhileFrozen();
+  return true;
+}
+
+/** The page takes no more input meanwhile. */
+export async function reloadAfter(work: Promise<unknown>) {
+  document.body.inert = true;
+  void hold(LEAVING_LOCK, { mode: 'shared' });
+  await work.catch(console.warn);
+  location.reload();
 }
 
 /** Otherwise a browser that is short of space may clear the database, unsent changes and all. */

@@ -45,3 +45,12 @@ export async function deleteDatabaseFile(name: string) {
   await (await openDatabaseAsync(name)).closeAsync();
   await deleteDatabaseAsync(name);
 }
+
+/** A browser frees the files of a page that has unloaded a moment after its locks. */
+export async function untilFilesAreFree() {
+  for (let tries = 0; tries < 100; tries += 1) {
+    const probe = await openDatabaseAsync(':memory:').catch(() => null);
+    if (probe) return probe.closeAsync();
+    await new Promise((resolve) => setTimeout(resolve, 100));
+  }
+}

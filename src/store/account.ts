@@ -15,8 +15,8 @@ export interface Account {
 }
 
 interface AccountState {
-  /** `elsewhere` while another browser tab holds the database. */
-  phase: 'starting' | 'elsewhere' | 'started';
+  /** A browser's tab is `waiting` for another to give up the database, or has let it go `elsewhere`. */
+  phase: 'starting' | 'waiting' | 'elsewhere' | 'started';
   startError: unknown;
   account: Account | null;
   /** Every copy on this device, the open one too. */

@@ -7,6 +7,7 @@ import { showFollowUpDaysForm } from '@/commands/sheets';
 import { OtherCopies } from '@/components/account/OtherCopies';
 import { importAction } from '@/components/import/importAction';
 import { AccountRows } from '@/components/settings/AccountRows';
+import { InstallSection } from '@/components/settings/InstallSection';
 import { ReminderRows } from '@/components/settings/ReminderRows';
 import { SyncRows } from '@/components/settings/SyncRows';
 import { TaskRow } from '@/components/settings/TaskRow';
@@ -35,6 +36,7 @@ export default function SettingsRoute() {
             <ReminderRows profile={profile} />
           </Card>
         )}
+        <InstallSection />
         <SectionTitle small title={t('Your data')} />
         <Card>
           <SyncRows />

@@ -1,12 +1,12 @@
 /** The sheets that act on a pitch or a card. One can lead to another without leaving the route. */
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 
 import { NextFollowUpSheet } from '@/components/pitches/NextFollowUpSheet';
 import { NoteSheet } from '@/components/pitches/NoteSheet';
 import { PostponeSheet } from '@/components/pitches/PostponeSheet';
 import { ResponseSheet } from '@/components/pitches/ResponseSheet';
 import type { PitchAction } from '@/domain/sheetChoice';
+import { useDraftState } from '@/hooks/drafts';
 import { useSheetPitches } from '@/hooks/sheetPitches';
 
 /** `card` has the ids of a card's pitches, separated by commas. */
@@ -14,7 +14,7 @@ type Params = { kind?: PitchAction; id?: string; card?: string };
 
 function ActionSheet({ kind = 'response', id = '', card }: Params) {
   const pitches = useSheetPitches(kind, id, card?.split(','));
-  const [note, setNote] = useState('');
+  const [note, setNote] = useDraftState('carried note', '');
   if (pitches === null) return <Redirect href={`/pitch/${id}`} />;
   if (!pitches) return null;
 

@@ -8,7 +8,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
 import { startApp } from '@/account/open';
+import { reloadApp } from '@/account/window';
 import { t } from '@/i18n';
+import '@/lib/install';
 import { useAccountStore } from '@/store/account';
 
 import { Failure, Interruption } from './Interruption';
@@ -33,11 +35,20 @@ export function Start({ children }: { children: ReactNode }) {
   if (!ready) return null;
   if (startError) return <Failure error={startError} onRetry={startApp} />;
   if (phase === 'started') return children;
+  if (phase === 'waiting')
+    return (
+      <Interruption
+        icon="browsers-outline"
+        title={t('Taking over from your other tab…')}
+        body={t('It is finishing what it was doing. If this takes long, close that tab.')}
+      />
+    );
   return (
     <Interruption
       icon="browsers-outline"
       title={t('The app is open in another tab')}
-      body={t('Close that tab, and this one takes over.')}
+      body={t('It works in one tab at a time. Anything you had entered is kept.')}
+      action={{ label: t('Use it here'), onPress: reloadApp }}
     />
   );
 }

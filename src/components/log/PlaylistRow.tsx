@@ -1,5 +1,4 @@
 /** "One link for all": the playlist link that the ticked tracks go out with. */
-import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { copyLink } from '@/commands/links';
@@ -11,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Words } from '@/components/ui/Words';
 import { playlistForm } from '@/domain/forms';
+import { useDraftState } from '@/hooks/drafts';
 import { confirmDiscard } from '@/hooks/formExit';
 import { useSchemaForm } from '@/hooks/forms';
 import { dotted, t } from '@/i18n';
@@ -42,7 +42,7 @@ function PlaylistSheet({ url, onChange, onClose }: Props & { onClose: () => void
 }
 
 export function PlaylistRow({ url, onChange }: Props) {
-  const [editing, setEditing] = useState(false);
+  const [editing, setEditing] = useDraftState('editing playlist', false);
   const detail = url ? linkTitle(url) : t('Add a playlist link');
   return (
     <>

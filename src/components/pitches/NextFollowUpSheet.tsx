@@ -1,6 +1,4 @@
 /** "I followed up" and "Reopen": each records a note and sets the next follow-up. */
-import { useState } from 'react';
-
 import { ChipWrap } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
@@ -10,6 +8,7 @@ import type { Day } from '@/domain/days';
 import { noteForm } from '@/domain/forms';
 import { nextFollowUpProblem } from '@/domain/pitchDates';
 import { nextFollowUp } from '@/domain/responses';
+import { useDraftState } from '@/hooks/drafts';
 import { useSchemaForm } from '@/hooks/forms';
 import { useLabel } from '@/hooks/labels';
 import { useDefaultDays } from '@/hooks/profile';
@@ -40,7 +39,7 @@ export function NextFollowUpSheet({ kind, pitches, note }: Props) {
   const defaultDays = useDefaultDays();
   const label = useLabel(pitch.labelId);
   const { form } = useSchemaForm(noteForm, { note });
-  const [chosen, setChosen] = useState<Day | null>(null);
+  const [chosen, setChosen] = useDraftState<Day | null>('next', null);
   const next = chosen ?? nextFollowUp(pitch, label?.followUpDays ?? defaultDays, today);
 
   return (

@@ -1,12 +1,11 @@
 /** Records what was said, and changes neither the status nor the follow-up. */
-import { useState } from 'react';
-
 import { ChipWrap } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { addNote } from '@/db/actions/pitches';
 import type { Day } from '@/domain/days';
 import { saidForm } from '@/domain/forms';
+import { useDraftState } from '@/hooks/drafts';
 import { useSchemaForm } from '@/hooks/forms';
 import { forEachPitch, withCount, type SheetPitches } from '@/hooks/sheetPitches';
 import { t } from '@/i18n';
@@ -19,7 +18,7 @@ export function NoteSheet({ pitches }: { pitches: SheetPitches }) {
   const { first, chosen } = pitches;
   const today = useToday();
   const { form } = useSchemaForm(saidForm, { note: '' });
-  const [onDate, setOnDate] = useState<Day | null>(null);
+  const [onDate, setOnDate] = useDraftState<Day | null>('day', null);
   return (
     <FormSheet
       title={t('Add note')}

@@ -16,6 +16,7 @@ import { setPlaylistLink } from '@/db/actions/sends';
 import { followUpProblem } from '@/domain/pitchDates';
 import { dateProblems, pitchForm, type PitchValues } from '@/domain/pitchEdit';
 import { isOpen, type Pitch } from '@/domain/pitchState';
+import { useDraftState } from '@/hooks/drafts';
 import { useSchemaForm } from '@/hooks/forms';
 import { useTrackWork } from '@/hooks/tracks';
 import { say, t } from '@/i18n';
@@ -46,7 +47,7 @@ export function PitchFormSheet({ pitch, inSend }: { pitch: Pitch; inSend: boolea
     control: form.control,
     name: CHOICES,
   });
-  const [label, setLabel] = useState({ id: pitch.labelId, name: pitch.labelName });
+  const [label, setLabel] = useDraftState('label', { id: pitch.labelId, name: pitch.labelName });
   const [pickingLabel, setPickingLabel] = useState(false);
 
   const isMoved = versionId !== pitch.versionId || label.id !== pitch.labelId;

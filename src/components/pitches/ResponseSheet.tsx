@@ -1,5 +1,4 @@
 /** Marks a response with one tap, under an optional note and the reply date. */
-import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { Hint } from '@/components/ui/blocks';
@@ -12,6 +11,7 @@ import type { Day } from '@/domain/days';
 import { noteForm } from '@/domain/forms';
 import { RESPONSES, type ResponseStatus } from '@/domain/rows';
 import { sparingLeads } from '@/domain/sheetChoice';
+import { useDraftState } from '@/hooks/drafts';
 import { useSchemaForm } from '@/hooks/forms';
 import { useSheetAnswer, type SheetPitches } from '@/hooks/sheetPitches';
 import { t } from '@/i18n';
@@ -34,7 +34,7 @@ export function ResponseSheet({ pitches, onReopen }: Props) {
   // The form's parts stay the same when the form does not, so the sheet is drawn once as it opens.
   const { control, handleSubmit, setError, getValues } = useSchemaForm(noteForm, { note: '' }).form;
   const { isDirty } = useFormState({ control });
-  const [onDate, setOnDate] = useState<Day | null>(null);
+  const [onDate, setOnDate] = useDraftState<Day | null>('day', null);
   const { answer, close, problem } = useSheetAnswer(pitches, isDirty);
 
   const mark = (status: ResponseStatus) =>

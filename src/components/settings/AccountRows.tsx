@@ -1,6 +1,7 @@
 /** Who is signed in and where, and what can be done with that account. */
 import { deleteAccount, signOut } from '@/account/leave';
 import { changePassword, renewRecoveryCode } from '@/account/signIn';
+import { showPrivacyPage } from '@/commands/privacy';
 import { Card, Fact } from '@/components/ui/blocks';
 import { MenuRow } from '@/components/ui/MenuSheet';
 import { useOpenCopy } from '@/hooks/copies';
@@ -24,6 +25,7 @@ export function AccountRows() {
         label={t('New recovery code')}
         onPress={() => renewRecoveryCode(name)}
       />
+      <MenuRow icon="lock-closed-outline" label={t('Privacy')} onPress={showPrivacyPage} />
       <TaskRow icon="log-out-outline" label={t('Sign out')} run={signOut} />
       <TaskRow
         icon="trash-outline"

@@ -1,0 +1,7 @@
+/** A phone's app never reloads under an open form, so it stores no drafts. */
+
+export const readDraft = (_key: string): unknown => undefined;
+
+export const storeDraft = (_key: string, _value: unknown) => {};
+
+export const forgetDrafts = (_keyStart = '') => {};
