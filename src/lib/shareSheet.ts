@@ -1,12 +1,18 @@
 /** What another app has shared with this one through the phone's share sheet. */
-import { isRunningInExpoGo } from 'expo';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
+
+function readPayloads() {
+  try {
+    return getSharedPayloads();
+  } catch {
+    // iOS throws in an app with no App Group, such as Expo Go, which is in no share sheet either.
+    return [];
+  }
+}
 
 /** Each share is read once. The library's "resolved" payloads would fetch the link. */
 export function takeFromShareSheet(): string {
-  // Expo Go is in no share sheet, and on iOS lacks the App Group that the library asks for.
-  if (isRunningInExpoGo()) return '';
-  const payloads = getSharedPayloads();
+  const payloads = readPayloads();
   if (payloads.length > 0) clearSharedPayloads();
   return payloads
     .filter(({ shareType }) => shareType === 'text' || shareType === 'url')
