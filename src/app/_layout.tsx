@@ -7,6 +7,7 @@ import { AppFrame } from '@/components/account/AppFrame';
 import { Failure } from '@/components/account/Interruption';
 import { Start } from '@/components/account/Start';
 import { SyncBanner } from '@/components/account/SyncBanner';
+import { inPanes } from '@/components/panes/Panes';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { NoticeHost } from '@/components/ui/NoticeHost';
 import { frameRoute } from '@/components/ui/RouteFrame';
@@ -14,7 +15,9 @@ import { DEFAULT_FOLLOW_UP_DAYS } from '@/domain/rows';
 import { useDeviceEvents } from '@/hooks/lifecycle';
 import { DefaultDays, useProfile } from '@/hooks/profile';
 import { useReminders } from '@/hooks/reminders';
-import { stackPresentation } from '@/lib/stackPresentation';
+import { useShortcuts } from '@/hooks/shortcuts';
+import { HAS_PANES } from '@/lib/panes';
+import { HAS_SHORTCUTS } from '@/lib/shortcuts';
 import { useAccountStore } from '@/store/account';
 import { readCache } from '@/store/readCache';
 
@@ -49,6 +52,11 @@ function Reminders() {
   return null;
 }
 
+function Shortcuts() {
+  useShortcuts();
+  return null;
+}
+
 function WithDefaultDays({ children }: { children: ReactNode }) {
   const days = useProfile()?.defaultFollowUpDays ?? DEFAULT_FOLLOW_UP_DAYS;
   return <DefaultDays value={days}>{children}</DefaultDays>;
@@ -61,8 +69,9 @@ function Routes() {
     <WithDefaultDays>
       <SyncBanner>
         <Stack
+          layout={HAS_PANES ? inPanes : undefined}
           screenLayout={frameRoute}
-          screenOptions={{ headerShown: false, presentation: stackPresentation }}
+          screenOptions={{ headerShown: false, presentation: 'card' }}
         >
           <Stack.Protected guard={signedIn}>
             <Stack.Screen name="(tabs)" />
@@ -84,6 +93,7 @@ function Routes() {
       <NoticeHost />
       <ConfirmHost />
       <Reminders />
+      {HAS_SHORTCUTS && signedIn && <Shortcuts />}
     </WithDefaultDays>
   );
 }

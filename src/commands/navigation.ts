@@ -39,5 +39,8 @@ export function showQuickLog(start: LogStart = {}) {
   router.navigate({ pathname: '/log', params: start });
 }
 
+/** Closes whatever lies over the tabs. */
+export const showTab = (href: Href) => router.dismissTo(href);
+
 /** A screen opened by its address has nothing behind it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));

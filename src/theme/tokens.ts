@@ -1,6 +1,8 @@
 /** The one dark theme. Free of React Native, so the server's pages use it too. */
 
 export const palette = {
+  /** Around the panes of a wide window. */
+  backdrop: '#000000',
   page: '#121212',
   card: '#181818',
   control: '#282828',
@@ -35,5 +37,11 @@ export const typeface = {
 /** The smallest side of anything that can be tapped. */
 export const TOUCH_SIZE = 48;
 
-/** The width of the centred column in a wide window. */
+/** The most that a sheet, or a screen with no panes beside it, grows to. */
 export const COLUMN_WIDTH = 560;
+
+/** From this width a window has the rail and panes. */
+export const WIDE_WINDOW = 900;
+
+/** The most that a pane's content grows to, so that a row still reads as one thing. */
+export const PAGE_WIDTH = 760;

@@ -1,16 +1,19 @@
-/** What surrounds every screen: one centred column that makes room for the keyboard. */
+/** What surrounds every screen: a centred column or a wide window, with room for the keyboard. */
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ThemedPaper } from '@/components/ui/ThemedPaper';
 import { useCovered } from '@/lib/FocusScope';
 import { AboveKeyboard } from '@/lib/keyboard';
+import { HAS_PANES } from '@/lib/panes';
+import { useAccountStore } from '@/store/account';
+import { IsWide, useWide } from '@/store/panes';
 import { readCache } from '@/store/readCache';
-import { COLUMN_WIDTH, palette } from '@/theme/tokens';
+import { COLUMN_WIDTH, palette, WIDE_WINDOW } from '@/theme/tokens';
 
 const navigationTheme = {
   ...DarkTheme,
@@ -22,8 +25,20 @@ const navigationTheme = {
   },
 };
 
+/** Before sign-in there is nothing to put side by side. */
+function WithWidth({ children }: { children: ReactNode }) {
+  const { width } = useWindowDimensions();
+  const signedIn = useAccountStore(({ account }) => account !== null);
+  return <IsWide value={HAS_PANES && signedIn && width >= WIDE_WINDOW}>{children}</IsWide>;
+}
+
 const Main = ({ children }: { children: ReactNode }) => (
-  <View role="main" aria-hidden={useCovered()} collapsable={false} style={styles.column}>
+  <View
+    role="main"
+    aria-hidden={useCovered()}
+    collapsable={false}
+    style={useWide() ? styles.window : styles.column}
+  >
     {children}
   </View>
 );
@@ -35,9 +50,11 @@ export const AppFrame = ({ children }: { children: ReactNode }) => (
       <ThemeProvider value={navigationTheme}>
         <AboveKeyboard>
           <View style={styles.window}>
-            <ThemedPaper>
-              <Main>{children}</Main>
-            </ThemedPaper>
+            <WithWidth>
+              <ThemedPaper>
+                <Main>{children}</Main>
+              </ThemedPaper>
+            </WithWidth>
           </View>
         </AboveKeyboard>
       </ThemeProvider>

@@ -14,7 +14,7 @@ import { useAnnouncement } from '@/lib/announcement';
 import { useAccountStore } from '@/store/account';
 import { useSyncStatus } from '@/store/syncStatus';
 import type { SyncStatus } from '@/sync/status';
-import { palette, space } from '@/theme/tokens';
+import { COLUMN_WIDTH, palette, space } from '@/theme/tokens';
 
 import { CopyOffer } from './CopyOffer';
 
@@ -81,7 +81,14 @@ export function SyncBanner({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   top: { maxHeight: '45%', backgroundColor: palette.raised },
-  offer: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  offer: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 /** A detail screen: a gradient hero that scrolls away into a solid bar with the title. */
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,8 +8,9 @@ import { goBack } from '@/commands/navigation';
 import { shortened } from '@/domain/text';
 import { t } from '@/i18n';
 import { Gradient } from '@/lib/Gradient';
+import { IsFirstItem, PaneWidth } from '@/store/panes';
 import { coloursOf } from '@/theme/artwork';
-import { palette, space, TOUCH_SIZE } from '@/theme/tokens';
+import { PAGE_WIDTH, palette, space, TOUCH_SIZE } from '@/theme/tokens';
 
 import { IconButton } from './buttons';
 import { EmptyState } from './EmptyState';
@@ -19,6 +20,8 @@ import { ScrollList, type ScrollListProps } from './ScrollList';
 import { Words } from './Words';
 
 const BAR_HEIGHT = TOUCH_SIZE + space.sm;
+/** Lets the last row scroll clear of a message. */
+const END_ROOM = 88;
 
 type Props<Item> = Omit<ScrollListProps<Item>, 'children'> & {
   title: string;
@@ -31,14 +34,24 @@ type Props<Item> = Omit<ScrollListProps<Item>, 'children'> & {
   children: ReactNode;
 };
 
+const BACK = { icon: 'chevron-back', label: t('Back') } as const;
+const CLOSE = { icon: 'close', label: t('Close') } as const;
+
 const BackButton = () => (
-  <IconButton icon="chevron-back" tone="text" label={t('Back')} onPress={goBack} />
+  <IconButton {...(use(IsFirstItem) ? CLOSE : BACK)} tone="text" onPress={goBack} />
 );
+
+/** In a pane the page keeps to the middle, while its tint and its scrolling reach the edges. */
+function useMargin() {
+  const pane = use(PaneWidth);
+  return pane ? Math.max(space.lg, (pane - PAGE_WIDTH) / 2 + space.lg) : space.lg;
+}
 
 export function HeroPage<Item extends { id: string }>(props: Props<Item>) {
   const { title, colourId, collapseAt, menu, children, ...list } = props;
   const [, , tint] = coloursOf(colourId);
   const { top } = useSafeAreaInsets();
+  const margin = useMargin();
   const [menuOpen, setMenuOpen] = useState(false);
   const scrolled = useSharedValue(0);
   const barStyle = useAnimatedStyle(() => ({
@@ -66,6 +79,7 @@ export function HeroPage<Item extends { id: string }>(props: Props<Item>) {
       </View>
       <ScrollList
         {...list}
+        contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: END_ROOM }}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => scrolled.set(nativeEvent.contentOffset.y)}
         ListHeaderComponent={
@@ -73,7 +87,10 @@ export function HeroPage<Item extends { id: string }>(props: Props<Item>) {
             <Gradient
               towards="bottom"
               colours={[tint, palette.page]}
-              style={[styles.gradient, { height: top + BAR_HEIGHT + collapseAt + 80 }]}
+              style={[
+                styles.gradient,
+                { height: top + BAR_HEIGHT + collapseAt + 80, left: -margin, right: -margin },
+              ]}
             />
             {children}
           </View>
@@ -115,6 +132,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   solid: { ...StyleSheet.absoluteFill, justifyContent: 'center', paddingHorizontal: BAR_HEIGHT },
-  gradient: { position: 'absolute', top: 0, left: -space.lg, right: -space.lg },
+  gradient: { position: 'absolute', top: 0 },
   lone: { alignItems: 'flex-start', marginLeft: -space.md, paddingTop: space.xs },
 });

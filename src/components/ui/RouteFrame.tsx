@@ -1,27 +1,24 @@
-/** Surrounds each route. The one in front is live, and stays so while a form is open over it. */
+/**
+ * Surrounds each route. The one in front is live, and stays so while a form is open over it. So is
+ * the list beside it in a wide window.
+ */
 import { useIsFocused, useSegments } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { use, useState, type ReactNode } from 'react';
 
-import { staysVisible } from '@/lib/stackPresentation';
 import { IsLive } from '@/store/liveScreen';
+import { InListPane } from '@/store/panes';
 
-function RouteFrame({ children }: { children: ReactNode }) {
-  const focused = useIsFocused();
+function RouteFrame({ name, children }: { name: string; children: ReactNode }) {
+  const besideFront = use(InListPane)?.shownTab === name;
+  const shown = useIsFocused() || besideFront;
   const [front] = useSegments();
-  const [wasLive, setWasLive] = useState(focused);
-  const live = focused || (wasLive && (front === 'sheet' || front === 'log'));
+  const [wasLive, setWasLive] = useState(shown);
+  const live = shown || (wasLive && (front === 'sheet' || front === 'log'));
   if (live !== wasLive) setWasLive(live);
-  return (
-    <View style={styles.frame} {...(live && front === 'sheet' && staysVisible)}>
-      <IsLive value={live}>{children}</IsLive>
-    </View>
-  );
+  return <IsLive value={live}>{children}</IsLive>;
 }
 
 /** A navigator's `screenLayout`. */
-export const frameRoute = ({ children }: { children: ReactNode }) => (
-  <RouteFrame>{children}</RouteFrame>
+export const frameRoute = (screen: { route: { name: string }; children: ReactNode }) => (
+  <RouteFrame name={screen.route.name}>{screen.children}</RouteFrame>
 );
-
-const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/i18n';
 import { useKeyboardHeight } from '@/lib/keyboard';
+import { useWide } from '@/store/panes';
 import { palette } from '@/theme/tokens';
 
 import { Icon } from './Icon';
@@ -16,20 +17,35 @@ import { Words } from './Words';
 
 export const TABS_HEIGHT = 60;
 
+/** VoiceOver has no role for a tab. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+/** `opens` is the route of a row's item. */
 export const TABS = [
-  { name: 'index', href: '/', title: t('Today'), icon: 'today' },
-  { name: 'pitches', href: '/pitches', title: t('Pitches'), icon: 'paper-plane' },
-  { name: 'tracks', href: '/tracks', title: t('Tracks'), icon: 'musical-notes' },
-  { name: 'labels', href: '/labels', title: t('Labels'), icon: 'albums' },
-  { name: 'settings', href: '/settings', title: t('Settings'), icon: 'settings' },
+  { name: 'index', href: '/', title: t('Today'), icon: 'today', opens: 'pitch/[id]' },
+  {
+    name: 'pitches',
+    href: '/pitches',
+    title: t('Pitches'),
+    icon: 'paper-plane',
+    opens: 'pitch/[id]',
+  },
+  {
+    name: 'tracks',
+    href: '/tracks',
+    title: t('Tracks'),
+    icon: 'musical-notes',
+    opens: 'track/[id]',
+  },
+  { name: 'labels', href: '/labels', title: t('Labels'), icon: 'albums', opens: 'label/[id]' },
+  { name: 'settings', href: '/settings', title: t('Settings'), icon: 'settings', opens: null },
 ] as const;
 
 function Tab({ href, title, icon, selected }: (typeof TABS)[number] & { selected: boolean }) {
   const tone = selected ? 'text' : 'textSoft';
   return (
     <Tappable
-      // VoiceOver has no role for a tab.
-      role={Platform.OS === 'ios' ? 'button' : 'tab'}
+      role={TAB_ROLE}
       aria-label={title}
       aria-selected={selected}
       accessibilityLargeContentTitle={title}
@@ -47,7 +63,8 @@ function Tab({ href, title, icon, selected }: (typeof TABS)[number] & { selected
 
 export function TabBar({ current }: { current: string | undefined }) {
   const { bottom } = useSafeAreaInsets();
-  if (useKeyboardHeight() > 0) return null;
+  const wide = useWide();
+  if (useKeyboardHeight() > 0 || wide) return null;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
       {TABS.map((tab) => (

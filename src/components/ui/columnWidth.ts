@@ -1,6 +1,14 @@
 /** How wide the column is that a component stands in. */
+import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { COLUMN_WIDTH } from '@/theme/tokens';
+import { PaneWidth } from '@/store/panes';
+import { COLUMN_WIDTH, PAGE_WIDTH } from '@/theme/tokens';
 
-export const useColumnWidth = () => Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+export function useColumn() {
+  const { width, fontScale } = useWindowDimensions();
+  const pane = use(PaneWidth);
+  return { width: pane ? Math.min(pane, PAGE_WIDTH) : Math.min(width, COLUMN_WIDTH), fontScale };
+}
+
+export const useColumnWidth = () => useColumn().width;

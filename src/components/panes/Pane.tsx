@@ -1,0 +1,52 @@
+/** The box that one route stands in: the whole of a narrow window, or a panel of a wide one. */
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { OUT_OF_REACH, useFocusOnOpen } from '@/lib/panes';
+import { PaneWidth } from '@/store/panes';
+import { corner, palette } from '@/theme/tokens';
+
+export interface Panel {
+  side: 'left' | 'right';
+  width: number;
+  /** Its content stops growing here, and stands in the middle. */
+  longestLine?: number;
+  /** Makes it a landmark for screen readers. */
+  name?: string;
+  takesFocus?: boolean;
+}
+
+interface Props extends Partial<Panel> {
+  standing?: keyof typeof OUT_OF_REACH;
+  children: ReactNode;
+}
+
+export function Pane({ side, width, longestLine, name, takesFocus, standing, children }: Props) {
+  const focus = useFocusOnOpen(!!takesFocus);
+  return (
+    <View
+      {...focus}
+      {...(standing && OUT_OF_REACH[standing])}
+      role={name ? 'region' : undefined}
+      aria-label={name}
+      collapsable={false}
+      style={[
+        styles.pane,
+        side ? [styles.panel, { [side]: 0, width }] : styles.whole,
+        standing === 'covered' && styles.covered,
+      ]}
+    >
+      <View style={[styles.content, { maxWidth: longestLine }]}>
+        <PaneWidth value={width && Math.min(width, longestLine ?? width)}>{children}</PaneWidth>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { position: 'absolute', top: 0, bottom: 0, backgroundColor: palette.page },
+  whole: { left: 0, right: 0 },
+  panel: { overflow: 'hidden', borderRadius: corner.lg, outlineWidth: 0, outlineStyle: 'solid' },
+  covered: { opacity: 0, pointerEvents: 'none' },
+  content: { flex: 1, width: '100%', alignSelf: 'center' },
+});

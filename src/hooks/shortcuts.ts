@@ -1,0 +1,37 @@
+/** What the keyboard's shortcuts do. */
+import { useSegments } from 'expo-router';
+import { useEffect, useRef } from 'react';
+
+import { goBack, showQuickLog, showTab } from '@/commands/navigation';
+import { holdsAddress } from '@/domain/sharedTitle';
+import { focusSearchBox, watchShortcuts } from '@/lib/shortcuts';
+import { useWide } from '@/store/panes';
+
+const ITEMS = ['pitch', 'track', 'label'];
+
+export function useShortcuts() {
+  const [front = '', tab] = useSegments();
+  const wide = useWide();
+  const searchOnArrival = useRef(false);
+
+  useEffect(() => {
+    if (searchOnArrival.current && tab === 'pitches') focusSearchBox();
+    searchOnArrival.current = false;
+    // A form's sheet is drawn only once its record is read.
+    if (front === 'sheet') return;
+
+    function search() {
+      if (focusSearchBox()) return;
+      searchOnArrival.current = true;
+      showTab('/pitches');
+    }
+    return watchShortcuts({
+      keys: {
+        n: front === 'log' ? undefined : () => showQuickLog(),
+        '/': search,
+        escape: wide && ITEMS.includes(front) ? goBack : undefined,
+      },
+      onPaste: (text) => holdsAddress(text) && showQuickLog({ text }),
+    });
+  }, [front, tab, wide]);
+}
