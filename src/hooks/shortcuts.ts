@@ -21,7 +21,7 @@ export function useShortcuts() {
     if (front === 'sheet') return;
 
     function search() {
-      if (focusSearchBox()) return;
+      if (focusSearchBox() || front === 'log') return;
       searchOnArrival.current = true;
       showTab('/pitches');
     }

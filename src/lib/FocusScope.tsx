@@ -1,7 +1,8 @@
 /** Takes the keyboard and the screen reader from what a sheet covers. Paper takes the back button. */
-import { useId, useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { create } from 'zustand';
+
+import { useOpenSheets, useSheetPlace } from './openSheets';
 
 export interface FocusScopeProps {
   name: string;
@@ -9,19 +10,13 @@ export interface FocusScopeProps {
   children: ReactNode;
 }
 
-const useOpenScopes = create<string[]>(() => []);
-
 /** Whether the screens lie under a sheet. */
-export const useCovered = () => useOpenScopes((open) => open.length > 0);
+export const useCovered = () => useOpenSheets((open) => open.length > 0);
 
 export function FocusScope({ children }: FocusScopeProps) {
-  const id = useId();
-  const covered = useOpenScopes((open) => open.includes(id) && open.at(-1) !== id);
-  useLayoutEffect(() => {
-    Keyboard.dismiss();
-    useOpenScopes.setState((open) => [...open, id], true);
-    return () => useOpenScopes.setState((open) => open.filter((other) => other !== id), true);
-  }, [id]);
+  const id = useSheetPlace();
+  const covered = useOpenSheets((open) => open.includes(id) && open.at(-1) !== id);
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <View aria-hidden={covered} collapsable={false} style={StyleSheet.absoluteFill}>
       {children}

@@ -2,12 +2,16 @@
 import { Modal } from 'react-native';
 
 import type { FocusScopeProps } from './FocusScope';
+import { useSheetPlace } from './openSheets';
 
 /** `aria-modal` already hides the screens from a screen reader. */
 export const useCovered = () => false;
 
-export const FocusScope = ({ name, onEscape, children }: FocusScopeProps) => (
-  <Modal transparent aria-label={name} onRequestClose={onEscape}>
-    {children}
-  </Modal>
-);
+export function FocusScope({ name, onEscape, children }: FocusScopeProps) {
+  useSheetPlace();
+  return (
+    <Modal transparent aria-label={name} onRequestClose={onEscape}>
+      {children}
+    </Modal>
+  );
+}

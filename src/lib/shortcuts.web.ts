@@ -1,4 +1,5 @@
 /** The keys and pastes that no field or sheet has a use for. */
+import { useOpenSheets } from './openSheets';
 import type { Shortcuts } from './shortcuts';
 
 export const HAS_SHORTCUTS = true;
@@ -7,7 +8,7 @@ export const PASTE_KEYS = /Mac|iPad/.test(navigator.userAgent) ? '⌘ V' : 'Ctrl
 
 const isSpare = ({ target }: Event) =>
   !(target instanceof Element && target.closest('input, textarea')) &&
-  !document.querySelector('[aria-modal]');
+  useOpenSheets.getState().length === 0;
 
 /** Shift counts only with a letter or a named key, since many keyboards need it for a slash. */
 const isModified = ({ key, ctrlKey, metaKey, altKey, shiftKey }: KeyboardEvent) =>

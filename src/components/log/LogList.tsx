@@ -1,7 +1,7 @@
-/** Quick log's scrolling part: the tracks on top, then the labels to tick or add. */
+/** Quick log's scrolling part: the tracks, and below or beside them the labels to tick or add. */
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type ComponentRef, type RefObject } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ComponentRef, type RefObject } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { SearchBoxHandle } from '@/components/ui/inputs';
 import { ScrollList } from '@/components/ui/ScrollList';
@@ -9,6 +9,9 @@ import type { LabelChoice } from '@/domain/pitchDraft';
 import type { LabelItem, LabelSearch } from '@/hooks/labelSearch';
 import type { QuickLog } from '@/hooks/quickLog';
 import { useRecentSets, useRecentTracks } from '@/hooks/tracks';
+import { useOpenSheets } from '@/lib/openSheets';
+import { useWide } from '@/store/panes';
+import { space } from '@/theme/tokens';
 
 import { LabelFinder } from './LabelFinder';
 import { LabelListRow, NoLabels } from './LabelListRow';
@@ -22,6 +25,15 @@ interface Props {
   onLinkUnused: (unused: boolean) => void;
 }
 
+/** The tracks are mounted again when they move, so that waits while a sheet of theirs may be open. */
+function useSideBySide() {
+  const wide = useWide();
+  const [sideBySide, setSideBySide] = useState(wide);
+  const mayMove = useOpenSheets((open) => wide !== sideBySide && open.length === 0);
+  if (mayMove) setSideBySide(wide);
+  return sideBySide;
+}
+
 export function LogList({ log, labels, labelBox, onLinkUnused }: Props) {
   const { tracks, toggleLabel } = log;
   const { items, searched } = labels;
@@ -29,6 +41,7 @@ export function LogList({ log, labels, labelBox, onLinkUnused }: Props) {
   const tracksBox = useRef<ComponentRef<typeof View>>(null);
   const recent = useRecentTracks();
   const sets = useRecentSets();
+  const sideBySide = useSideBySide();
   if (!recent || !sets || !items) return null;
 
   // The keyboard takes half the screen, so the tracks make way for the matches.
@@ -43,31 +56,60 @@ export function LogList({ log, labels, labelBox, onLinkUnused }: Props) {
     if (searched) labelBox.current?.clear();
   }
 
+  const trackPart = (
+    <>
+      <TrackSection
+        recent={recent}
+        sets={sets}
+        controls={tracks}
+        onLinkUnused={onLinkUnused}
+      />
+      <TrackWarnings
+        picks={tracks.picks}
+        playlistUrl={tracks.playlistUrl}
+        labelIds={log.recipients.map(({ labelId }) => labelId)}
+      />
+    </>
+  );
   const header = (
     <>
-      <View ref={tracksBox} collapsable={false}>
-        <TrackSection recent={recent} sets={sets} controls={tracks} onLinkUnused={onLinkUnused} />
-        <TrackWarnings
-          picks={tracks.picks}
-          playlistUrl={tracks.playlistUrl}
-          labelIds={log.recipients.map(({ labelId }) => labelId)}
-        />
-      </View>
+      {!sideBySide && (
+        <View ref={tracksBox} collapsable={false}>
+          {trackPart}
+        </View>
+      )}
       <LabelFinder labels={labels} box={labelBox} onFocus={scrollPastTracks} />
     </>
   );
 
   return (
-    <ScrollList
-      ref={list}
-      data={items}
-      onEndReached={labels.loadMore}
-      // A short list can scroll only once the keyboard has shrunk it.
-      onLayout={() => labelBox.current?.isFocused() && scrollPastTracks()}
-      getItemType={(item) => ('offered' in item ? 'offer' : 'label')}
-      ListHeaderComponent={header}
-      ListEmptyComponent={<NoLabels labels={labels} />}
-      renderItem={({ item }) => <LabelListRow item={item} log={log} onToggle={toggle} />}
-    />
+    <View style={styles.columns}>
+      {sideBySide && (
+        <View style={styles.column}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tracks}>
+            {trackPart}
+          </ScrollView>
+        </View>
+      )}
+      <View style={styles.column}>
+        <ScrollList
+          ref={list}
+          data={items}
+          onEndReached={labels.loadMore}
+          // A short list can scroll only once the keyboard has shrunk it.
+          onLayout={() => labelBox.current?.isFocused() && scrollPastTracks()}
+          getItemType={(item) => ('offered' in item ? 'offer' : 'label')}
+          ListHeaderComponent={header}
+          ListEmptyComponent={<NoLabels labels={labels} />}
+          renderItem={({ item }) => <LabelListRow item={item} log={log} onToggle={toggle} />}
+        />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+  tracks: { paddingTop: space.xs, paddingHorizontal: space.lg, paddingBottom: space.xl },
+});

@@ -7,7 +7,7 @@ import { PASTE_KEYS } from '@/lib/shortcuts';
 import { corner, palette, space } from '@/theme/tokens';
 
 const HINTS = [
-  ['N', t('Log a pitch')],
+  ['N', t('Log pitch')],
   ['/', t('Search')],
   [PASTE_KEYS, t('Log a copied link')],
   ['Esc', t('Close the open item')],
