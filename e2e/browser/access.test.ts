@@ -1,129 +1,208 @@
 /** Every screen passes axe, and the main job needs no pointer. */
+import { randomUUID } from 'node:crypto';
+
 import { AxeBuilder } from '@axe-core/playwright';
 
-import { newAccount } from '../../server/testing/accounts';
+import { PAGE_PATHS } from '../../server/pages/fields';
+import { newAccount, newSignInLink } from '../../server/testing/accounts';
+import { callApi } from '../../server/testing/http';
 import { expect, test } from '../support/driver';
 import { catalogue, fourPitches } from '../support/seeds';
+import { LAPTOP, PHONE } from '../support/windows';
 
 const violationsOn = async (page, where) =>
   (await new AxeBuilder({ page }).analyze()).violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${where}: ${id}: ${html.slice(0, 200)}`),
   );
 
-test('axe finds no violation on the sign-in pages, or in an empty account', async ({
-  app,
-  page,
-}) => {
-  await app.open();
-  const opened = page.waitForEvent('popup');
-  await app.tap('Continue');
-  const popup = await opened;
-  const violations = [];
-  async function check(words) {
-    await popup.getByText(words).first().waitFor();
-    violations.push(...(await violationsOn(popup, words)));
-  }
-  const { name, password } = newAccount();
-  async function submit(button) {
-    await popup.getByLabel('Email or username').fill(name);
-    await popup.getByLabel('Password', { exact: true }).fill(password);
-    await popup.getByRole('button', { name: button, exact: true }).click();
-  }
+/** Runs in the page, and spoils every statement while `sessionStorage.failingSql` is set. */
+function withFailingSql() {
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function spoil(message, ...rest) {
+    if (sessionStorage.failingSql && message.data?.source) message.data.source = 'not SQL';
+    postMessage.call(this, message, ...rest);
+  };
+}
 
-  await check('New here?');
-  await popup.getByRole('link', { name: 'Forgot password' }).click();
-  await check('Set new password');
-  await popup.getByRole('link', { name: 'Back to sign in' }).click();
-  await submit('Sign in');
-  await popup.getByRole('alert').waitFor();
-  await check('Create account');
-  await submit('Create account');
-  await check('Save your recovery code');
-  await popup.getByRole('button', { name: 'Continue' }).click();
-  for (const [tab, words] of [
-    ['Today', 'Nothing to follow up today'],
-    ['Pitches', 'No pitches yet'],
-    ['Tracks', 'No tracks yet'],
-    ['Labels', 'No labels yet'],
-  ]) {
-    await app.tab(tab);
-    await app.see(words);
-    violations.push(...(await violationsOn(page, words)));
-  }
-  expect(violations).toEqual([]);
-});
+for (const [size, viewport, leave] of [
+  ['narrow', PHONE, 'Back'],
+  ['wide', LAPTOP, 'Close'],
+]) {
+  test.describe(`in a ${size} window`, () => {
+    test.use({ viewport });
 
-test('axe finds no violation on any screen or sheet', async ({ app, page }) => {
-  const violations = [];
-  async function check(words) {
-    await app.see(words);
-    violations.push(...(await violationsOn(page, words)));
-  }
-  async function checkSheet(button, words) {
-    await app.tap(button);
-    await check(words);
-    await page.keyboard.press('Escape');
-  }
+    test('axe finds no violation on the sign-in pages, or in an empty account', async ({
+      app,
+      page,
+    }) => {
+      await app.open();
+      const violations = [];
+      await app.see('Continue');
+      violations.push(...(await violationsOn(page, 'sign-in')));
+      const opened = page.waitForEvent('popup');
+      await app.tap('Continue');
+      const popup = await opened;
+      await popup.setViewportSize(viewport);
+      async function check(words) {
+        await popup.getByText(words).first().waitFor();
+        violations.push(...(await violationsOn(popup, words)));
+      }
+      const { name, password } = newAccount();
+      async function submit(button) {
+        await popup.getByLabel('Email or username').fill(name);
+        await popup.getByLabel('Password', { exact: true }).fill(password);
+        await popup.getByRole('button', { name: button, exact: true }).click();
+      }
 
-  await app.start(fourPitches);
-  await check('Due today');
-  await checkSheet('Mark response', 'Replied today');
-  await checkSheet('Postpone', 'Choose a date');
-  await app.tab('Pitches');
-  await check('All 4');
-  await checkSheet('Label', 'Fourth Wall');
-  await app.tap(/^Fourth Wall/);
-  await check('History');
-  await checkSheet('Add note', 'Save');
-  await checkSheet(/^Correct: Rejected/, 'Correct this step');
-  await checkSheet('Reopen', 'Save');
-  await app.tap('More actions');
-  await checkSheet('Edit pitch', 'Dates');
-  await app.tap('Back');
-  await app.tap('Log pitch');
-  await app.tick('Night Drive');
-  await app.tick('Fourth Wall');
-  await check('Follow up 13 Jan');
-  await checkSheet('Sent today', 'Yesterday');
-  await app.tick('Low Tide');
-  await app.tick('Deep Field');
-  await check('Replace 2 earlier pitches');
-  await checkSheet('Version of Night Drive', 'Add version');
-  await checkSheet(/^One link for all/, 'Playlist link');
-  await app.tap('Close');
-  await check('Keep editing');
-  await app.tap('Discard');
-  await app.tab('Tracks');
-  await check('Night Drive · v2');
-  await checkSheet('Add track', 'Genre');
-  await app.tap(/^Night Drive/);
-  await check('Who has what');
-  await checkSheet('Add version', 'Set as current');
-  await app.tap('Back');
-  await app.tab('Labels');
-  await checkSheet('Add label', 'Contact note');
-  await check('Web form · 1 pitch');
-  await app.tap(/^Fourth Wall/);
-  await check('Use the form, never DM');
-  await app.tap('Back');
-  await app.tab('Settings');
-  await check('Sync now');
-  await app.tap('Import a spreadsheet');
-  await check('Choose a file');
-  await app.pickFile(
-    'Choose a file',
-    'old.csv',
-    'Track,Label,Sent\nRust,Kiln,2026-01-05\nFern,,3/4/26',
-  );
-  await check('Questions');
-  await checkSheet('Type it', 'Done');
-  await app.tap('Import 1 pitch');
-  await check('1 pitch imported');
-  await app.tap('Close');
-  await app.tap('Sign out');
-  await check('Continue');
-  expect(violations).toEqual([]);
-});
+      await check('New here?');
+      await popup.getByRole('link', { name: 'Forgot password' }).click();
+      await check('Set new password');
+      await popup.getByRole('link', { name: 'Back to sign in' }).click();
+      await submit('Sign in');
+      await popup.getByRole('alert').waitFor();
+      await check('Create account');
+      await submit('Create account');
+      await check('Save your recovery code');
+      await popup.getByRole('button', { name: 'Continue' }).click();
+      for (const [tab, words] of [
+        ['Today', 'Nothing to follow up today'],
+        ['Pitches', 'No pitches yet'],
+        ['Tracks', 'No tracks yet'],
+        ['Labels', 'No labels yet'],
+      ]) {
+        await app.tab(tab);
+        await app.see(words);
+        violations.push(...(await violationsOn(page, words)));
+      }
+      expect(violations).toEqual([]);
+    });
+
+    test('axe finds no violation on any screen or sheet', async ({ app, page }) => {
+      const violations = [];
+      async function check(words) {
+        await app.see(words);
+        violations.push(...(await violationsOn(page, words)));
+      }
+      async function checkSheet(button, words) {
+        await app.tap(button);
+        await check(words);
+        await page.keyboard.press('Escape');
+      }
+
+      await app.start(fourPitches);
+      await check('Due today');
+      await checkSheet('Mark response', 'Replied today');
+      await checkSheet('Postpone', 'Choose a date');
+      await app.tab('Pitches');
+      await check('All 4');
+      await checkSheet('Label', 'Fourth Wall');
+      await app.tap(/^Fourth Wall/);
+      await check('History');
+      await checkSheet('Add note', 'Save');
+      await checkSheet(/^Correct: Rejected/, 'Correct this step');
+      await checkSheet('Reopen', 'Save');
+      await app.tap('More actions');
+      await checkSheet('Edit pitch', 'Dates');
+      await app.tap(leave);
+      await app.tap('Log pitch');
+      await app.tick('Night Drive');
+      await app.tick('Fourth Wall');
+      await check('Follow up 13 Jan');
+      await checkSheet('Sent today', 'Yesterday');
+      await app.tick('Low Tide');
+      await app.tick('Deep Field');
+      await check('Replace 2 earlier pitches');
+      await checkSheet('Version of Night Drive', 'Add version');
+      await checkSheet(/^One link for all/, 'Playlist link');
+      await app.tap('Close');
+      await check('Keep editing');
+      await app.tap('Discard');
+      await app.tab('Tracks');
+      await check('Night Drive · v2');
+      await checkSheet('Add track', 'Genre');
+      await app.tap(/^Night Drive/);
+      await check('Who has what');
+      await checkSheet('Add version', 'Set as current');
+      await app.tap(leave);
+      await app.tab('Labels');
+      await checkSheet('Add label', 'Contact note');
+      await check('Web form · 1 pitch');
+      await app.tap(/^Fourth Wall/);
+      await check('Use the form, never DM');
+      await app.tap(leave);
+      await app.tab('Settings');
+      await check('Sync now');
+      await app.tap('Import a spreadsheet');
+      await check('Choose a file');
+      await app.pickFile(
+        'Choose a file',
+        'old.csv',
+        'Track,Label,Sent\nRust,Kiln,2026-01-05\nFern,,3/4/26',
+      );
+      await check('Questions');
+      await checkSheet('Type it', 'Done');
+      await app.tap('Import 1 pitch');
+      await check('1 pitch imported');
+      await app.tap('Close');
+      expect(violations).toEqual([]);
+    });
+
+    test('axe finds no violation where something has gone wrong', async ({ app, page, server }) => {
+      const violations = [];
+      async function check(words) {
+        await app.see(words);
+        violations.push(...(await violationsOn(page, words)));
+      }
+      await page.addInitScript(withFailingSql);
+      await app.start(fourPitches);
+      await app.setOffline(true);
+      await check('Offline — changes will sync');
+      await app.setOffline(false);
+
+      await page.goto(`${server.url}/no-such-page`);
+      await check('There is no such page');
+      for (const kind of ['pitch', 'track', 'label']) {
+        await page.goto(`${server.url}/${kind}/${randomUUID()}`);
+        await check(`This ${kind} is not here`);
+      }
+
+      // A screen's read fails, which the error boundary shows. Then the start itself does.
+      await page.evaluate(() => (sessionStorage.failingSql = 'yes'));
+      await page.keyboard.press('n');
+      await check('Something went wrong');
+      await page.reload();
+      await check('Something went wrong');
+      await page.evaluate(() => delete sessionStorage.failingSql);
+      await page.goto(server.url);
+
+      await callApi('DELETE', `${server.url}/auth/session`, await app.token());
+      await app.reconnect();
+      await check(/^Your session has ended/);
+      await app.tab('Settings');
+      await app.tap('Sign out');
+      await app.see('Continue');
+      const popup = page.waitForEvent('popup');
+      await app.tap('Continue');
+      await (await popup).close();
+      await check('Sign-in was cancelled.');
+      expect(violations).toEqual([]);
+    });
+
+    test('axe finds no violation on the server’s other pages', async ({ page, server }) => {
+      const violations = [];
+      const forms = Object.values(PAGE_PATHS).map(
+        (path) => newSignInLink(server.url, {}, path).url,
+      );
+      // Without its query, a sign-in link is refused on a page of its own.
+      for (const url of [...forms, server.url + PAGE_PATHS.signIn]) {
+        await page.goto(url);
+        await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+        violations.push(...(await violationsOn(page, url)));
+      }
+      expect(violations).toEqual([]);
+    });
+  });
+}
 
 test('a pitch is logged and answered from the keyboard', async ({ app, page }) => {
   async function reach(name, key = 'Enter') {

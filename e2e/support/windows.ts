@@ -1,0 +1,4 @@
+/** The sizes of window that browser tests run in. */
+
+export const PHONE = { width: 390, height: 844 };
+export const LAPTOP = { width: 1280, height: 800 };
