@@ -3,9 +3,12 @@ import { randomUUID } from 'node:crypto';
 
 import { AxeBuilder } from '@axe-core/playwright';
 
+import { PRIVACY_PAGE } from '@/domain/serverAddress';
+
 import { PAGE_PATHS } from '../../server/pages/fields';
 import { newAccount, newSignInLink } from '../../server/testing/accounts';
 import { callApi } from '../../server/testing/http';
+import { seededAccount } from '../support/account';
 import { expect, test } from '../support/driver';
 import { catalogue, fourPitches } from '../support/seeds';
 import { LAPTOP, PHONE } from '../support/windows';
@@ -154,7 +157,13 @@ for (const [size, viewport, leave] of [
         violations.push(...(await violationsOn(page, words)));
       }
       await page.addInitScript(withFailingSql);
-      await app.start(fourPitches);
+      const account = await seededAccount(server.url, fourPitches);
+      await app.open();
+      const popup = page.waitForEvent('popup');
+      await app.tap('Continue');
+      await (await popup).close();
+      await check('Sign-in was cancelled.');
+      await app.signIn(account);
       await app.setOffline(true);
       await check('Offline — changes will sync');
       await app.setOffline(false);
@@ -178,13 +187,6 @@ for (const [size, viewport, leave] of [
       await callApi('DELETE', `${server.url}/auth/session`, await app.token());
       await app.reconnect();
       await check(/^Your session has ended/);
-      await app.tab('Settings');
-      await app.tap('Sign out');
-      await app.see('Continue');
-      const popup = page.waitForEvent('popup');
-      await app.tap('Continue');
-      await (await popup).close();
-      await check('Sign-in was cancelled.');
       expect(violations).toEqual([]);
     });
 
@@ -194,7 +196,7 @@ for (const [size, viewport, leave] of [
         (path) => newSignInLink(server.url, {}, path).url,
       );
       // Without its query, a sign-in link is refused on a page of its own.
-      for (const url of [...forms, server.url + PAGE_PATHS.signIn]) {
+      for (const url of [...forms, server.url + PRIVACY_PAGE, server.url + PAGE_PATHS.signIn]) {
         await page.goto(url);
         await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
         violations.push(...(await violationsOn(page, url)));

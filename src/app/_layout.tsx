@@ -7,6 +7,7 @@ import { AppFrame } from '@/components/account/AppFrame';
 import { Failure } from '@/components/account/Interruption';
 import { Start } from '@/components/account/Start';
 import { SyncBanner } from '@/components/account/SyncBanner';
+import { SharedTextOpener } from '@/components/log/SharedTexts';
 import { inPanes } from '@/components/panes/Panes';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { NoticeHost } from '@/components/ui/NoticeHost';
@@ -93,6 +94,7 @@ function Routes() {
       <NoticeHost />
       <ConfirmHost />
       <Reminders />
+      <SharedTextOpener />
       {HAS_SHORTCUTS && signedIn && <Shortcuts />}
     </WithDefaultDays>
   );

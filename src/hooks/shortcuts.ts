@@ -6,6 +6,7 @@ import { goBack, showQuickLog, showTab } from '@/commands/navigation';
 import { holdsAddress } from '@/domain/sharedTitle';
 import { focusSearchBox, watchShortcuts } from '@/lib/shortcuts';
 import { useWide } from '@/store/panes';
+import { receiveText } from '@/store/sharedTexts';
 
 const ITEMS = ['pitch', 'track', 'label'];
 
@@ -31,7 +32,7 @@ export function useShortcuts() {
         '/': search,
         escape: wide && ITEMS.includes(front) ? goBack : undefined,
       },
-      onPaste: (text) => holdsAddress(text) && showQuickLog({ text }),
+      onPaste: (text) => holdsAddress(text) && receiveText(text),
     });
   }, [front, tab, wide]);
 }

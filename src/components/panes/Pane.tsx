@@ -27,7 +27,8 @@ export function Pane({ side, width, longestLine, name, takesFocus, standing, chi
     <View
       {...focus}
       {...(standing && OUT_OF_REACH[standing])}
-      role={name ? 'region' : undefined}
+      // In a browser the role decides the element, so changing it would mount the route again.
+      role="region"
       aria-label={name}
       collapsable={false}
       style={[

@@ -14,14 +14,16 @@ export interface EmptyStateProps {
   action?: { label: string; onPress: () => void };
   /** A quieter way on, under the action. */
   otherAction?: EmptyStateProps['action'];
+  /** Its title is the screen's own, with none above it. */
+  alone?: boolean;
 }
 
-export const EmptyState = ({ icon, title, body, action, otherAction }: EmptyStateProps) => (
+export const EmptyState = ({ icon, title, body, action, otherAction, alone }: EmptyStateProps) => (
   <View style={styles.root}>
     <View style={styles.badge}>
       <Icon name={icon} size={32} />
     </View>
-    <Words role="heading" aria-level={2} kind="heading" style={styles.centred}>
+    <Words role="heading" aria-level={alone ? 1 : 2} kind="heading" style={styles.centred}>
       {title}
     </Words>
     {!!body && (

@@ -112,6 +112,7 @@ export const AbsentPage = ({ row, title }: { row: null | undefined; title: strin
   >
     {row === null && (
       <EmptyState
+        alone
         icon="help-outline"
         title={title}
         body={t('It was deleted, or has not synced to this device yet.')}

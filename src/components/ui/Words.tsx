@@ -12,7 +12,11 @@ interface Props extends TextProps {
 }
 
 export const Words = ({ kind = 'body', tone, style, ...rest }: Props) => (
-  <Text style={[styles[kind], tone && { color: palette[tone] }, style]} {...rest} />
+  <Text
+    aria-level={rest.role === 'heading' ? 1 : undefined}
+    style={[styles[kind], tone && { color: palette[tone] }, style]}
+    {...rest}
+  />
 );
 
 const font = (size: number, face: keyof typeof typeface, color: string = palette.text) => ({
