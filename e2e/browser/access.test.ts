@@ -187,6 +187,8 @@ for (const [size, viewport, leave] of [
       await callApi('DELETE', `${server.url}/auth/session`, await app.token());
       await app.reconnect();
       await check(/^Your session has ended/);
+      await (await page.context().newPage()).goto(server.url);
+      await check('The app is open in another tab');
       expect(violations).toEqual([]);
     });
 

@@ -2,6 +2,7 @@
 import { router, type Href } from 'expo-router';
 
 import { FIRST_ROWS, RECENT_SETS, RECENT_TRACKS } from '@/db/reads/firstRows';
+import { dayOf } from '@/domain/days';
 
 import { readAhead } from './reads';
 
@@ -23,11 +24,12 @@ export const showPitch: ShowItem = (id, open = router.navigate) => {
 
 export const showTrack: ShowItem = (id, open = router.navigate) => {
   readAhead('track', [id]);
+  readAhead('nextLabels', [id, dayOf(new Date())]);
   open(`/track/${id}`);
 };
 
 export const showLabel: ShowItem = (id, open = router.navigate) => {
-  readAhead('label', [id]);
+  readAhead('labelDetail', [id]);
   readAhead('pitches', [{ labelId: id }, FIRST_ROWS]);
   open(`/label/${id}`);
 };

@@ -37,7 +37,7 @@ export function LogFooter({ log, failure, onSave, onSaveAndAdd }: Props) {
   const today = useToday();
   const large = useLargeText();
   const wide = useWide();
-  const [noting, setNoting] = useState(false);
+  const [noting, setNoting] = useState(draft.note !== '');
   return (
     <View style={wide ? styles.sideBySide : styles.lines}>
       <View style={[styles.lines, wide && styles.fill]}>
