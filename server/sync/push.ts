@@ -47,7 +47,7 @@ export async function pushItems(
   { db, now, settings, wakeUps }: ServerContext,
   userId: string,
   items: PushBody['items'],
-  known: string[],
+  { known, device }: { known: string[]; device?: string },
 ): Promise<(Standing & { rejected: Rejection[] }) | null> {
   const { incoming, invalid } = readItems(items, userId);
   const ids = Array.from(incoming.values(), ({ row }) => row.id);
@@ -70,7 +70,8 @@ export async function pushItems(
   if (!outcome) return null;
 
   const { checkpoint, lost, overflow, changed } = outcome;
-  if (changed) wakeUps.announce(userId);
+  // The device has these rows already, unless it must now compare everything.
+  if (changed) wakeUps.announce(userId, lost ? undefined : device);
   const rejected = [...invalid, ...overflow].sort((a, b) => a.index - b.index);
   return { checkpoint, lost, rejected };
 }

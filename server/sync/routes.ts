@@ -26,10 +26,15 @@ import { paceLargeBodies } from '../http/pacing';
 /** When thousands wake together, the rest queue here, and not ahead of pushes at the database. */
 const PULLS_AT_ONCE = 8;
 
+/** A few packets leave together, so compressing them would only add time at both ends. */
+const SMALL_PAGE_BYTES = 4096;
+
 function knownCheckpoints({ headers }: FastifyRequest): string[] {
   const list = headers[SYNC_HEADERS.known]?.toString();
   return list ? list.split(',').map((checkpoint) => checkpoint.trim()) : [];
 }
+
+const deviceOf = ({ headers }: FastifyRequest) => headers[SYNC_HEADERS.device]?.toString();
 
 function tellStanding(reply: FastifyReply, { checkpoint, lost }: Standing) {
   reply.header(SYNC_HEADERS.latest, checkpoint);
@@ -50,6 +55,7 @@ export const syncRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, cont
   const pullOptions = {
     schema: { querystring: pullQuerySchema },
     compress: {
+      threshold: SMALL_PAGE_BYTES,
       // As streams, many pages at once would each hold a compressor of several megabytes.
       syncThreshold: 2 * PAGE_LIMITS.bytes,
       brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
@@ -62,7 +68,13 @@ export const syncRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, cont
     const caller = callerOf(request);
     const afterWait =
       seconds !== undefined &&
-      (await waitForNews(context, checkSession, { caller, pull, seconds, response: reply.raw }));
+      (await waitForNews(context, checkSession, {
+        caller,
+        pull,
+        seconds,
+        device: deviceOf(request),
+        response: reply.raw,
+      }));
     const { page, ...standing } = await inTurn(pullPage, context.db, afterWait || caller, pull);
     tellStanding(reply, standing);
     if (afterWait) reply.header(SYNC_HEADERS.waited, 'true');
@@ -83,8 +95,8 @@ export const syncRoutes: FastifyPluginAsyncZod<ServerContext> = async (app, cont
     },
     async (request, reply) => {
       const { userId, tokenHash } = callerOf(request);
-      const known = knownCheckpoints(request);
-      const outcome = await pushItems(context, userId, request.body.items, known);
+      const sender = { known: knownCheckpoints(request), device: deviceOf(request) };
+      const outcome = await pushItems(context, userId, request.body.items, sender);
       if (!outcome) throw await refusalOf(context, tokenHash);
       const { rejected, ...standing } = outcome;
       tellStanding(reply, standing);

@@ -22,9 +22,9 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 /** Starts a pull that has nothing to fetch, and answers once the server holds it. */
-async function startWaiting(server, user, seconds = 25) {
+async function startWaiting(server, user, seconds = 25, ownHeaders = {}) {
   const { body, headers } = await user.call('GET', '/sync');
-  const known = { [SYNC_HEADERS.known]: headers[SYNC_HEADERS.latest] };
+  const known = { [SYNC_HEADERS.known]: headers[SYNC_HEADERS.latest], ...ownHeaders };
   const before = server.waitingPulls();
   const answer = user.call('GET', `/sync?since=${body.cursor}&wait=${seconds}`, undefined, known);
   await until(() => server.waitingPulls() > before);
@@ -66,6 +66,37 @@ onBothEngines((newDatabase) => {
     expect(server.waitingPulls()).toBe(1);
     runOutOfTime();
     expect((await unrelated.answer).body.changes).toEqual([]);
+  });
+
+  describe('a device that names itself', () => {
+    const named = (name) => ({ [SYNC_HEADERS.device]: name });
+    const push = (user, headers) => user.call('POST', '/sync', { items: newTracks(1) }, headers);
+
+    test.each([
+      ['with the next news', (user) => push(user, named('laptop')), 2],
+      ['when the time is up', () => runOutOfTime(), 1],
+    ])('is not woken by its own push, and gets it back %s', async (_, endWait, rows) => {
+      const server = await start();
+      const user = await signUp(server.url);
+      const others = [
+        await startWaiting(server, user),
+        await startWaiting(server, user, 25, named('laptop')),
+      ];
+      const own = await startWaiting(server, user, 25, named('phone'));
+      await push(user, named('phone'));
+      for (const { answer } of others) expect(await answer).toMatchObject(withOneChange);
+      expect(server.waitingPulls()).toBe(1);
+      await endWait(user);
+      expect((await own.answer).body.changes).toHaveLength(rows);
+    });
+
+    test('is woken by its own push if that finds a checkpoint lost', async () => {
+      const server = await start();
+      const user = await signUp(server.url);
+      const { answer } = await startWaiting(server, user, 25, named('phone'));
+      await push(user, { ...named('phone'), [SYNC_HEADERS.known]: 'x' });
+      expect(await answer).toMatchObject(withOneChange);
+    });
   });
 
   test('no push is missed, whenever it comes', async () => {

@@ -9,6 +9,7 @@ interface Wait {
   caller: Caller;
   pull: PullRequest;
   seconds: number;
+  device?: string;
   response: ServerResponse;
 }
 
@@ -16,7 +17,7 @@ interface Wait {
 export async function waitForNews(
   { db, settings, wakeUps }: ServerContext,
   checkSession: SessionChecker,
-  { caller, pull, seconds, response }: Wait,
+  { caller, pull, seconds, device, response }: Wait,
 ): Promise<Caller | null> {
   let woken = Promise.withResolvers<void>();
   let isOver = seconds === 0 || response.closed;
@@ -26,7 +27,7 @@ export async function waitForNews(
     wake();
   }
 
-  const unwatch = wakeUps.watch(caller.userId, { wake, end }, settings.MAX_WAITING_PULLS);
+  const unwatch = wakeUps.watch(caller.userId, { device, wake, end }, settings.MAX_WAITING_PULLS);
   if (!unwatch) return null;
   const timer = setTimeout(end, seconds * 1000);
   response.once('close', end);

@@ -1,6 +1,8 @@
 /** Tells the requests that wait on an account to look at it again. */
 
 export interface Watcher {
+  /** What its device calls itself, if anything. */
+  device?: string;
   /** The account may have changed. */
   wake(): void;
   /** The server is stopping. */
@@ -13,7 +15,11 @@ export function createWakeUps() {
   let relay: ((userId: string) => void) | undefined;
   let closed = false;
 
-  const wake = (userId: string) => watchers.get(userId)?.forEach((watcher) => watcher.wake());
+  function wake(userId: string, exceptDevice?: string) {
+    for (const watcher of watchers.get(userId) ?? []) {
+      if (!exceptDevice || watcher.device !== exceptDevice) watcher.wake();
+    }
+  }
 
   return {
     /** Answers the way to stop watching, or null when the account has `max` watchers already. */
@@ -26,8 +32,8 @@ export function createWakeUps() {
       };
     },
     /** Call it after committing a change to an account's rows or sessions. */
-    announce(userId: string) {
-      wake(userId);
+    announce(userId: string, exceptDevice?: string) {
+      wake(userId, exceptDevice);
       relay?.(userId);
     },
     /** Sets how announcements reach the other servers on the database. */

@@ -22,6 +22,8 @@ export type Api = ReturnType<typeof createApi>;
 export interface SyncCall {
   /** The server's checkpoints that this device relies on. */
   checkpoints?: string[];
+  /** A push and a waiting pull that give the same name do not wake each other. */
+  device?: string;
   signal?: AbortSignal;
 }
 
@@ -84,10 +86,17 @@ export function createApi(baseUrl: string, token?: string, timeoutMs = TIMEOUT_M
     return { body: parsed.data, standing: standingIn(answer) };
   }
 
-  const asSyncCall = (request: AxiosRequestConfig, { checkpoints = [], signal }: SyncCall) => ({
+  const asSyncCall = (
+    request: AxiosRequestConfig,
+    { checkpoints = [], device, signal }: SyncCall,
+  ) => ({
     ...request,
     signal,
-    headers: { ...request.headers, [SYNC_HEADERS.known]: checkpoints.join(',') || undefined },
+    headers: {
+      ...request.headers,
+      [SYNC_HEADERS.known]: checkpoints.join(',') || undefined,
+      [SYNC_HEADERS.device]: device,
+    },
   });
 
   async function remove(url: string) {

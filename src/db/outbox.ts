@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Rejection } from '@/domain/protocol';
 import type { TableRow } from '@/domain/rows';
 
+import { ifAny } from './storedRows';
 import type { Db } from './tables';
 
 export type WaitingItem = Awaited<ReturnType<typeof readWaiting>>[number];
@@ -36,11 +37,10 @@ export async function enqueueRows(db: Db, changes: TableRow[]): Promise<void> {
 
 /** Failed items too. */
 export async function countUnsent(db: Db): Promise<number> {
-  const { count } = await db
-    .selectFrom('outbox')
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
+  const { rows } = await sql<{
+    count: number;
+  }>`select count(*) as count from outbox ${ifAny}`.execute(db);
+  return rows[0]?.count ?? 0;
 }
 
 /** Oldest first, without the failed ones. */

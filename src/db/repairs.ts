@@ -40,14 +40,14 @@ const hasLaterWork = (table: keyof typeof outlivesDelete, live: string) => sql<S
   or (id, ${trackDeletedAt}) in (select trackId, fieldUpdatedAt ->> 'deleted'
     from ${sql.table(table)} where ${outlivesDelete[table]}))`;
 
+const trackOutlivesDelete = sql<SqlBool>`deleted and (${editedSinceDelete}
+  or ${hasLaterWork('versions', 'not deleted')} or ${hasLaterWork('submissions', 'shown')})`;
+
+const labelOutlivesDelete = sql<SqlBool>`${editedSinceDelete} and mergedInto is null`;
+
 /** What was deleted with a track has that deletion's stamp, and comes back with it. */
 async function deletedRowsThatLive(db: Db): Promise<TableRow[]> {
-  const tracks = await loadRows(
-    db,
-    'tracks',
-    sql`deleted and (${editedSinceDelete}
-      or ${hasLaterWork('versions', 'not deleted')} or ${hasLaterWork('submissions', 'shown')})`,
-  );
+  const tracks = await loadRows(db, 'tracks', trackOutlivesDelete);
   const deletions = tracks.map((track) => `${track.id} ${fieldTime('tracks', track, 'deleted')}`);
   const children = (table: keyof typeof outlivesDelete) =>
     loadRows(
@@ -56,11 +56,10 @@ async function deletedRowsThatLive(db: Db): Promise<TableRow[]> {
       sql`deleted and (${outlivesDelete[table]}
         or trackId || ' ' || (fieldUpdatedAt ->> 'deleted') in ${listOf(deletions)})`,
     );
-  const labels = sql<SqlBool>`${editedSinceDelete} and mergedInto is null`;
   return [
     ...revived('tracks', tracks),
     ...revived('versions', await children('versions')),
-    ...revived('labels', await loadRows(db, 'labels', labels)),
+    ...revived('labels', await loadRows(db, 'labels', labelOutlivesDelete)),
     ...revived('submissions', await children('submissions')),
   ];
 }
@@ -68,6 +67,25 @@ async function deletedRowsThatLive(db: Db): Promise<TableRow[]> {
 /** A pitch that outlived the Undo of logging it needs the events that it began with. */
 const undoneBeginnings = sql<SqlBool>`deleted and (submissionId, at) in (select id, createdAt
   from submissions where not deleted and fieldUpdatedAt ->> 'deleted' is not null)`;
+
+/** Most pulls revive nothing, which this finds in one statement. */
+const anyToRevive = sql`select 1
+  where exists (select 1 from tracks where ${trackOutlivesDelete})
+  or exists (select 1 from versions where ${outlivesDelete.versions})
+  or exists (select 1 from labels where ${labelOutlivesDelete})
+  or exists (select 1 from submissions where ${outlivesDelete.submissions})
+  or exists (select 1 from events where ${undoneBeginnings})`;
+
+/** Answers the rows that came back, without their events. */
+async function reviveRows(transaction: Transaction): Promise<TableRow[]> {
+  const { db } = transaction;
+  if ((await anyToRevive.execute(db)).rows.length === 0) return [];
+  const back = await deletedRowsThatLive(db);
+  await storeAndSend(transaction, back);
+  const beginnings = await loadRows(db, 'events', undoneBeginnings);
+  await storeAndSend(transaction, revived('events', beginnings));
+  return back;
+}
 
 /** Written to the letter as in the partial index, so that SQLite uses it. */
 const leavesDoubt = sql`((deleted and type <> 'created')
@@ -108,12 +126,7 @@ export async function repairCopy(
   changedPitchIds?: string[],
 ): Promise<void> {
   const { db } = transaction;
-  const back = await deletedRowsThatLive(db);
-  await storeAndSend(transaction, back);
-  await storeAndSend(
-    transaction,
-    revived('events', await loadRows(db, 'events', undoneBeginnings)),
-  );
+  const back = await reviveRows(transaction);
   await mergeTwinLabels(transaction);
   await storeAndSend(
     transaction,

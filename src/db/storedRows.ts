@@ -20,6 +20,9 @@ const quoted = (columns: string[]) => sql.raw(columns.map((name) => `"${name}"`)
 export const listOf = (values: readonly string[]) =>
   sql<string>`(select value from json_each(${JSON.stringify(values)}))`;
 
+/** For an aggregate. An answer with no row takes one trip to SQLite's thread, and any other three. */
+export const ifAny = sql`having count(*) > 0`;
+
 const JSON_OF: Record<FieldFacts['kind'], (column: string) => string> = {
   boolean: (column) => `json(iif("${column}", 'true', 'false'))`,
   object: (column) => `json("${column}")`,
@@ -40,7 +43,7 @@ export async function loadRows<T extends TableName>(
 ) {
   const filter = Array.isArray(which) ? sql`id in ${listOf(which)}` : which;
   const { rows } = await sql<{ json: string }>`select json_group_array(${jsonOf(table)}) as json
-    from ${sql.table(table)} where ${filter}`.execute(db);
+    from ${sql.table(table)} where ${filter} ${ifAny}`.execute(db);
   return JSON.parse(rows[0]?.json ?? '[]') as RowOf<T>[];
 }
 

@@ -20,9 +20,12 @@ export interface SyncStates {
   serverTime?: string;
 }
 
+export const withoutCleared = (states: SyncStates): SyncStates =>
+  Object.fromEntries(Object.entries(states).filter(([, value]) => value));
+
 export async function readSyncStates(db: Db): Promise<SyncStates> {
   const entries = await db.selectFrom('syncState').selectAll().execute();
-  return Object.fromEntries(entries.map(({ key, value }) => [key, value || undefined]));
+  return withoutCleared(Object.fromEntries(entries.map(({ key, value }) => [key, value])));
 }
 
 export const readSyncState = async (db: Db, key: keyof SyncStates) =>

@@ -1,5 +1,7 @@
 /** An open app keeps one request waiting at the server. */
-import { withAccount } from './testing/account';
+import { openNodeFile } from '@/db/testing/nodeFile';
+
+import { addTracks, withAccount } from './testing/account';
 import { until } from '../../server/testing/until';
 
 const account = withAccount();
@@ -32,6 +34,36 @@ test('a write reaches a second device that nobody touches, and no timer runs', a
     await hasTrack(to, await from.addTrack('Low Tide'));
   }
   expect([phone.nextDelay(), laptop.nextDelay()]).toEqual([null, null]);
+});
+
+test('a write costs its device one request and one more commit', async () => {
+  const file = openNodeFile();
+  const tablet = await account.syncedPhone({ live: true, file });
+  await until(() => account.server.waitingPulls() === 3);
+  const statements = jest.spyOn(file, 'getAllAsync');
+  const pulls = jest.spyOn(tablet.api, 'pull');
+  const rested = tablet.rested();
+  await hasTrack(laptop, await tablet.addTrack('Low Tide'));
+  await rested;
+  await until(() => account.server.waitingPulls() === 3);
+  expect(statements.mock.calls.filter(([source]) => source === 'commit')).toHaveLength(2);
+  expect(pulls).not.toHaveBeenCalled();
+});
+
+test('a large write is pulled back at once, so that it holds up no later news', async () => {
+  await until(() => account.server.waitingPulls() === 2);
+  await phone.write(addTracks(500));
+  await until(() => phone.statuses.some(({ pulled }) => pulled === 500));
+  expect(await phone.outbox()).toEqual([]);
+});
+
+test('a write is counted while its push hangs', async () => {
+  account.server.fail('timeout', { on: 'POST /sync' });
+  await phone.addTrack('Low Tide');
+  await until(() => phone.status().waiting === 1);
+  await phone.addTrack('Undertow');
+  await until(() => phone.status().waiting === 2);
+  expect(phone.status().state).toBe('syncing');
 });
 
 test('the request stops in the background, and coming back catches up', async () => {

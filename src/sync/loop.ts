@@ -2,10 +2,9 @@
 import type { Api } from '@/api/client';
 import type { LocalCopy } from '@/db/localCopy';
 import { requeueFailed } from '@/db/outbox';
-import { readSyncStates } from '@/db/syncState';
 
 import { isVouchedFor } from './checkpoints';
-import { createLine } from './line';
+import { openLine } from './line';
 import { pullChanges } from './pull';
 import { pushOutbox } from './push';
 import { recheckAfterUpgrade } from './recheck';
@@ -38,12 +37,12 @@ export async function startSync(options: SyncOptions): Promise<SyncLoop> {
   const { db } = copy;
   const aborter = new AbortController();
   const { signal } = aborter;
-  const line = createLine(copy, api, signal);
+  const line = await openLine(copy, api, signal);
 
   let status: SyncStatus = {
     state: 'syncing',
     pulled: 0,
-    ...pullStatusIn(await readSyncStates(db)),
+    ...pullStatusIn(line.states()),
     ...(await readOutboxStatus(db)),
   };
   let active = true;
@@ -79,16 +78,17 @@ export async function startSync(options: SyncOptions): Promise<SyncLoop> {
       // After a change of network, the waiting request may hang on a dead connection.
       watch.cancel();
       missedWatches = 0;
-      await recheckAfterUpgrade(copy);
+      await recheckAfterUpgrade(line);
     }
-    await pushOutbox(line, (count) =>
-      reportProgress({ waiting: Math.max(0, status.waiting - count) }),
-    );
+    await pushOutbox(line, {
+      onStart: (waiting) => (waiting === null ? void recount() : report({ waiting })),
+      onSettled: (count) => reportProgress({ waiting: Math.max(0, status.waiting - count) }),
+    });
     if (watch.isWaiting()) return;
     await pullChanges(line, {
       first: watch.take(),
-      onPage: (received, states) =>
-        reportProgress({ ...pullStatusIn(states), pulled: status.pulled + received }),
+      onPage: (received) =>
+        reportProgress({ ...pullStatusIn(line.states()), pulled: status.pulled + received }),
     });
   }
 
@@ -151,7 +151,8 @@ export async function startSync(options: SyncOptions): Promise<SyncLoop> {
   const unsubscribe = copy.subscribe((changes) => {
     if (!changes.has('outbox')) return;
     void request(false);
-    void recount();
+    // From rest, the push starts at once and counts what it reads.
+    if (status.state !== 'idle') void recount();
   });
   onStatus(status);
   void syncNow();
@@ -163,7 +164,7 @@ export async function startSync(options: SyncOptions): Promise<SyncLoop> {
       while (status.state === 'syncing' && !signal.aborted) await latest;
       if (signal.aborted || status.state !== 'idle') return false;
       const { waiting, failed } = await readOutboxStatus(db);
-      return waiting + failed.length === 0 && isVouchedFor(await readSyncStates(db));
+      return waiting + failed.length === 0 && isVouchedFor(line.states());
     },
     retryFailed: () => recount(() => requeueFailed(db)).then(syncNow),
     setActive(next) {

@@ -1,7 +1,6 @@
 /** The first phase of a sync: sends the outbox in batches. */
 import { failedAs } from '@/api/errors';
 import { raiseAttempts, readWaiting, settleItems, type WaitingItem } from '@/db/outbox';
-import { readSyncStates, saveSyncStates } from '@/db/syncState';
 
 import type { Line } from './line';
 import { nextTurn } from './timing';
@@ -18,9 +17,9 @@ async function send(line: Line, items: WaitingItem[], onSettled: OnSettled): Pro
   try {
     const { body, statesAfter } = await line.push(items);
     return async () => {
-      await copy.transact(async ({ db }) => {
+      await line.save(async ({ db }) => {
         await settleItems(db, items, body.rejected);
-        await saveSyncStates(db, statesAfter(await readSyncStates(db)));
+        return statesAfter();
       });
       onSettled(items.length);
     };
@@ -41,12 +40,19 @@ async function send(line: Line, items: WaitingItem[], onSettled: OnSettled): Pro
   }
 }
 
+interface PushProgress {
+  /** With the number of items that wait, or null when they are more than one batch. */
+  onStart(waiting: number | null): void;
+  onSettled: OnSettled;
+}
+
 /** While the server works on one batch, the one before it is settled and the next is read. */
-export async function pushOutbox(line: Line, onSettled: OnSettled): Promise<void> {
+export async function pushOutbox(line: Line, { onStart, onSettled }: PushProgress): Promise<void> {
   const { db } = line.copy;
   let size = line.batchSize();
   let items = await readWaiting(db, size);
   let settleEarlier: Settle | undefined;
+  if (items.length > 0) onStart(items.length < size ? items.length : null);
 
   async function meanwhile() {
     const isFull = items.length === size;
