@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import { stampEdit } from '@/domain/edits';
+import { valueOf } from '@/domain/fields';
 import { mergeRows } from '@/domain/merge';
 import { PUSH_OPS, type PushBody } from '@/domain/protocol';
 import { rowSchemas, TABLES, type AnyRow, type TableName } from '@/domain/rows';
@@ -21,10 +22,10 @@ const compiledRows = Object.fromEntries(
 const FIELD_NAME = /^[a-z]\w{0,39}$/i;
 
 /** What a newer app has added to a row. It is stored and merged unread, for the apps that know it. */
-const unknownFields = (table: TableName, payload: object) =>
-  Object.entries(payload).filter(
-    ([name]) => !(name in rowSchemas[table].shape) && FIELD_NAME.test(name),
-  );
+function unknownFields(table: TableName, payload: object) {
+  const { shape } = rowSchemas[table];
+  return Object.keys(payload).filter((name) => !(name in shape) && FIELD_NAME.test(name));
+}
 
 export function readItem(
   item: PushBody['items'][number],
@@ -34,9 +35,11 @@ export function readItem(
   if (action.error) return { message: describeIssue(action.error) };
   const { table, op } = action.data;
 
-  const { data: known, error } = compiledRows[table].safeParse({ ...item.payload, userId });
+  const { data: row, error } = compiledRows[table].safeParse({ ...item.payload, userId });
   if (error) return { message: describeIssue(error) };
-  const row = { ...known, ...Object.fromEntries(unknownFields(table, item.payload)) };
+  for (const name of unknownFields(table, item.payload)) {
+    Object.assign(row, { [name]: valueOf(item.payload, name) });
+  }
   if (row.id !== item.rowId) return { message: 'rowId: Expected the id of the payload' };
   if (table === 'profile' && row.id !== userId) return { message: 'id: Expected your own profile' };
 
