@@ -37,7 +37,7 @@ const namesIn = (list) => list.answer()?.map(({ name }) => name);
 const listReads = () => statements.filter((source) => source.includes('"favorite" desc')).length;
 
 test('a commit repeats only the reads of its tables', async () => {
-  const [labels, profile] = [watch('labels', ['', 40]), watch('profile', [])];
+  const [labels, profile] = [watch('labels', [{}, 40]), watch('profile', [])];
   await device.write(editProfile({ defaultFollowUpDays: 3 }));
   await settled();
   expect([profile.answer().defaultFollowUpDays, listReads()]).toEqual([3, 1]);
@@ -47,9 +47,9 @@ test('a commit repeats only the reads of its tables', async () => {
 });
 
 test('a first read that is under way at a commit is made again', async () => {
-  const { queryFn } = readOptions(device.db, 'labels', ['', 40]);
+  const { queryFn } = readOptions(device.db, 'labels', [{}, 40]);
   const slowAnswer = Promise.withResolvers();
-  const labels = watch('labels', ['', 40], {
+  const labels = watch('labels', [{}, 40], {
     queryFn: (context) => queryFn(context).finally(() => slowAnswer.promise),
   });
   await device.addLabel('Deep Field');
@@ -61,13 +61,13 @@ test('a first read that is under way at a commit is made again', async () => {
 test.each(['before', 'after'])(
   'a screen never opens with the old answer of one that closed %s the change',
   async (when) => {
-    const covered = watch('labels', ['', 40], { enabled: ({ state }) => !state.data });
+    const covered = watch('labels', [{}, 40], { enabled: ({ state }) => !state.data });
     await settled();
     if (when === 'before') covered.close();
     await device.addLabel('Deep Field');
     covered.close();
     expect(listReads()).toBe(1);
-    expect(namesIn(watch('labels', ['', 40]))).toBeUndefined();
+    expect(namesIn(watch('labels', [{}, 40]))).toBeUndefined();
   },
 );
 
@@ -85,7 +85,7 @@ describe('a long pull', () => {
   afterEach(() => useSyncStatus.setState({ pulled: 0 }));
 
   test('is shown a few times on its way, and whole at its end', async () => {
-    const labels = watch('labels', ['', 200]);
+    const labels = watch('labels', [{}, 200]);
     await pull(100);
     expect(labels.answer()).toHaveLength(64);
     useSyncStatus.setState({ pulled: 0 });
@@ -95,7 +95,7 @@ describe('a long pull', () => {
   });
 
   test('does not hold up the user’s own change', async () => {
-    const labels = watch('labels', ['', 200]);
+    const labels = watch('labels', [{}, 200]);
     await pull(20);
     await device.addLabel('Deep Field');
     await settled();
