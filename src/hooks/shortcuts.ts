@@ -5,6 +5,7 @@ import { useEffect, useRef } from 'react';
 import { goBack, showQuickLog, showTab } from '@/commands/navigation';
 import { holdsAddress } from '@/domain/sharedTitle';
 import { focusSearchBox, watchShortcuts } from '@/lib/shortcuts';
+import { useLetterShortcuts } from '@/store/letterShortcuts';
 import { useWide } from '@/store/panes';
 import { receiveText } from '@/store/sharedTexts';
 
@@ -13,6 +14,7 @@ const ITEMS = ['pitch', 'track', 'label'];
 export function useShortcuts() {
   const [front = '', tab] = useSegments();
   const wide = useWide();
+  const lettersOn = useLetterShortcuts();
   const searchOnArrival = useRef(false);
 
   useEffect(() => {
@@ -21,6 +23,7 @@ export function useShortcuts() {
     // A form's sheet is drawn only once its record is read.
     if (front === 'sheet') return;
 
+    const log = () => front !== 'log' && showQuickLog();
     function search() {
       if (focusSearchBox() || front === 'log') return;
       searchOnArrival.current = true;
@@ -28,11 +31,10 @@ export function useShortcuts() {
     }
     return watchShortcuts({
       keys: {
-        n: front === 'log' ? undefined : () => showQuickLog(),
-        '/': search,
+        ...(lettersOn && { n: log, '/': search }),
         escape: wide && ITEMS.includes(front) ? goBack : undefined,
       },
       onPaste: (text) => holdsAddress(text) && receiveText(text),
     });
-  }, [front, tab, wide]);
+  }, [front, tab, wide, lettersOn]);
 }

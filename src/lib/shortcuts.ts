@@ -13,3 +13,7 @@ export const PASTE_KEYS = '';
 export const watchShortcuts = (_shortcuts: Shortcuts) => () => {};
 
 export const focusSearchBox = () => false;
+
+export const readLettersOn = () => false;
+
+export const keepLettersOn = (_on: boolean) => {};

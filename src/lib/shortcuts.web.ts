@@ -41,3 +41,16 @@ export function focusSearchBox() {
   box?.select();
   return !!box;
 }
+
+const LETTERS_ON = 'letterShortcuts';
+
+export function readLettersOn() {
+  try {
+    return localStorage.getItem(LETTERS_ON) !== 'false';
+  } catch {
+    // The browser blocks this site's storage, which the start of the app reports.
+    return true;
+  }
+}
+
+export const keepLettersOn = (on: boolean) => localStorage.setItem(LETTERS_ON, String(on));

@@ -52,7 +52,8 @@ function Panes(props: Props) {
   const insets = useSafeAreaInsets();
   const widths = widthsIn(useWindowDimensions().width - insets.left - insets.right);
   const { list, tab, aboveList, front, listShows, openId } = readStack(state.routes);
-  const listPane = useListPane(listShows ? tab?.name : undefined, openId, aboveList.length);
+  const shownTab = listShows ? tab?.name : undefined;
+  const listPane = useListPane(shownTab, openId, aboveList.length);
   useListBeneath(props, wide && !list);
 
   const underSheet = state.routes.at(-1) === front ? undefined : 'underSheet';
@@ -98,7 +99,7 @@ function Panes(props: Props) {
     <View style={[styles.window, wide && [styles.backdrop, margins]]}>
       {wide && (
         <View {...(underSheet && OUT_OF_REACH.underSheet)} style={{ width: widths.rail }}>
-          <Rail current={tab?.name} roomy={widths.roomy} />
+          <Rail current={shownTab} roomy={widths.roomy} />
         </View>
       )}
       <View style={styles.panes}>
