@@ -120,7 +120,7 @@ test('a label’s row shows its past with the chosen tracks, and an accepted tra
   );
   await app.tick('Night Drive');
   await app.seeControls('checkbox', /^(Salt|Deep|Fourth)/, [
-    'Salt Cellar · Not sent',
+    'Salt Cellar · Not sent · liked Low Tide',
     'Deep Field · Pending v2 · 4 Jan',
     'Fourth Wall · Rejected v1 · 14 Dec',
   ]);

@@ -9,13 +9,14 @@ import { nameTerms, searchWords } from '@/domain/search';
 import { cleanLine, nameKey } from '@/domain/text';
 import { describeIssue } from '@/i18n/issues';
 
+import { useDraftState } from './drafts';
 import { useLabelChoices } from './labels';
 import type { QuickLog } from './quickLog';
 
 /** Saved labels that match are suggested before the typed name is offered as a new one. */
 const MATCHES_BEFORE_OFFER = 3;
 
-export type LabelItem = LabelChoice | { id: 'offer'; offered: string; lookalike?: string };
+export type LabelItem = LabelChoice | { id: 'offer'; offered: string; hasLookalike: boolean };
 export type LabelSearch = ReturnType<typeof useLabelSearch>;
 
 const looksLike = (label: LabelChoice, name: string) => label.lookalikeKey === lookalikeKey(name);
@@ -36,13 +37,13 @@ const named = (labels: LabelChoice[], name: string) =>
 
 function withOffer(labels: LabelChoice[], name: string): LabelItem[] {
   if (named(labels, name) || !labelForm.shape.name.safeParse(name).success) return labels;
-  const lookalike = labels.find((label) => looksLike(label, name))?.name;
-  const offer: LabelItem = { id: 'offer', offered: name, lookalike };
+  const hasLookalike = labels.some((label) => looksLike(label, name));
+  const offer: LabelItem = { id: 'offer', offered: name, hasLookalike };
   return [...labels.slice(0, MATCHES_BEFORE_OFFER), offer, ...labels.slice(MATCHES_BEFORE_OFFER)];
 }
 
 export function useLabelSearch({ draft, leading, tracks: { picks } }: QuickLog) {
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useDraftState('label box', '');
   const [onlyUnsent, setOnlyUnsent] = useState(false);
   const typed = cleanLine(query);
   const name = labelForm.shape.name.safeParse(typed, { error: describeIssue });
@@ -73,6 +74,7 @@ export function useLabelSearch({ draft, leading, tracks: { picks } }: QuickLog) 
     canHide: served.size > 0,
     onlyUnsent,
     setOnlyUnsent,
+    query,
     setQuery,
     loadMore,
   };

@@ -37,7 +37,6 @@ export default function TracksRoute() {
       )}
       {anyArchived && (
         <ChipWrap>
-          {' '}
           <Chip
             role="checkbox"
             icon="archive-outline"

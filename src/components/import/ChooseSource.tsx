@@ -1,11 +1,11 @@
 /** The first step: a file, or cells copied from a spreadsheet. */
 import { getStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
 
 import { Column, Hint } from '@/components/ui/blocks';
 import { PillButton } from '@/components/ui/buttons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TextBox } from '@/components/ui/inputs';
+import { useDraftState } from '@/hooks/drafts';
 import { t } from '@/i18n';
 
 import { ImportPage } from './ImportPage';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function ChooseSource({ busy, problem, onFile, onPaste }: Props) {
-  const [typed, setTyped] = useState<string | null>(null);
+  const [typed, setTyped] = useDraftState<string | null>('cells', null);
 
   async function paste() {
     // A browser may keep its clipboard from the page. A box can always be pasted into.

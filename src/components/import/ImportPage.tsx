@@ -6,6 +6,7 @@ import { CloseBar } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/Screen';
 import { useFormExit } from '@/hooks/formExit';
 import { t } from '@/i18n';
+import { dragDismissesKeyboard } from '@/lib/keyboard';
 import { space } from '@/theme/tokens';
 
 interface Props {
@@ -21,7 +22,11 @@ export function ImportPage({ unsaved = false, footer, children }: Props) {
       header={<CloseBar title={t('Import')} onClose={close} />}
       footer={footer && <View style={styles.footer}>{footer}</View>}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+      <ScrollView
+        {...dragDismissesKeyboard}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.page}
+      >
         {children}
       </ScrollView>
     </Screen>

@@ -25,6 +25,7 @@ export function LabelFinder({ labels, box, onFocus }: Props) {
         <View style={[styles.box, large && styles.wide]}>
           <SearchBox
             ref={box}
+            initial={labels.query}
             name={t('Find or add a label')}
             onChange={labels.setQuery}
             onFocus={onFocus}

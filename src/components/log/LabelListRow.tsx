@@ -20,7 +20,7 @@ export const LabelListRow = ({ item, log, onToggle }: Props) =>
     <Row
       leading={<Icon name="add-circle" size={40} tone="accent" />}
       title={t('Save label “{{name}}”', { name: item.offered })}
-      subtitle={item.lookalike && t('Only if it is not {{name}}', { name: item.lookalike })}
+      subtitle={item.hasLookalike ? t('Only if it is not the one above') : null}
       onPress={() => onToggle(typedLabel(item.offered))}
     />
   ) : (
