@@ -16,8 +16,10 @@ export async function databaseFileName(owner: string) {
 
 export async function openDatabaseFile(name: string) {
   const file = await openDatabaseAsync(name);
-  // A browser has no WAL. One tab owns the file, and saying so keeps the journal between commits.
-  if (Platform.OS === 'web') await file.execAsync('pragma locking_mode = exclusive');
+  // A browser has WAL only for a file that one tab owns. Each write to its storage is slow, whatever
+  // its size, so a new file takes larger pages.
+  if (Platform.OS === 'web')
+    await file.execAsync('pragma page_size = 16384; pragma locking_mode = exclusive');
   // A statement is prepared once, which saves two of a query's five trips to SQLite's thread.
   const prepared = new Map<string, SQLiteStatement>();
   return {
