@@ -27,6 +27,8 @@
       #root {
         display: flex;
         flex: 1;
+        /* The screens keep clear of the top and the bottom by themselves. */
+        margin: 0 env(safe-area-inset-right) 0 env(safe-area-inset-left);
       }
       [data-drawn]::before {
         content: attr(data-drawn);
@@ -36,6 +38,11 @@
       }
       [data-visible] {
         visibility: visible;
+      }
+      @media (hover: hover) {
+        :is([role='button'], [role='tab'], [role='checkbox'], [role='radio']):hover {
+          filter: brightness(1.2);
+        }
       }
     </style>
   </head>

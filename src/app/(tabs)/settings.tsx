@@ -9,6 +9,7 @@ import { importAction } from '@/components/import/importAction';
 import { AccountRows } from '@/components/settings/AccountRows';
 import { InstallSection } from '@/components/settings/InstallSection';
 import { ReminderRows } from '@/components/settings/ReminderRows';
+import { ShortcutsSection } from '@/components/settings/ShortcutsSection';
 import { SyncRows } from '@/components/settings/SyncRows';
 import { TaskRow } from '@/components/settings/TaskRow';
 import { Card, SectionTitle } from '@/components/ui/blocks';
@@ -37,6 +38,7 @@ export default function SettingsRoute() {
           </Card>
         )}
         <InstallSection />
+        <ShortcutsSection />
         <SectionTitle small title={t('Your data')} />
         <Card>
           <SyncRows />

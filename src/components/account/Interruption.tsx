@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 
 export const Interruption = (props: EmptyStateProps) => (
   <ScrollView contentContainerStyle={styles.centred}>
-    <EmptyState {...props} />
+    <EmptyState alone {...props} />
   </ScrollView>
 );
 

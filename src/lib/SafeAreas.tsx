@@ -1,0 +1,2 @@
+/** On a phone the router measures the safe areas. */
+export { Fragment as SafeAreas } from 'react';
