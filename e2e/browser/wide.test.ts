@@ -5,7 +5,7 @@ import { LAPTOP, PHONE } from '../support/windows';
 
 test.use({ viewport: LAPTOP });
 
-const pane = (page, name) => page.getByRole('region', { name, exact: true });
+const pane = (page, name) => page.getByRole('group', { name, exact: true });
 const item = (page) => pane(page, 'Open item');
 const row = (page, list, name) => pane(page, list).getByRole('button', { name }).first();
 const markedRow = (page) => page.locator('[aria-current="true"]');

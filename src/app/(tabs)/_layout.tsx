@@ -2,7 +2,7 @@
 import { Tabs } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { frameRoute } from '@/components/ui/RouteFrame';
+import { frameTab } from '@/components/ui/RouteFrame';
 import { TabBar, TABS } from '@/components/ui/TabBar';
 import { useSyncStatus } from '@/store/syncStatus';
 
@@ -24,7 +24,7 @@ export default function MainTabs() {
   const preloaded = usePreloadedCount();
   return (
     <Tabs
-      screenLayout={frameRoute}
+      screenLayout={frameTab}
       screenOptions={{ headerShown: false }}
       tabBar={({ state }) => <TabBar current={state.routes[state.index]?.name} />}
     >

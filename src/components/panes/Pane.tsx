@@ -11,7 +11,7 @@ export interface Panel {
   width: number;
   /** Its content stops growing here, and stands in the middle. */
   longestLine?: number;
-  /** Makes it a landmark for screen readers. */
+  /** What a screen reader calls it. */
   name?: string;
   takesFocus?: boolean;
 }
@@ -27,8 +27,8 @@ export function Pane({ side, width, longestLine, name, takesFocus, standing, chi
     <View
       {...focus}
       {...(standing && OUT_OF_REACH[standing])}
-      // In a browser the role decides the element, so changing it would mount the route again.
-      role="region"
+      // As a region it would become another element in a browser, and its route would mount again.
+      role={name ? 'group' : undefined}
       aria-label={name}
       collapsable={false}
       style={[

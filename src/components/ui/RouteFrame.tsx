@@ -8,8 +8,8 @@ import { use, useState, type ReactNode } from 'react';
 import { IsLive } from '@/store/liveScreen';
 import { InListPane } from '@/store/panes';
 
-function RouteFrame({ name, children }: { name: string; children: ReactNode }) {
-  const besideFront = use(InListPane)?.shownTab === name;
+function RouteFrame({ children }: { children: ReactNode }) {
+  const besideFront = use(InListPane) !== null;
   const shown = useIsFocused() || besideFront;
   const [front] = useSegments();
   const [wasLive, setWasLive] = useState(shown);
@@ -18,7 +18,22 @@ function RouteFrame({ name, children }: { name: string; children: ReactNode }) {
   return <IsLive value={live}>{children}</IsLive>;
 }
 
-/** A navigator's `screenLayout`. */
-export const frameRoute = (screen: { route: { name: string }; children: ReactNode }) => (
-  <RouteFrame name={screen.route.name}>{screen.children}</RouteFrame>
+/** Only the tab in sight is the list, so the others' rows are not drawn again as items open. */
+function TabFrame({ name, children }: { name: string; children: ReactNode }) {
+  const list = use(InListPane);
+  return (
+    <InListPane value={list?.shownTab === name ? list : null}>
+      <RouteFrame>{children}</RouteFrame>
+    </InListPane>
+  );
+}
+
+/** The stack's `screenLayout`. */
+export const frameRoute = ({ children }: { children: ReactNode }) => (
+  <RouteFrame>{children}</RouteFrame>
+);
+
+/** The tabs' `screenLayout`. */
+export const frameTab = ({ route, children }: { route: { name: string }; children: ReactNode }) => (
+  <TabFrame name={route.name}>{children}</TabFrame>
 );
