@@ -73,7 +73,7 @@ async function signInAt(path: string, loginHint?: string) {
   const before = exchange;
   try {
     const result = await openSignInPage({ path, loginHint });
-    // The window stays after all if the user keeps an unsaved form.
+    // Back may bring this very page to life again.
     if (result === 'left') useAccountStore.setState({ signingIn: false });
     else if (result) await finishSignIn(result);
     // Android can report a dismissed browser just after the deep link has brought the result.

@@ -18,3 +18,6 @@ export const showInBrowser = (
       ...(isRunningInExpoGo() && { useProxyActivity: false, showInRecents: true }),
     },
   );
+
+/** The screen that a browser left for the page. A phone's screens stay beneath it. */
+export const takeAddressLeft = (): string | null => null;

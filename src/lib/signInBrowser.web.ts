@@ -2,6 +2,8 @@
 import { CodedError } from 'expo';
 import type { AuthRequest } from 'expo-auth-session';
 
+const ADDRESS_LEFT = 'left-for-sign-in';
+
 /** On a phone, an installed app's popup opens in a browser that cannot answer it. */
 const isInstalled = () =>
   matchMedia('(display-mode: standalone)').matches ||
@@ -9,8 +11,15 @@ const isInstalled = () =>
 
 /** The page returns to `/signed-in`, where the app starts again. */
 function leaveFor(url: string) {
+  sessionStorage.setItem(ADDRESS_LEFT, location.pathname + location.search);
   location.assign(url);
   return { type: 'left' } as const;
+}
+
+export function takeAddressLeft() {
+  const address = sessionStorage.getItem(ADDRESS_LEFT);
+  sessionStorage.removeItem(ADDRESS_LEFT);
+  return address;
 }
 
 export async function showInBrowser(request: AuthRequest, url: string) {
