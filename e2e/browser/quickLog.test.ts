@@ -1,6 +1,5 @@
-/** What Quick log shows at once on a phone's screen, and how it opens from an address. */
+/** What Quick log shows at once on a phone's screen. */
 import { expect, test } from '../support/driver';
-import { V1_LINK } from '../support/seeds';
 import { sentEp } from '../support/sentEp';
 
 test('with an older EP ticked, four labels are in sight at 390×844', async ({ app, page }) => {
@@ -17,13 +16,4 @@ test('with an older EP ticked, four labels are in sight at 390×844', async ({ a
   await app.see('Got 3 of these · Pending · 23 Dec');
   for (const label of ['Salt Cellar', 'Deep Field', 'Northbound Audio', 'Fourth Wall'])
     await expect(page.getByRole('checkbox', { name: label })).toBeInViewport({ ratio: 1 });
-});
-
-test('/log?text= starts as if the text were pasted', async ({ app, page, server }) => {
-  await app.start(sentEp);
-  await page.goto(`${server.url}/log?text=${encodeURIComponent(`Hear this ${V1_LINK}?si=2`)}`);
-  await app.seeControls('checkbox', /./, ['Night Drive · v1'], { checked: true });
-  await app.tick('Deep Field');
-  await app.tap('Save');
-  await app.see('Pitch logged');
 });

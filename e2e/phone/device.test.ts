@@ -230,3 +230,57 @@ test('each day’s reminder has that day’s count, follows changes, and ends at
   await app.tap('Sign out');
   await app.until(() => phone.scheduled, []);
 });
+
+test('delivered reminders are cleared when the app is opened, and the coming ones stay', async ({
+  app,
+}) => {
+  await app.start(async (device) => {
+    await onePitch(device);
+    await device.write(editProfile({ reminderEnabled: true }));
+  });
+  await app.until(() => phone.scheduled.length, 59);
+  await act(() => phone.setAppState('background'));
+  phone.delivered = ['1 pitch needs follow-up today'];
+  await act(() => phone.setAppState('active'));
+  await app.until(() => [phone.delivered, phone.scheduled.length], [[], 59]);
+
+  await app.end();
+  phone.delivered = ['1 pitch needs follow-up today'];
+  await app.open();
+  await app.until(() => [phone.delivered, phone.scheduled.length], [[], 59]);
+});
+
+test('a tapped reminder asks before it closes a form with input', async ({ app }) => {
+  await app.start(catalogue);
+  await fillQuickLog(app);
+  await act(() => phone.tapNotification());
+  await app.tap('Keep editing');
+  await app.tap('Save');
+  await app.see('Pitch logged');
+});
+
+test('a date from the system’s picker is saved', async ({ app }) => {
+  const account = await app.start(onePitch);
+  await app.tap('Postpone');
+  await app.setDate('Choose a date', 'Follow-up date', '2027-02-01');
+  await app.until(
+    async () => (await account.serverRows('submissions'))[0].followUpDate,
+    '2027-02-01',
+  );
+});
+
+test('a cancelled document picker changes nothing, and a picked sheet leaves no copy', async ({
+  app,
+}) => {
+  await app.start(catalogue);
+  await act(() => phone.receiveLink('pitchtracker://import'));
+  await app.tap('Choose a file');
+  expect(app.texts(/^Could not/)).toEqual([]);
+  await app.pickFile(
+    'Choose a file',
+    'pitches.csv',
+    'Track,Label,Sent\nLow Tide,Deep Field,2026-12-20',
+  );
+  await app.seeControls('button', /^Import 1/, ['Import 1 pitch']);
+  await app.until(() => phone.files.size, 0);
+});

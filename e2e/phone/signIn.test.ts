@@ -42,6 +42,23 @@ test('a cancelled, foreign or failed sign-in stays on the screen with a message'
   expect(phone.secrets.has('session')).toBe(false);
 });
 
+test('iOS is asked for a private session, which needs no consent', async ({ app }) => {
+  let options;
+  phone.browser = async (_url, given) => ((options = given), { type: 'cancel' });
+  await app.open();
+  await app.tap('Continue');
+  await app.see('Sign-in was cancelled.');
+  expect(options.preferEphemeralSession).toBe(true);
+  // In a build of our own, Android's proxy activity returns to the app.
+  expect(options.useProxyActivity).toBeUndefined();
+});
+
+test('the sign-in screen leads to its server’s privacy page', async ({ app, server }) => {
+  await app.open();
+  await app.tap('Privacy');
+  await app.until(() => app.opened, [`${server.url}/privacy`]);
+});
+
 test('another account page opens with the name filled in, and with a new challenge', async ({
   app,
 }) => {
