@@ -50,7 +50,7 @@ export function DueCard({ pitches, overdue }: Pick<ListedSend, 'pitches'> & { ov
 
   return (
     <SwipeRow rounded {...pitchSwipes(first, (kind) => showCardAction(kind, pitches))}>
-      <Card>
+      <Card current={current}>
         <View role="group" aria-label={first.labelName}>
           <Tappable onPress={onPress} {...(current && currentItem)}>
             <Row
