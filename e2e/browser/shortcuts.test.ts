@@ -94,3 +94,21 @@ test('none fires signed out, with a modifier, in a field, or under a sheet or qu
   await app.signIn(newAccount());
   await expect(page).toHaveURL(/\d\/$/);
 });
+
+test('Settings turns the single keys off for good, and pasting still works', async ({
+  app,
+  page,
+}) => {
+  await app.start(catalogue);
+  await app.tab('Settings');
+  await app.tap(/^Single-key shortcuts/, { role: 'switch' });
+  await page.reload();
+  await app.tab('Labels');
+  await app.see('Log a copied link');
+  await app.notSee('N');
+  await page.keyboard.type('/n');
+  await app.tap(/^Salt Cellar/);
+  await app.seeValue('Search labels', '');
+  await paste(app, page, V1_LINK);
+  await app.see('Night Drive');
+});

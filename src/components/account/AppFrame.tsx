@@ -10,6 +10,7 @@ import { ThemedPaper } from '@/components/ui/ThemedPaper';
 import { useCovered } from '@/lib/FocusScope';
 import { AboveKeyboard } from '@/lib/keyboard';
 import { HAS_PANES } from '@/lib/panes';
+import { SafeAreas } from '@/lib/SafeAreas';
 import { useAccountStore } from '@/store/account';
 import { IsWide, useWide } from '@/store/panes';
 import { readCache } from '@/store/readCache';
@@ -46,19 +47,21 @@ const Main = ({ children }: { children: ReactNode }) => (
 export const AppFrame = ({ children }: { children: ReactNode }) => (
   <GestureHandlerRootView style={styles.window}>
     <StatusBar style="light" />
-    <QueryClientProvider client={readCache}>
-      <ThemeProvider value={navigationTheme}>
-        <AboveKeyboard>
-          <View style={styles.window}>
-            <WithWidth>
-              <ThemedPaper>
-                <Main>{children}</Main>
-              </ThemedPaper>
-            </WithWidth>
-          </View>
-        </AboveKeyboard>
-      </ThemeProvider>
-    </QueryClientProvider>
+    <SafeAreas>
+      <QueryClientProvider client={readCache}>
+        <ThemeProvider value={navigationTheme}>
+          <AboveKeyboard>
+            <View style={styles.window}>
+              <WithWidth>
+                <ThemedPaper>
+                  <Main>{children}</Main>
+                </ThemedPaper>
+              </WithWidth>
+            </View>
+          </AboveKeyboard>
+        </ThemeProvider>
+      </QueryClientProvider>
+    </SafeAreas>
   </GestureHandlerRootView>
 );
 
