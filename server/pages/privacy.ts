@@ -30,7 +30,7 @@ export const privacyPage = (t: Translate): Page => ({
     section(
       t('On your devices'),
       t(
-        'A copy of those records, and your session. Signing out removes the copy once the server has everything. An iPhone’s own backups include it.',
+        'A copy of those records, your session, and what you have entered or shared but not yet saved. Signing out removes the copy once the server has everything. An iPhone’s own backups include it.',
       ),
       t(
         'Reminders are made on the phone. Links are never fetched, and audio is never uploaded. A spreadsheet is read on the device, and only what you import is synced.',
