@@ -1,7 +1,7 @@
 /** Sign-in, before the tabs. */
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { changeServer } from '@/account/server';
 import { signIn } from '@/account/signIn';
@@ -38,6 +38,8 @@ export default function SignInRoute() {
   });
 
   function proceed() {
+    // It would cover a problem, which shows beneath the box.
+    Keyboard.dismiss();
     if (typed === null) void signIn();
     else if (!change.isPending && !signingIn) change.mutate(typed);
   }

@@ -1,14 +1,15 @@
 /** The tiles of Quick log: recent sets and tracks, and whatever else is ticked. */
 import { useState } from 'react';
 
-import { RECENT_TRACKS } from '@/db/reads/firstRows';
+import { RECENT_SETS, RECENT_TRACKS } from '@/db/reads/firstRows';
 import type { RecentSet } from '@/db/reads/quickLog';
 import type { TrackChoice } from '@/db/reads/tracks';
+import { useWide } from '@/store/panes';
 
 import { useTrackChoicesById } from './tracks';
 
-/** Three rows, which leave room for the labels. Only ticked tracks make more. */
-const TILES = 6;
+/** With the sets, three rows, which leave room for the labels. Only ticked tracks make more. */
+const TRACKS_ABOVE_LABELS = 4;
 
 /** A tile keeps its place, until a ticked track needs the place of the last unticked one. */
 function withTicked(placed: string[], ticked: string[], room: number) {
@@ -24,14 +25,16 @@ export function useTrackTiles(recent: TrackChoice[], sets: RecentSet[], ticked: 
   // A sync or "Save and add another" must not move what is under the finger.
   const [placedSets] = useState(sets);
   const [placed, setPlaced] = useState<string[]>([]);
-  const room = TILES - placedSets.length;
-  const recentIds = recent.slice(0, RECENT_TRACKS).map(({ id }) => id);
+  const offered = useWide() ? RECENT_TRACKS : TRACKS_ABOVE_LABELS;
+  const room = offered + RECENT_SETS - placedSets.length;
+  const recentIds = recent.slice(0, offered).map(({ id }) => id);
   const filled = [...new Set([...placed, ...recentIds])].slice(0, Math.max(room, placed.length));
   const wanted = withTicked(filled, ticked, room);
   if (wanted.join() !== placed.join()) setPlaced(wanted);
 
   const known = [...recent, ...(useTrackChoicesById(wanted) ?? [])];
   return {
+    hasMore: recent.length > offered,
     sets: placedSets,
     tracks: wanted
       .flatMap((id) => known.find((track) => track.id === id) ?? [])

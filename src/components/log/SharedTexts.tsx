@@ -4,15 +4,17 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { showQuickLog } from '@/commands/navigation';
 import { t } from '@/i18n';
-import { useCovered } from '@/lib/FocusScope';
+import { useOpenSheets } from '@/lib/openSheets';
 import { useAccountStore } from '@/store/account';
 import { showNotice } from '@/store/notices';
 import { takeSharedTexts, useTextIsWaiting } from '@/store/sharedTexts';
 
+const useSheetIsOpen = () => useOpenSheets((open) => open.length > 0);
+
 function OpenQuickLog() {
   const [front] = useSegments();
   // A sheet is drawn above every screen, and may hold typed text, so it is left to the user.
-  const underSheet = useCovered() || front === 'sheet';
+  const underSheet = useSheetIsOpen() || front === 'sheet';
   const onItsWay = front === 'log' || front === 'sign-in' || front === 'signed-in';
   useEffect(() => {
     if (underSheet) showNotice(t('What you shared opens when you finish here.'));
@@ -32,7 +34,7 @@ interface ReceiverProps {
 }
 
 function TakeTexts({ onReceive }: ReceiverProps) {
-  const covered = useCovered();
+  const covered = useSheetIsOpen();
   const inFront = useIsFocused() && !covered;
   const take = useEffectEvent(() => onReceive(takeSharedTexts()));
   useEffect(() => {

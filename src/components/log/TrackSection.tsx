@@ -8,7 +8,6 @@ import { Hint } from '@/components/ui/blocks';
 import { TextButton } from '@/components/ui/buttons';
 import { SearchBox } from '@/components/ui/inputs';
 import { Words } from '@/components/ui/Words';
-import { RECENT_TRACKS } from '@/db/reads/firstRows';
 import type { RecentSet } from '@/db/reads/quickLog';
 import type { TrackChoice } from '@/db/reads/tracks';
 import { readPastedLink } from '@/domain/links/pastedLink';
@@ -124,7 +123,7 @@ export function TrackSection({ recent, sets, controls, onLinkUnused }: Props) {
       {lone && <VersionStrip pick={lone} onPick={pickVersion} onAdd={addVersion} />}
       <View style={styles.more}>
         <TextButton label={t('Add track')} onPress={addTrack} />
-        {recent.length > RECENT_TRACKS && (
+        {tiles.hasMore && (
           <TextButton label={t('All tracks')} onPress={() => setShowingAll(true)} />
         )}
       </View>
