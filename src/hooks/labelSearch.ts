@@ -19,13 +19,16 @@ const MATCHES_BEFORE_OFFER = 3;
 export type LabelItem = LabelChoice | { id: 'offer'; offered: string; hasLookalike: boolean };
 export type LabelSearch = ReturnType<typeof useLabelSearch>;
 
-const looksLike = (label: LabelChoice, name: string) => label.lookalikeKey === lookalikeKey(name);
+function lookingLike(name: string) {
+  const key = name && lookalikeKey(name);
+  return (label: LabelChoice) => label.lookalikeKey === key;
+}
 
 function withLeading(saved: LabelChoice[], leading: LabelChoice[], name: string) {
   const words = searchWords(name);
   const first = leading.filter(
     (label) =>
-      looksLike(label, name) || words.every((word) => nameTerms(label.name).includes(word)),
+      lookingLike(name)(label) || words.every((word) => nameTerms(label.name).includes(word)),
   );
   // By name, since a sync can bring the label that was typed.
   const keys = first.map((label) => label.nameKey);
@@ -37,7 +40,7 @@ const named = (labels: LabelChoice[], name: string) =>
 
 function withOffer(labels: LabelChoice[], name: string): LabelItem[] {
   if (named(labels, name) || !labelForm.shape.name.safeParse(name).success) return labels;
-  const hasLookalike = labels.some((label) => looksLike(label, name));
+  const hasLookalike = labels.some(lookingLike(name));
   const offer: LabelItem = { id: 'offer', offered: name, hasLookalike };
   return [...labels.slice(0, MATCHES_BEFORE_OFFER), offer, ...labels.slice(MATCHES_BEFORE_OFFER)];
 }
@@ -62,7 +65,7 @@ export function useLabelSearch({ draft, leading, tracks: { picks } }: QuickLog) 
     if (runsShort) loadMore();
   }, [runsShort, loadMore]);
 
-  const alike = labels.find((label) => looksLike(label, typed) && !(label.id in draft.labels));
+  const alike = labels.filter(lookingLike(typed)).find(({ id }) => !(id in draft.labels));
   const inBox = name.success ? (named(labels, typed) ?? alike ?? typedLabel(typed)) : null;
   return {
     items: rows && withOffer(labels, readFor),

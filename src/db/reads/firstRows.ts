@@ -2,7 +2,7 @@
 export const FIRST_ROWS = 40;
 
 /** What Quick log offers at first. One more track is read, which tells whether there are others. */
-export const RECENT_TRACKS = 4;
+export const RECENT_TRACKS = 10;
 export const RECENT_SETS = 2;
 
 /** How many labels a track suggests. */
