@@ -6,7 +6,7 @@ import { keepWaiting, readWaiting } from '@/lib/incomingShare';
 /** Longer than any link that can be saved, so that none is cut and then taken for whole. */
 export const LONGEST_PASTE = 5001;
 
-export const useSharedTexts = create<string[]>(() => readWaiting()?.split('\n') ?? []);
+const useSharedTexts = create<string[]>(() => readWaiting()?.split('\n') ?? []);
 useSharedTexts.subscribe((texts) => keepWaiting(texts.join('\n')));
 
 /** Quick log opens with it as soon as someone is signed in and no sheet is in the way. */
