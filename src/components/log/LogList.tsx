@@ -58,12 +58,7 @@ export function LogList({ log, labels, labelBox, onLinkUnused }: Props) {
 
   const trackPart = (
     <>
-      <TrackSection
-        recent={recent}
-        sets={sets}
-        controls={tracks}
-        onLinkUnused={onLinkUnused}
-      />
+      <TrackSection recent={recent} sets={sets} controls={tracks} onLinkUnused={onLinkUnused} />
       <TrackWarnings
         picks={tracks.picks}
         playlistUrl={tracks.playlistUrl}

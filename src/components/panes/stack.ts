@@ -12,7 +12,7 @@ export const isSheet = ({ name }: StackRoute) => name.startsWith('sheet/');
 /** The tab that lists an item's kind. Undefined for a route that is no item. */
 export const homeOf = ({ name }: StackRoute) => TABS.findLast(({ opens }) => opens === name);
 
-export const idOf = (route?: StackRoute) => (route?.params as { id?: string } | undefined)?.id;
+const idOf = (route?: StackRoute) => (route?.params as { id?: string } | undefined)?.id;
 
 export function readStack(routes: StackRoute[]) {
   const screens = routes.filter((route) => !isSheet(route));

@@ -17,6 +17,7 @@ import { EmptyState } from './EmptyState';
 import { MenuSheet, type MenuItem } from './MenuSheet';
 import { Screen } from './Screen';
 import { ScrollList, type ScrollListProps } from './ScrollList';
+import { SwipeArea } from './SwipeArea';
 import { Words } from './Words';
 
 const BAR_HEIGHT = TOUCH_SIZE + space.sm;
@@ -77,25 +78,27 @@ export function HeroPage<Item extends { id: string }>(props: Props<Item>) {
           onPress={() => setMenuOpen(true)}
         />
       </View>
-      <ScrollList
-        {...list}
-        contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: END_ROOM }}
-        scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => scrolled.set(nativeEvent.contentOffset.y)}
-        ListHeaderComponent={
-          <View style={{ paddingTop: top + BAR_HEIGHT }}>
-            <Gradient
-              towards="bottom"
-              colours={[tint, palette.page]}
-              style={[
-                styles.gradient,
-                { height: top + BAR_HEIGHT + collapseAt + 80, left: -margin, right: -margin },
-              ]}
-            />
-            {children}
-          </View>
-        }
-      />
+      <SwipeArea pushed>
+        <ScrollList
+          {...list}
+          contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: END_ROOM }}
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => scrolled.set(nativeEvent.contentOffset.y)}
+          ListHeaderComponent={
+            <View style={{ paddingTop: top + BAR_HEIGHT }}>
+              <Gradient
+                towards="bottom"
+                colours={[tint, palette.page]}
+                style={[
+                  styles.gradient,
+                  { height: top + BAR_HEIGHT + collapseAt + 80, left: -margin, right: -margin },
+                ]}
+              />
+              {children}
+            </View>
+          }
+        />
+      </SwipeArea>
       {menuOpen && <MenuSheet title={title} items={menu} onClose={() => setMenuOpen(false)} />}
     </Screen>
   );
