@@ -95,6 +95,22 @@ test('a reload opens an item beside its own list', async ({ app, page, server })
   await app.see('Choose a label');
 });
 
+test('Back after a reload returns to the list that the item came from', async ({ app, page }) => {
+  await app.start(fourPitches);
+  await app.tab('Labels');
+  await app.tap(/^Salt Cellar/);
+  await app.tap(/^Fourth Wall/);
+  await app.see('Use the form, never DM');
+  await page.reload();
+  await expect(markedRow(page)).toContainText('Fourth Wall');
+  await page.goBack();
+  await app.see('Choose a label');
+  await page.goForward();
+  await expect(markedRow(page)).toContainText('Fourth Wall');
+  await page.goBack();
+  await app.see('Choose a label');
+});
+
 test('Today marks the card that is open', async ({ app, page }) => {
   await app.start((device) => manyDue(device, 2));
   await app.tap(/Label 10/);

@@ -8,6 +8,7 @@ import { Failure } from '@/components/account/Interruption';
 import { Start } from '@/components/account/Start';
 import { SyncBanner } from '@/components/account/SyncBanner';
 import { SharedTextOpener } from '@/components/log/SharedTexts';
+import { resetIsNoVisit } from '@/components/panes/listBeneath';
 import { inPanes } from '@/components/panes/Panes';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { NoticeHost } from '@/components/ui/NoticeHost';
@@ -37,6 +38,8 @@ const SHEETS = ['track', 'version', 'label', 'pitch', 'reply', 'follow-up-days',
 
 /** A sheet draws and animates itself above the stack. iOS would put an uncontained modal over it. */
 const OVER_THE_SCREEN = { presentation: 'containedTransparentModal', animation: 'none' } as const;
+
+const IN_PANES = { layout: inPanes, UNSTABLE_router: resetIsNoVisit };
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => SplashScreen.hide(), []);
@@ -70,7 +73,7 @@ function Routes() {
     <WithDefaultDays>
       <SyncBanner>
         <Stack
-          layout={HAS_PANES ? inPanes : undefined}
+          {...(HAS_PANES && IN_PANES)}
           screenLayout={frameRoute}
           screenOptions={{ headerShown: false, presentation: 'card' }}
         >

@@ -3,8 +3,7 @@
  * the rail, a list and its open item in a wide one. Each route keeps its place in the tree in both,
  * so a resize loses nothing.
  */
-import { router, type Href, type Stack } from 'expo-router';
-import { useLayoutEffect, type ComponentProps } from 'react';
+import { router, type Href } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,29 +12,16 @@ import { OUT_OF_REACH } from '@/lib/panes';
 import { InListPane, IsFirstItem, useWide } from '@/store/panes';
 import { PAGE_WIDTH, palette } from '@/theme/tokens';
 
+import { useListBeneath } from './listBeneath';
 import { NothingOpen } from './NothingOpen';
 import { Pane, type Panel } from './Pane';
 import { Rail } from './Rail';
-import { homeOf, isSheet, readStack, TABS_ROUTE, type StackRoute } from './stack';
+import { homeOf, isSheet, readStack, type StackLayout, type StackRoute } from './stack';
 import { GAP, widthsIn } from './widths';
-
-type Props = Parameters<NonNullable<ComponentProps<typeof Stack>['layout']>>[0];
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 /** Quick log has two columns. */
 const LOG_WIDTH = 1120;
-
-/** An item that was opened by its address has no list beneath it, so its own is put there. */
-function useListBeneath({ state, navigation }: Props, wanted: boolean) {
-  const [first] = state.routes;
-  const home = wanted && first ? homeOf(first) : undefined;
-  useLayoutEffect(() => {
-    if (!home) return;
-    const list = { name: TABS_ROUTE, state: { routes: [{ name: home.name }] } };
-    const routes = [list, ...state.routes] as typeof state.routes;
-    navigation.reset({ ...state, index: state.index + 1, routes });
-  }, [home, state, navigation]);
-}
 
 function useListPane(shownTab: string | undefined, openId: string | undefined, depth: number) {
   function choose(href: Href) {
@@ -46,7 +32,7 @@ function useListPane(shownTab: string | undefined, openId: string | undefined, d
   return { shownTab, openId, choose };
 }
 
-function Panes(props: Props) {
+function Panes(props: StackLayout) {
   const { state, descriptors } = props;
   const wide = useWide();
   const insets = useSafeAreaInsets();
@@ -118,7 +104,7 @@ function Panes(props: Props) {
 }
 
 /** The stack's `layout`. It draws the routes itself, in place of the native stack. */
-export const inPanes = (props: Props) => <Panes {...props} />;
+export const inPanes = (props: StackLayout) => <Panes {...props} />;
 
 const styles = StyleSheet.create({
   window: { flex: 1, flexDirection: 'row' },

@@ -1,7 +1,11 @@
 /** Reads the router's stack as a wide window shows it: a list, the items above it, and sheets. */
-import type { NavigationState } from 'expo-router';
+import type { NavigationState, Stack } from 'expo-router';
+import type { ComponentProps } from 'react';
 
 import { TABS } from '@/components/ui/TabBar';
+
+/** What the stack hands to its `layout`. */
+export type StackLayout = Parameters<NonNullable<ComponentProps<typeof Stack>['layout']>>[0];
 
 export type StackRoute = NavigationState['routes'][number];
 
