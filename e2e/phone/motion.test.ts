@@ -1,8 +1,9 @@
 /** Swipes and moving rows, with the real Reanimated. */
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { expect, phone, test } from '../support/driver';
+import { expect, gestureAround, phone, test } from '../support/driver';
 import { fourPitches, manyDue, respond } from '../support/seeds';
 
 // Its compiled entry touches every native module of React Native, which the presets lack.
@@ -41,4 +42,19 @@ test('a cell that is given to another row in mid-swipe keeps no offset', async (
   await app.reconnect();
   await app.notSee('Label 10');
   expect(offsets()).toEqual([]);
+});
+
+test('on a page that iOS leaves by a swipe to the right, rows swipe only left', async ({ app }) => {
+  await app.start(fourPitches);
+  await app.tab('Labels');
+  await app.tap(/^Salt Cellar/);
+  await app.see('Low Tide');
+  const { config } = gestureAround(screen.getByText('Low Tide'));
+  expect(config.hitSlop).toEqual({ horizontal: -24 });
+  expect([config.activeOffsetXEnd, config.failOffsetXEnd]).toEqual(
+    Platform.OS === 'ios' ? [undefined, 4] : [16, undefined],
+  );
+  await (await app.drag('Low Tide', -120)).lift();
+  await app.tap(/^\+7 days/);
+  await app.see('Follow up 13 Jan');
 });
