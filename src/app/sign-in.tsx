@@ -2,6 +2,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Image, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { changeServer } from '@/account/server';
 import { signIn } from '@/account/signIn';
@@ -24,6 +25,7 @@ import { space } from '@/theme/tokens';
 export default function SignInRoute() {
   const { signingIn, signInProblem } = useAccountStore();
   const textIsWaiting = useTextIsWaiting();
+  const { bottom } = useSafeAreaInsets();
   const followsFocus = useFocusedFieldInSight();
   const [server, setServer] = useState(serverUrl);
   // Null while the address is not being changed.
@@ -49,7 +51,7 @@ export default function SignInRoute() {
       <ScrollView
         {...followsFocus}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.page}
+        contentContainerStyle={[styles.page, { paddingBottom: bottom + space.lg }]}
       >
         <View style={styles.pitch}>
           <Image aria-hidden source={require('../../assets/mark.png')} style={styles.mark} />
@@ -92,7 +94,7 @@ export default function SignInRoute() {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: space.md, padding: space.xl, paddingBottom: space.lg },
+  page: { flexGrow: 1, gap: space.md, padding: space.xl },
   pitch: { flexGrow: 1, justifyContent: 'center', gap: space.md },
   // The picture has the empty margin that launcher icons need.
   mark: { width: 200, height: 200, marginLeft: -48, marginVertical: -48 },
