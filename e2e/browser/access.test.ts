@@ -135,6 +135,7 @@ for (const [size, viewport, leave] of [
       await app.tap(leave);
       await app.tab('Settings');
       await check('Sync now');
+      await checkSheet(/^Default follow-up days/, 'Save');
       await app.tap('Import a spreadsheet');
       await check('Choose a file');
       await app.pickFile(
