@@ -3,8 +3,9 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ThemedPaper } from '@/components/ui/ThemedPaper';
 import { useCovered } from '@/lib/FocusScope';
@@ -28,7 +29,8 @@ const navigationTheme = {
 
 /** Before sign-in there is nothing to put side by side. */
 function WithWidth({ children }: { children: ReactNode }) {
-  const { width } = useWindowDimensions();
+  // A large phone held sideways is wide only with its insets, which a browser's frame leaves out.
+  const { width } = useSafeAreaFrame();
   const signedIn = useAccountStore(({ account }) => account !== null);
   return <IsWide value={HAS_PANES && signedIn && width >= WIDE_WINDOW}>{children}</IsWide>;
 }

@@ -4,8 +4,12 @@
  * so a resize loses nothing.
  */
 import { router, type Href } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { t } from '@/i18n';
 import { OUT_OF_REACH } from '@/lib/panes';
@@ -36,7 +40,7 @@ function Panes(props: StackLayout) {
   const { state, descriptors } = props;
   const wide = useWide();
   const insets = useSafeAreaInsets();
-  const widths = widthsIn(useWindowDimensions().width - insets.left - insets.right);
+  const widths = widthsIn(useSafeAreaFrame().width - insets.left - insets.right);
   const { list, tab, aboveList, front, listShows, openId } = readStack(state.routes);
   const shownTab = listShows ? tab?.name : undefined;
   const listPane = useListPane(shownTab, openId, aboveList.length);
