@@ -9,6 +9,14 @@ declare const self: ServiceWorkerGlobalScope;
 /** Every file of the build, filled in by `tsdown.config.mjs`. */
 declare const BUILT_FILES: PrecacheEntry[];
 
+type InstallEvent = ExtendableEvent & { addRoutes?: (rule: object) => Promise<void> };
+
+// A waiting pull that passed through this worker would keep it busy, and a new build from starting.
+self.addEventListener('install', (event: InstallEvent) => {
+  const rule = { condition: { urlPattern: '/sync' }, source: 'network' };
+  if (event.addRoutes) event.waitUntil(event.addRoutes(rule));
+});
+
 clientsClaim();
 precacheAndRoute(BUILT_FILES);
 

@@ -48,54 +48,88 @@ test('a second tab takes over, and the first takes the app back with its form', 
   expect(await storedDrafts(second.page)).toEqual([]);
 });
 
-test('a save under way is finished first, however long it takes, and is not offered again', async ({
-  app,
-  page,
-  context,
-  server,
-}) => {
-  await app.start(catalogue);
-  await app.tab('Labels');
-  await app.tap('Add label');
-  await app.fill('Label name', 'Afterglow');
-  let second;
-  await whileBusy(page, async () => {
-    await app.tap('Save');
-    second = await openTab(context, server, '/labels');
-    await second.see('Taking over from your other tab…');
-    await expect(page.locator('body[inert]')).toBeAttached();
-    await second.page.clock.fastForward('01:00');
-  });
-  await second.see('Afterglow');
-  await second.tap('Add label');
-  await second.seeValue('Label name', '');
-});
-
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('a frozen tab is made to give way, and keeps its form', async ({
+  // Chromium neither hides nor freezes a page that Playwright drives, so the page is only told so.
+  const tell = (page, event) =>
+    page.evaluate((type) => {
+      Object.defineProperty(document, 'hidden', { value: true });
+      document.dispatchEvent(new Event(type));
+    }, event);
+  const untilNoted = (page) => page.waitForFunction(() => 'hidden-holder' in localStorage);
+
+  test('a save under way is finished first, however long it takes, and is not offered again', async ({
     app,
     page,
     context,
     server,
   }) => {
-    // Chromium will not freeze a page that Playwright drives, so this one just hears nothing.
-    await page.addInitScript(() =>
-      addEventListener('storage', (event) => event.stopImmediatePropagation()),
-    );
-    await app.start(onePitch);
+    await app.start(catalogue);
     await untilCached(page);
-    await app.tap('Mark response');
-    await app.fill('Note', 'They want stems');
-    await page.evaluate(() => document.dispatchEvent(new Event('freeze')));
-
-    const second = await openTab(context, server);
-    await second.see('Overdue');
-    await app.see(ELSEWHERE);
-    await app.tap('Use it here');
-    await app.seeValue('Note', 'They want stems');
+    await app.tab('Labels');
+    await app.tap('Add label');
+    await app.fill('Label name', 'Afterglow');
+    let second;
+    await whileBusy(page, async () => {
+      await app.tap('Save');
+      await tell(page, 'visibilitychange');
+      await untilNoted(page);
+      second = await openTab(context, server, '/labels');
+      await second.see('Taking over from your other tab…');
+      await expect(page.locator('body[inert]')).toBeAttached();
+      await second.page.clock.runFor('00:11');
+    });
+    await second.see('Afterglow');
+    await second.tap('Add label');
+    await second.seeValue('Label name', '');
   });
+
+  for (const event of ['freeze', 'visibilitychange'])
+    test(`a tab that hears nothing after ${event} is made to give way, and keeps its form`, async ({
+      app,
+      page,
+      context,
+      server,
+    }) => {
+      await page.addInitScript(() =>
+        addEventListener('storage', (change) => change.stopImmediatePropagation()),
+      );
+      await app.start(onePitch);
+      await untilCached(page);
+      await app.tap('Mark response');
+      await app.fill('Note', 'They want stems');
+      await tell(page, event);
+      await untilNoted(page);
+
+      const second = await openTab(context, server);
+      await second.see('Overdue');
+      await app.see(ELSEWHERE);
+      await second.page.close();
+      await app.tap('Use it here');
+      await app.seeValue('Note', 'They want stems');
+    });
+});
+
+test('a tab that opens in the background waits until it is looked at', async ({
+  app,
+  context,
+  server,
+}) => {
+  await app.start(onePitch);
+  const tab = await context.newPage();
+  await tab.addInitScript(() => {
+    Object.defineProperty(document, 'hidden', { value: true, configurable: true });
+  });
+  await tab.goto(server.url, { waitUntil: 'networkidle' });
+  await app.tab('Labels');
+  await app.see('Salt Cellar');
+  await tab.evaluate(() => {
+    delete document.hidden;
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await browserApp(tab, server.url).see('Overdue');
+  await app.see(ELSEWHERE);
 });
 
 test('an edit that comes back changes only what was changed in it', async ({ app, page }) => {
@@ -104,7 +138,7 @@ test('an edit that comes back changes only what was changed in it', async ({ app
   await app.see('History');
   await app.menu('Edit pitch');
   await app.tap('Label: Deep Field');
-  await page.getByText('Salt Cellar').last().click();
+  await app.choose(/^Salt Cellar/);
   await app.seeControls('button', /^Label: /, ['Label: Salt Cellar']);
   await account.elsewhere((other) => other.write(editPitch(account.ids.pitch, { note: 'Theirs' })));
   await app.until(() => app.isBehind('Theirs'), true);

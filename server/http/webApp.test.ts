@@ -84,6 +84,17 @@ test('the page and the service worker are never answered as unchanged', async ()
   }
 });
 
+test('a share that no service worker answered opens Quick log without its text', async () => {
+  const { url } = await start({ webDir });
+  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  const body = `text=${'private '.repeat(4000)}`;
+  expect(await send(`${url}/share`, { method: 'POST', headers, body })).toMatchObject({
+    status: 303,
+    headers: { location: '/log' },
+    text: '',
+  });
+});
+
 test('without the export, the API still answers', async () => {
   const { url } = await start({ webDir: join(dist, 'missing') });
   expect([(await send(url)).status, (await send(`${url}/health`)).status]).toEqual([404, 204]);

@@ -5,10 +5,8 @@
 import { useRoute } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { t } from '@/i18n';
 import { forgetDrafts, readDraft, storeDraft } from '@/lib/drafts';
 import { useAccountStore } from '@/store/account';
-import { showNotice } from '@/store/notices';
 
 /** The account and the form's address. */
 function useFormKey() {
@@ -23,9 +21,6 @@ export function useDraft<Value>(name: string) {
   const form = useFormKey();
   const key = form && form + name;
   const [left] = useState(() => (key ? (readDraft(key) as Value | undefined) : undefined));
-  useEffect(() => {
-    if (left !== undefined) showNotice(t('What you had entered is back.'));
-  }, [left]);
   useEffect(() => (key ? () => storeDraft(key, undefined) : undefined), [key]);
   const store = (value: Value | undefined) => void (key && storeDraft(key, value));
   return { left, store };

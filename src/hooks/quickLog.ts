@@ -16,8 +16,9 @@ import {
   type LabelTerms,
   type PitchDraft,
 } from '@/domain/pitchDraft';
-import { say } from '@/i18n';
+import { say, t } from '@/i18n';
 import { describeIssue } from '@/i18n/issues';
+import { showNotice } from '@/store/notices';
 import { useToday } from '@/store/today';
 
 import { useDraft } from './drafts';
@@ -59,6 +60,10 @@ export function useQuickLog(start: LogStart) {
   const { labels, tapped, hold, release } = useHeldLabels(startIds, left?.tapped);
   const unsaved = JSON.stringify(draft) !== JSON.stringify(untouched);
   useEffect(() => store(unsaved ? { draft, tapped } : undefined), [store, unsaved, draft, tapped]);
+  // Its ticks may be out of sight, and a share would add to them.
+  useEffect(() => {
+    if (left) showNotice(t('What you had entered is back.'));
+  }, [left]);
   const tracks = useTrackPicks(draft, setDraft);
   const { picks, versionIds, playlistUrl } = tracks;
   useTrackBoxDraft(tracks.box);

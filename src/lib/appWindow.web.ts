@@ -4,16 +4,15 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { phrase, Refusal } from '@/domain/phrase';
 
 import type { Claim } from './appWindow';
-import { untilFilesAreFree } from './databaseFile';
-import { allowReloadWhileFrozen, reloadFrozenTab } from './frozenTab';
+import { allowReloadWhileFrozen, reloadHolderIfFrozen } from './frozenTab';
 
 const DATABASE_LOCK = 'local-copy';
 /** Held by a page that is finishing its work before it reloads. */
 const LEAVING_LOCK = 'leaving';
 /** The latest claim: in local storage that of any tab, and in session storage that of this one. */
 const CLAIM = 'claim';
-/** A tab that has shown no sign of leaving by then is taken to be frozen. */
-const PATIENCE_MS = 2000;
+/** How long a busy tab may take to show that it is leaving. */
+const PATIENCE_MS = 5000;
 
 /** Hands the sign-in result to the tab that asked for it, which then closes this window. */
 export const isSignInPopup = () =>
@@ -49,9 +48,10 @@ const untilShown = () =>
   new Promise((resolve) => document.addEventListener('visibilitychange', resolve, { once: true }));
 
 async function waitForHolder() {
+  reloadHolderIfFrozen({ isSilent: false });
   const timer = setInterval(async () => {
     const { held = [] } = await navigator.locks.query();
-    if (!held.some(({ name }) => name === LEAVING_LOCK)) reloadFrozenTab();
+    reloadHolderIfFrozen({ isSilent: !held.some(({ name }) => name === LEAVING_LOCK) });
   }, PATIENCE_MS);
   await hold(DATABASE_LOCK);
   clearInterval(timer);
@@ -69,7 +69,6 @@ export async function claimDatabase({ onWait, onAsked }: Claim): Promise<boolean
   if (!isFree) {
     onWait();
     await waitForHolder();
-    await untilFilesAreFree();
   }
   allowReloadWhileFrozen();
   return true;

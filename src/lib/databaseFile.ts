@@ -14,8 +14,23 @@ export async function databaseFileName(owner: string) {
   return `${hash.slice(0, 32)}.db`;
 }
 
+/** How Chromium, Safari and Firefox say that another page has the files. Only the words reach us. */
+const IN_USE = /access handle|invalid state|no modification/i;
+
+/** A browser frees the files of a page that has gone a little after that page's lock. */
+async function openOnceFree(name: string) {
+  for (let triesLeft = 100; ; triesLeft -= 1) {
+    try {
+      return await openDatabaseAsync(name);
+    } catch (error) {
+      if (triesLeft === 0 || !IN_USE.test(String(error))) throw error;
+      await new Promise((resolve) => setTimeout(resolve, 100));
+    }
+  }
+}
+
 export async function openDatabaseFile(name: string) {
-  const file = await openDatabaseAsync(name);
+  const file = await openOnceFree(name);
   // A browser has WAL only for a file that one tab owns. Each write to its storage is slow, whatever
   // its size, so a new file takes larger pages.
   if (Platform.OS === 'web')
@@ -44,15 +59,6 @@ export async function openDatabaseFile(name: string) {
 
 /** Opening it first lets this pass for a file that is gone, as after an uninstall on iOS. */
 export async function deleteDatabaseFile(name: string) {
-  await (await openDatabaseAsync(name)).closeAsync();
+  await (await openOnceFree(name)).closeAsync();
   await deleteDatabaseAsync(name);
-}
-
-/** A browser frees the files of a page that has unloaded a moment after its locks. */
-export async function untilFilesAreFree() {
-  for (let tries = 0; tries < 100; tries += 1) {
-    const probe = await openDatabaseAsync(':memory:').catch(() => null);
-    if (probe) return probe.closeAsync();
-    await new Promise((resolve) => setTimeout(resolve, 100));
-  }
 }

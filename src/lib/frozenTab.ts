@@ -1,7 +1,10 @@
 /** A browser freezes tabs in the background. Only the service worker can then make one reload. */
 import type { Tab, WorkerRequest } from '@/domain/webApp';
 
-const HOLDER = 'holder';
+/** The tab that holds the database, while it is out of sight. */
+const HIDDEN_HOLDER = 'hidden-holder';
+
+type HiddenTab = Tab & { isFrozen: boolean };
 
 // A private window may have no service workers.
 const ask = (request: WorkerRequest) =>
@@ -9,20 +12,25 @@ const ask = (request: WorkerRequest) =>
 
 /** The worker knows only the address at which a page began, so the present one is left for it. */
 export function allowReloadWhileFrozen() {
-  localStorage.removeItem(HOLDER);
+  localStorage.removeItem(HIDDEN_HOLDER);
   navigator.serviceWorker?.addEventListener('message', ({ data: id }: MessageEvent<string>) => {
-    const leaveAddress = () =>
-      localStorage.setItem(HOLDER, JSON.stringify({ id, address: location.href } satisfies Tab));
-    document.addEventListener('visibilitychange', leaveAddress);
-    document.addEventListener('freeze', leaveAddress);
-    if (document.hidden) leaveAddress();
+    function noteState(event?: Event) {
+      const tab: HiddenTab = { id, address: location.href, isFrozen: event?.type === 'freeze' };
+      if (document.hidden || tab.isFrozen) localStorage.setItem(HIDDEN_HOLDER, JSON.stringify(tab));
+      else localStorage.removeItem(HIDDEN_HOLDER);
+    }
+    noteState();
+    for (const type of ['visibilitychange', 'freeze', 'resume'])
+      document.addEventListener(type, noteState);
   });
   ask({ type: 'identify' });
 }
 
-/** Asks once, since a second navigation would cut the first one short. */
-export function reloadFrozenTab() {
-  const tab = localStorage.getItem(HOLDER);
-  localStorage.removeItem(HOLDER);
-  if (tab) ask({ type: 'reload', tab: JSON.parse(tab) });
+/** Safari tells no page that it is being frozen, so one that `isSilent` is taken to be. */
+export function reloadHolderIfFrozen({ isSilent }: { isSilent: boolean }) {
+  const tab: HiddenTab | null = JSON.parse(localStorage.getItem(HIDDEN_HOLDER) ?? 'null');
+  if (!tab || !(tab.isFrozen || isSilent)) return;
+  // A second navigation would cut the first one short.
+  localStorage.removeItem(HIDDEN_HOLDER);
+  ask({ type: 'reload', tab });
 }
