@@ -138,7 +138,7 @@ test('an edit that comes back changes only what was changed in it', async ({ app
   await app.see('History');
   await app.menu('Edit pitch');
   await app.tap('Label: Deep Field');
-  await app.choose(/^Salt Cellar/);
+  await app.tap(/^Salt Cellar/);
   await app.seeControls('button', /^Label: /, ['Label: Salt Cellar']);
   await account.elsewhere((other) => other.write(editPitch(account.ids.pitch, { note: 'Theirs' })));
   await app.until(() => app.isBehind('Theirs'), true);
