@@ -33,11 +33,15 @@
       [data-drawn]::before {
         content: attr(data-drawn);
       }
-      [inert] {
+      [inert],
+      [data-covered] {
         visibility: hidden;
       }
-      [data-visible] {
-        visibility: visible;
+      @supports (content-visibility: hidden) {
+        [data-covered] {
+          visibility: inherit;
+          content-visibility: hidden;
+        }
       }
       @media (hover: hover) {
         :is([role='button'], [role='tab'], [role='checkbox'], [role='radio']):hover {

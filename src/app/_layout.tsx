@@ -1,8 +1,10 @@
 /** The root: starts the app, guards the routes, and hosts the questions and messages. */
+import { useIsFetching } from '@tanstack/react-query';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
+import { readQuickLogAhead } from '@/commands/reads';
 import { AppFrame } from '@/components/account/AppFrame';
 import { Failure } from '@/components/account/Interruption';
 import { Start } from '@/components/account/Start';
@@ -56,6 +58,13 @@ function Reminders() {
   return null;
 }
 
+/** Quick log is one tap away from everywhere, so it is read whenever no screen is reading. */
+function QuickLogReadAhead() {
+  const idle = useIsFetching() === 0;
+  useEffect(() => void (idle && readQuickLogAhead()), [idle]);
+  return null;
+}
+
 function Shortcuts() {
   useShortcuts();
   return null;
@@ -97,6 +106,7 @@ function Routes() {
       <NoticeHost />
       <ConfirmHost />
       <Reminders />
+      {signedIn && <QuickLogReadAhead />}
       <SharedTextOpener />
       {HAS_SHORTCUTS && signedIn && <Shortcuts />}
     </WithDefaultDays>

@@ -1,10 +1,10 @@
 /** The ways between screens. They `navigate` rather than `push`, so a double tap opens one once. */
 import { router, type Href } from 'expo-router';
 
-import { FIRST_ROWS, RECENT_SETS, RECENT_TRACKS } from '@/db/reads/firstRows';
+import { FIRST_ROWS } from '@/db/reads/firstRows';
 import { dayOf } from '@/domain/days';
 
-import { readAhead } from './reads';
+import { readAhead, readQuickLogAhead } from './reads';
 
 export type LogStart = {
   trackId?: string;
@@ -24,6 +24,7 @@ export const showPitch: ShowItem = (id, open = router.navigate) => {
 
 export const showTrack: ShowItem = (id, open = router.navigate) => {
   readAhead('track', [id]);
+  readAhead('pitches', [{ trackId: id, sort: 'byHolder' }, FIRST_ROWS]);
   readAhead('nextLabels', [id, dayOf(new Date())]);
   open(`/track/${id}`);
 };
@@ -35,9 +36,7 @@ export const showLabel: ShowItem = (id, open = router.navigate) => {
 };
 
 export function showQuickLog(start: LogStart = {}) {
-  readAhead('trackChoices', ['', RECENT_TRACKS + 1]);
-  readAhead('recentSets', [RECENT_SETS]);
-  readAhead('labelChoices', ['', FIRST_ROWS]);
+  readQuickLogAhead();
   router.navigate({ pathname: '/log', params: start });
 }
 

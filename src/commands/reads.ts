@@ -1,8 +1,23 @@
-/** Starts the reads of a screen as it opens, so that they run while the router draws. */
+/** Starts reads before their screen is drawn. Nothing waits for them, and a screen meets a failure again. */
 import type { ArgumentsOf, ReadName } from '@/db/reads/catalogue';
-import { currentAccount } from '@/store/account';
+import { FIRST_ROWS, RECENT_SETS, RECENT_TRACKS } from '@/db/reads/firstRows';
+import { useAccountStore } from '@/store/account';
 import { readCache, readOptions } from '@/store/readCache';
 
-/** Nothing waits for it, and the screen meets a failure again in its own read. */
+const openDb = () => useAccountStore.getState().account?.copy.db;
+
 export const readAhead = <Name extends ReadName>(name: Name, args: ArgumentsOf<Name>) =>
-  void readCache.prefetchQuery(readOptions(currentAccount().copy.db, name, args));
+  void readCache.prefetchQuery(readOptions(openDb(), name, args));
+
+/** An answer stays until it is outdated. So does a failure, which would otherwise repeat without end. */
+function keepRead<Name extends ReadName>(name: Name, args: ArgumentsOf<Name>) {
+  const options = readOptions(openDb(), name, args);
+  if (openDb() && !readCache.getQueryState(options.queryKey))
+    void readCache.prefetchQuery({ ...options, gcTime: Infinity });
+}
+
+export function readQuickLogAhead() {
+  keepRead('trackChoices', ['', RECENT_TRACKS + 1]);
+  keepRead('recentSets', [RECENT_SETS]);
+  keepRead('labelChoices', ['', FIRST_ROWS]);
+}

@@ -54,14 +54,3 @@ export function hasOldLink(pitch: Pitch): boolean {
   const sent = [pitch.sentUrl, ...(pitch.linksSent?.split(' ') ?? [])];
   return !sent.some((url) => isSameLink(url, pitch.demoUrl));
 }
-
-/** Pitches by label, each label's open ones first, and labels with an open one first. */
-export function groupByLabel<P extends Submission>(newestFirst: P[]): Map<string, P[]> {
-  const groups = new Map<string, P[]>();
-  for (const pitch of [...newestFirst.filter(isOpen), ...newestFirst.filter((p) => !isOpen(p))]) {
-    const group = groups.get(pitch.labelId);
-    if (group) group.push(pitch);
-    else groups.set(pitch.labelId, [pitch]);
-  }
-  return groups;
-}

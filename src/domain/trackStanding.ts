@@ -1,6 +1,6 @@
 /** Where a track stands with the labels that it went to. */
 import type { Day } from './days';
-import { exclusivityOf, groupByLabel, isOpen, type Pitch } from './pitchState';
+import { exclusivityOf, isOpen, type Pitch } from './pitchState';
 import type { CloseReason } from './rows';
 
 export const STANDINGS = ['accepted', 'interested', 'pending', 'closed'] as const;
@@ -8,20 +8,14 @@ export type Standing = (typeof STANDINGS)[number];
 
 const isAccepted = ({ status }: Pitch) => status === 'accepted';
 
-function standingOf(conversation: Pitch[]): Standing {
-  if (conversation.some(isAccepted)) return 'accepted';
-  const open = conversation.filter(isOpen);
-  if (open.some(({ status }) => status === 'interested')) return 'interested';
-  return open.length > 0 ? 'pending' : 'closed';
-}
-
-/** Each label counts once, by the best that any version has reached. */
-export function countStandings(pitches: Pitch[]) {
-  const standings = [...groupByLabel(pitches).values()].map(standingOf);
-  return STANDINGS.map((standing) => ({
-    standing,
-    count: standings.filter((each) => each === standing).length,
-  })).filter(({ count }) => count > 0);
+/** Each label counts once, by the best that any version has reached. The others of `labelCount` are closed. */
+export function countStandings(livePitches: Pitch[], labelCount: number) {
+  const counted = new Set<string>();
+  return STANDINGS.map((standing) => {
+    const before = counted.size;
+    for (const { status, labelId } of livePitches) if (status === standing) counted.add(labelId);
+    return { standing, count: (standing === 'closed' ? labelCount : counted.size) - before };
+  }).filter(({ count }) => count > 0);
 }
 
 export const acceptancesIn = (pitches: Pitch[]) => pitches.filter(isAccepted);

@@ -10,10 +10,10 @@ import { readOptions } from '@/store/readCache';
 
 export const useDb = () => useAccountStore(({ account }) => account?.copy.db);
 
-const isUnread = ({ state }: { state: { data: unknown } }) => state.data === undefined;
+export const isUnread = ({ state }: { state: { data: unknown } }) => state.data === undefined;
 
 /** Matches rows by id and not by position, so that one which only moved is not drawn again. */
-function keepEqualRows(before: unknown, after: unknown) {
+export function keepEqualRows(before: unknown, after: unknown) {
   const [old = [], fresh] = [before, after] as [{ id: string }[] | undefined, { id: string }[]];
   const byId = new Map(old.map((row) => [row.id, row]));
   const rows = fresh.map((row) => replaceEqualDeep(byId.get(row.id), row));

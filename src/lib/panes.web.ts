@@ -4,12 +4,12 @@ import { useEffect, useRef } from 'react';
 export const HAS_PANES = true;
 
 /**
- * `public/index.html` hides what is inert and keeps its layout. Under `display: none` a virtualised
- * list would measure its rows as empty, and draw them all.
+ * `public/index.html` hides a covered pane and keeps its layout. Under `display: none` a virtualised
+ * list would measure its rows as empty, and `inert` restyles all that it holds. A sheet is modal by itself.
  */
 export const OUT_OF_REACH = {
-  covered: { inert: true },
-  underSheet: { inert: true, dataSet: { visible: '' } },
+  covered: { 'aria-hidden': true, dataSet: { covered: '' } },
+  underSheet: {},
 };
 
 /**

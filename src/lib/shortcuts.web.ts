@@ -36,7 +36,9 @@ export function watchShortcuts({ keys, onPaste }: Shortcuts) {
 
 /** Answers whether a screen in sight has one. */
 export function focusSearchBox() {
-  const box = document.querySelector<HTMLInputElement>('[enterkeyhint=search]:not([inert] *)');
+  const box = document.querySelector<HTMLInputElement>(
+    '[enterkeyhint=search]:not([inert] *, [data-covered] *)',
+  );
   box?.focus();
   box?.select();
   return !!box;

@@ -1,7 +1,8 @@
 /** The answers that screens have read from the local copy. Each is good until its tables change. */
 import { QueryClient, queryOptions, skipToken, type Query } from '@tanstack/react-query';
 
-import { READS, type ArgumentsOf, type ReadName } from '@/db/reads/catalogue';
+import { READS, type AnswerOf, type ArgumentsOf, type ReadName } from '@/db/reads/catalogue';
+import { readInTurn } from '@/db/readTurns';
 import type { Db } from '@/db/tables';
 import type { Changes } from '@/db/transaction';
 
@@ -18,13 +19,6 @@ readCache.getQueryCache().subscribe(({ type, query }) => {
     readCache.getQueryCache().remove(query);
 });
 
-/** A read holds the one connection, so that no commit comes between its statements. */
-const readInTurn = <Answer>(db: Db, signal: AbortSignal, read: (held: Db) => Promise<Answer>) =>
-  db.connection().execute((held) => {
-    if (signal.aborted) throw new Error('The read was cancelled while it waited');
-    return read(held);
-  });
-
 /** Reads nothing without a database or arguments. */
 export const readOptions = <Name extends ReadName>(
   db: Db | undefined,
@@ -35,7 +29,11 @@ export const readOptions = <Name extends ReadName>(
     queryKey: [name, args],
     queryFn:
       db && args
-        ? ({ signal }) => readInTurn(db, signal, (held) => READS[name].read(held, ...args))
+        ? ({ signal }) =>
+            readInTurn<AnswerOf<Name>>(db, (held) => {
+              if (signal.aborted) throw new Error('The read was cancelled while it waited');
+              return READS[name].read(held, ...args);
+            })
         : skipToken,
   });
 

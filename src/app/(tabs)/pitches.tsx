@@ -12,7 +12,8 @@ import { SortedTitle } from '@/components/ui/SortedTitle';
 import { TabList } from '@/components/ui/TabList';
 import type { PitchFilter } from '@/db/reads/pitches';
 import { useLabel } from '@/hooks/labels';
-import { usePitches, useStatusCounts } from '@/hooks/pitches';
+import { useStatusCounts } from '@/hooks/pitches';
+import { usePitchPages } from '@/hooks/pitchPages';
 import { t } from '@/i18n';
 import { useSorts } from '@/store/sorts';
 
@@ -36,7 +37,7 @@ export default function PitchesRoute() {
   const label = useLabel(filter.labelId);
   if (label && label.id !== filter.labelId) setFilter({ ...filter, labelId: label.id });
   const sorted = { ...filter, sort: useSorts(({ pitches }) => pitches) };
-  const { rows, readFor, loadMore } = usePitches(sorted);
+  const { rows, readFor, loadMore, live } = usePitchPages(sorted);
   const counts = useStatusCounts(filter);
   const totals = useStatusCounts({});
   const none = totals !== undefined && Object.keys(totals).length === 0;
@@ -69,7 +70,7 @@ export default function PitchesRoute() {
         filterKey={JSON.stringify(readFor)}
         onEndReached={loadMore}
         empty={none ? NO_PITCHES : NO_MATCH}
-        renderItem={({ item }) => <PitchRow pitch={item} search={readFor.search} />}
+        renderItem={({ item }) => live(item, <PitchRow pitch={item} search={readFor.search} />)}
       />
     </Screen>
   );

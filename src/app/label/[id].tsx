@@ -19,7 +19,7 @@ import { AbsentPage, HeroPage } from '@/components/ui/HeroPage';
 import { Words } from '@/components/ui/Words';
 import { deleteLabel } from '@/db/actions/labels';
 import { useLabelDetail } from '@/hooks/labels';
-import { usePitches } from '@/hooks/pitches';
+import { usePitchPages } from '@/hooks/pitchPages';
 import { dotted, t } from '@/i18n';
 import { METHOD_NAMES, pitchCount } from '@/i18n/terms';
 import { askToConfirm } from '@/store/confirm';
@@ -29,7 +29,7 @@ export default function LabelRoute() {
   const params = useLocalSearchParams<{ id: string }>();
   const label = useLabelDetail(params.id);
   const { id } = label ?? params;
-  const { rows, loadMore } = usePitches({ labelId: id });
+  const { rows, loadMore, live } = usePitchPages({ labelId: id });
   const today = useToday();
   const [merging, setMerging] = useState(false);
   if (!label) return <AbsentPage row={label} title={t('This label is not here')} />;
@@ -70,9 +70,9 @@ export default function LabelRoute() {
       data={rows}
       onEndReached={loadMore}
       ListEmptyComponent={rows && <Words tone="textSoft">{t('Nothing sent here yet.')}</Words>}
-      renderItem={({ item }) => (
-        <PitchRow pitch={item} title={item.trackTitle} subtitle={item.versionLabel} />
-      )}
+      renderItem={({ item }) =>
+        live(item, <PitchRow pitch={item} title={item.trackTitle} subtitle={item.versionLabel} />)
+      }
     >
       <Hero
         picture={<LabelCircle id={label.id} name={name} size={HERO_PICTURE_SIZE} />}

@@ -18,9 +18,9 @@ import { TextButton } from '@/components/ui/buttons';
 import { Hero, HERO_PICTURE_SIZE } from '@/components/ui/Hero';
 import { AbsentPage, HeroPage } from '@/components/ui/HeroPage';
 import { Words } from '@/components/ui/Words';
-import { groupByLabel } from '@/domain/pitchState';
 import { isFreeToPitch } from '@/domain/trackStanding';
 import { useNextLabels } from '@/hooks/labels';
+import { usePitchPages } from '@/hooks/pitchPages';
 import { useTrackDetail } from '@/hooks/tracks';
 import { dotted, t } from '@/i18n';
 import { pitchCount } from '@/i18n/terms';
@@ -32,19 +32,22 @@ export default function TrackRoute() {
   const nextLabels = useNextLabels(id);
   const today = useToday();
   const [selectedId, setSelectedId] = useState<string>();
-  if (!detail || !nextLabels)
+  const selected = detail?.versions.find((version) => version.id === selectedId);
+  const { rows, loadMore, live } = usePitchPages({
+    trackId: id,
+    versionId: selected?.id,
+    sort: 'byHolder',
+  });
+  if (!detail || !nextLabels || !rows)
     return <AbsentPage row={detail ? undefined : detail} title={t('This track is not here')} />;
 
-  const { track, versions, pitches } = detail;
-  const selected = versions.find((version) => version.id === selectedId);
-  const narrowed = pitches.filter(({ versionId }) => !selected || versionId === selected.id);
-  const rows = [...groupByLabel(narrowed).values()].flat();
+  const { track, versions, livePitches } = detail;
   const facts = dotted(
     track.archived && t('Archived'),
     track.genre,
     track.bpm !== null && `${track.bpm} BPM`,
     track.musicalKey,
-    pitchCount(pitches.length),
+    pitchCount(track.pitchCount),
   );
 
   return (
@@ -63,26 +66,30 @@ export default function TrackRoute() {
           icon: 'trash-outline',
           tone: 'error',
           label: t('Delete track'),
-          onPress: () => confirmTrackDelete(track, versions.length, pitches.length),
+          onPress: () => confirmTrackDelete(track, versions.length, track.pitchCount),
         },
       ]}
       data={rows}
+      onEndReached={loadMore}
       ListEmptyComponent={<Words tone="textSoft">{t('Not sent to any label yet.')}</Words>}
       renderItem={({ item, index }) =>
-        // A label is named once, above every version that it got.
-        rows[index - 1]?.labelId === item.labelId ? (
-          <PitchRow
-            pitch={item}
-            title=""
-            subtitle={item.versionLabel}
-            leading={<View style={{ width: LABEL_CIRCLE_SIZE }} />}
-          />
-        ) : (
-          <PitchRow
-            pitch={item}
-            subtitle={item.versionLabel}
-            leading={<LabelCircle id={item.labelId} name={item.labelName} />}
-          />
+        live(
+          item,
+          // A label is named once, above every version that it got.
+          rows[index - 1]?.labelId === item.labelId ? (
+            <PitchRow
+              pitch={item}
+              title=""
+              subtitle={item.versionLabel}
+              leading={<View style={{ width: LABEL_CIRCLE_SIZE }} />}
+            />
+          ) : (
+            <PitchRow
+              pitch={item}
+              subtitle={item.versionLabel}
+              leading={<LabelCircle id={item.labelId} name={item.labelName} />}
+            />
+          ),
         )
       }
     >
@@ -92,15 +99,20 @@ export default function TrackRoute() {
         facts={facts}
         onLogPitch={() => showQuickLog({ trackId: id })}
       />
-      <TrackStanding pitches={pitches} />
+      <TrackStanding pitches={livePitches} labelCount={track.labelCount} />
       <Holders {...detail} />
       <Fact name={t('Notes')} value={track.notes} />
       <OtherTexts table="tracks" row={track} />
       {versions.map((version) => (
         <OtherTexts key={version.id} table="versions" row={version} of={version.label} />
       ))}
-      <VersionList {...detail} selectedId={selected?.id} onSelect={setSelectedId} />
-      {!track.archived && isFreeToPitch(pitches, today) && (
+      <VersionList
+        {...detail}
+        pitches={livePitches}
+        selectedId={selected?.id}
+        onSelect={setSelectedId}
+      />
+      {!track.archived && isFreeToPitch(livePitches, today) && (
         <NextLabels trackId={id} labels={nextLabels} />
       )}
       <SectionTitle

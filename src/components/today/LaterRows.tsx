@@ -1,10 +1,14 @@
 /** The rows below Today's cards: a lead with no date, a send that falls due soon, a label that reopens. */
+import type { ReactNode } from 'react';
+
 import { showLabel, showPitch } from '@/commands/navigation';
 import { showCardAction } from '@/commands/sheets';
+import { pitchSwipes } from '@/components/pitches/pitchSwipes';
 import { PitchesArtwork, whatWasSent } from '@/components/pitches/sendLooks';
 import { LabelCircle } from '@/components/ui/Artwork';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
+import { SwipeRow } from '@/components/ui/SwipeRow';
 import { firstDueDate, type ListedSend } from '@/db/reads/due';
 import type { ReopeningLabel } from '@/db/reads/labels';
 import { daysBetween, laterDay } from '@/domain/days';
@@ -19,6 +23,12 @@ const rowOf = ({ pitches }: ListedSend, when: string | false) => ({
   subtitle: dotted(whatWasSent(pitches), when),
 });
 
+const Swiped = ({ send: { pitches }, children }: { send: ListedSend; children: ReactNode }) => (
+  <SwipeRow {...pitchSwipes(pitches[0], (kind) => showCardAction(kind, pitches))}>
+    {children}
+  </SwipeRow>
+);
+
 export function LeadRow({ send }: { send: ListedSend }) {
   const lastHeard = send.pitches
     .flatMap(({ respondedAt, lastSaidAt }) => [respondedAt ?? '', lastSaidAt?.slice(0, 10) ?? ''])
@@ -26,21 +36,27 @@ export function LeadRow({ send }: { send: ListedSend }) {
   const today = useToday();
   const count = lastHeard ? daysBetween(lastHeard, today) : 0;
   return (
-    <Row
-      {...rowOf(send, count > 0 && t('quiet for {{count}} days', { count }))}
-      {...useItemLink(showPitch, send.pitches[0].id)}
-      controls={
-        <Chip label={t('Set a date')} onPress={() => showCardAction('postpone', send.pitches)} />
-      }
-    />
+    <Swiped send={send}>
+      {' '}
+      <Row
+        {...rowOf(send, count > 0 && t('quiet for {{count}} days', { count }))}
+        {...useItemLink(showPitch, send.pitches[0].id)}
+        controls={
+          <Chip label={t('Set a date')} onPress={() => showCardAction('postpone', send.pitches)} />
+        }
+      />
+    </Swiped>
   );
 }
 
 export const ComingRow = ({ send }: { send: ListedSend }) => (
-  <Row
-    {...rowOf(send, longDay(firstDueDate(send)))}
-    {...useItemLink(showPitch, send.pitches[0].id)}
-  />
+  <Swiped send={send}>
+    {' '}
+    <Row
+      {...rowOf(send, longDay(firstDueDate(send)))}
+      {...useItemLink(showPitch, send.pitches[0].id)}
+    />
+  </Swiped>
 );
 
 export const ReopeningRow = ({ label: { id, name, day } }: { label: ReopeningLabel }) => (

@@ -17,9 +17,9 @@ const LOOKS: Record<Standing, { colour: string; words: (count: number) => string
   closed: { colour: palette.textFaint, words: (count) => t('{{count}} closed', { count }) },
 };
 
-export function TrackStanding({ pitches }: { pitches: Pitch[] }) {
+export function TrackStanding({ pitches, labelCount }: { pitches: Pitch[]; labelCount: number }) {
   const today = useToday();
-  const counts = countStandings(pitches);
+  const counts = countStandings(pitches, labelCount);
   const signers = [...new Set(acceptancesIn(pitches).map(({ labelName }) => labelName))];
   if (counts.length === 0) return null;
   return (

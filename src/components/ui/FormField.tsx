@@ -35,7 +35,7 @@ export const FieldFrame = ({ label, problem, children }: FrameProps) => (
 );
 
 interface Props<Typed extends FieldValues, Values>
-  extends BoundProps<Typed, Values, string>, Omit<TextBoxProps, 'name' | 'label'> {
+  extends BoundProps<Typed, Values, string>, Omit<TextBoxProps, 'name'> {
   /** A problem that the schema cannot know of. */
   problem?: string | null;
   /** A control at the end of the box. */

@@ -4,8 +4,7 @@
  */
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,16 +12,14 @@ import { useCovered } from '@/lib/FocusScope';
 import { useKeyboardHeight } from '@/lib/keyboard';
 import { nativeSnackbar } from '@/lib/nativeSnackbar';
 import { clearNotice, durationOf, type Notice } from '@/store/notices';
-import { COLUMN_WIDTH, corner, palette, space, TOUCH_SIZE, typeface } from '@/theme/tokens';
+import { COLUMN_WIDTH, corner, palette, space, TOUCH_SIZE } from '@/theme/tokens';
 
-import { unlessStray } from './strayTaps';
 import { TABS_HEIGHT } from './TabBar';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
 
 /** What lies right below the bar. */
 export type NoticePlace = 'tabs' | 'footer' | 'edge';
-
-/** Paper's own fade redraws the bar on every frame, just while the saved change is being read. */
-const STILL = { animation: { scale: 0 } };
 
 function takeAction({ action }: Notice) {
   clearNotice();
@@ -75,29 +72,26 @@ export function NoticeBar({ notice, above }: { notice: Notice; above: NoticePlac
   return (
     <Animated.View
       aria-hidden={isNative}
-      style={[styles.room, isNative && styles.unseen, fadesIn && motion.fadeIn]}
+      aria-live="polite"
+      style={[
+        styles.room,
+        above === 'edge' && { marginBottom: bottom },
+        isNative && styles.unseen,
+        fadesIn && motion.fadeIn,
+      ]}
     >
-      <Snackbar
-        visible
-        theme={STILL}
-        duration={Infinity}
-        maxFontSizeMultiplier={1.5}
-        // Paper calls this after any press on the action, a stray one too.
-        onDismiss={() => {}}
-        action={
-          notice.action && {
-            label: notice.action.label,
-            onPress: unlessStray(() => takeAction(notice)),
-            maxFontSizeMultiplier: 1.5,
-            labelStyle: styles.action,
-            contentStyle: styles.target,
-          }
-        }
-        wrapperStyle={[styles.inFlow, { paddingBottom: above === 'edge' ? bottom : 0 }]}
-        style={styles.bar}
-      >
-        {notice.text}
-      </Snackbar>
+      <View style={styles.bar}>
+        <Words maxFontSizeMultiplier={1.5} style={styles.text}>
+          {notice.text}
+        </Words>
+        {notice.action && (
+          <Tappable onPress={() => takeAction(notice)} style={styles.action}>
+            <Words kind="label" tone="accent" maxFontSizeMultiplier={1.5}>
+              {notice.action.label}
+            </Words>
+          </Tappable>
+        )}
+      </View>
     </Animated.View>
   );
 }
@@ -109,8 +103,15 @@ const motion = css.create({
 const styles = StyleSheet.create({
   room: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   unseen: { opacity: 0 },
-  inFlow: { position: 'relative' },
-  bar: { marginHorizontal: space.lg, borderRadius: corner.md },
-  action: { fontFamily: typeface.heavy },
-  target: { minHeight: TOUCH_SIZE },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_SIZE,
+    marginVertical: space.sm,
+    marginHorizontal: space.lg,
+    borderRadius: corner.md,
+    backgroundColor: palette.control,
+  },
+  text: { flex: 1, paddingVertical: space.md, paddingHorizontal: space.lg },
+  action: { paddingHorizontal: space.lg },
 });

@@ -34,9 +34,6 @@ const theme: MD3Theme = {
     outlineVariant: control,
     error: palette.error,
     backdrop: palette.scrim,
-    inverseSurface: palette.control,
-    inverseOnSurface: text,
-    inversePrimary: palette.accent,
     elevation: {
       level0: 'transparent',
       level1: card,

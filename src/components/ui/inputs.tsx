@@ -1,7 +1,6 @@
 /** Text boxes and switches, with no form behind them. */
 import { useImperativeHandle, useRef, useState, type ComponentRef, type Ref } from 'react';
-import { StyleSheet, TextInput as BareInput, View } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { t } from '@/i18n';
 import { corner, palette, space, TOUCH_SIZE, typeface, typeSize } from '@/theme/tokens';
@@ -10,25 +9,40 @@ import { IconButton } from './buttons';
 import { Icon } from './Icon';
 import { Row } from './Row';
 
-export interface TextBoxProps extends Omit<TextInputProps, 'theme'> {
+export interface TextBoxProps extends TextInputProps {
   name: string;
+  error?: boolean;
 }
 
-export const TextBox = ({ name, multiline, ...rest }: TextBoxProps) => (
-  <TextInput
-    mode="outlined"
-    dense
-    aria-label={name}
-    multiline={multiline}
-    keyboardAppearance="dark"
-    placeholderTextColor={palette.textFaint}
-    outlineColor={palette.control}
-    outlineStyle={styles.outline}
-    style={styles.box}
-    contentStyle={[styles.text, multiline && styles.lines]}
-    {...rest}
-  />
-);
+/** Paper's box draws itself three times as it opens, for a floating label that these do not have. */
+export function TextBox({ name, error, multiline, onFocus, onBlur, ...rest }: TextBoxProps) {
+  const [focused, setFocused] = useState(false);
+  return (
+    <TextInput
+      aria-label={name}
+      multiline={multiline}
+      keyboardAppearance="dark"
+      placeholderTextColor={palette.textFaint}
+      selectionColor={palette.accent}
+      onFocus={(event) => {
+        setFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocused(false);
+        onBlur?.(event);
+      }}
+      style={[
+        styles.box,
+        styles.framed,
+        multiline && styles.lines,
+        focused && styles.focused,
+        error && styles.wrong,
+      ]}
+      {...rest}
+    />
+  );
+}
 
 export interface SearchBoxHandle {
   clear: () => void;
@@ -45,10 +59,10 @@ interface SearchProps {
   ref?: Ref<SearchBoxHandle>;
 }
 
-/** Holds its own text, so typing never waits for its list. Paper's box is slower to draw. */
+/** Holds its own text, so typing never waits for its list. */
 export function SearchBox(props: SearchProps) {
   const { name, placeholder = name, initial = '', maxLength = 200, onChange, onFocus, ref } = props;
-  const box = useRef<ComponentRef<typeof BareInput>>(null);
+  const box = useRef<ComponentRef<typeof TextInput>>(null);
   const [text, setText] = useState(initial);
   const change = (next: string) => {
     setText(next);
@@ -60,7 +74,7 @@ export function SearchBox(props: SearchProps) {
   }));
   return (
     <View style={styles.search}>
-      <BareInput
+      <TextInput
         ref={box}
         aria-label={name}
         placeholder={placeholder}
@@ -73,7 +87,7 @@ export function SearchBox(props: SearchProps) {
         enterKeyHint="search"
         keyboardAppearance="dark"
         selectionColor={palette.accent}
-        style={[styles.searchText, !text && styles.withoutClear]}
+        style={[styles.box, styles.searchText, !text && styles.withoutClear]}
       />
       <View style={styles.searchIcon}>
         <Icon name="search" size={20} />
@@ -111,9 +125,24 @@ export const SwitchRow = ({ label, detail, value, onChange }: SwitchProps) => (
 );
 
 const styles = StyleSheet.create({
-  box: { backgroundColor: palette.control },
-  outline: { borderRadius: corner.md },
-  text: { minHeight: TOUCH_SIZE },
+  box: {
+    minHeight: TOUCH_SIZE,
+    borderRadius: corner.md,
+    backgroundColor: palette.control,
+    outlineColor: palette.accent,
+    color: palette.text,
+    fontFamily: typeface.regular,
+    fontSize: typeSize.md,
+  },
+  framed: {
+    paddingHorizontal: 14,
+    borderWidth: 2,
+    borderColor: palette.control,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  focused: { borderColor: palette.accent },
+  wrong: { borderColor: palette.error },
   lines: {
     minHeight: TOUCH_SIZE * 1.5,
     maxHeight: 160,
@@ -122,16 +151,7 @@ const styles = StyleSheet.create({
     textAlignVertical: 'top',
   },
   search: { justifyContent: 'center', marginBottom: space.xs },
-  searchText: {
-    minHeight: TOUCH_SIZE,
-    paddingHorizontal: TOUCH_SIZE - space.xs,
-    borderRadius: corner.md,
-    backgroundColor: palette.control,
-    outlineColor: palette.accent,
-    color: palette.text,
-    fontFamily: typeface.regular,
-    fontSize: typeSize.md,
-  },
+  searchText: { paddingHorizontal: TOUCH_SIZE - space.xs },
   withoutClear: { paddingRight: 0 },
   searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },

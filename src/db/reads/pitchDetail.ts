@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 
 import { conversationOf } from '@/domain/conversation';
 import { historyOf } from '@/domain/history';
-import type { Pitch } from '@/domain/pitchState';
+import { hasOldLink, type Pitch } from '@/domain/pitchState';
 import { holdersIn } from '@/domain/trackStanding';
 
 import { listOf, loadRows } from '../storedRows';
 import type { Db } from '../tables';
-import { readPitchesOfTracks, readSend } from './pitches';
+import { readConversation, readLivePitchesOf, readSend } from './pitches';
 
 const readLiveEvents = (db: Db, pitches: Pitch[]) =>
   loadRows(
@@ -34,8 +34,12 @@ export async function readPitchDetail(db: Db, id: string) {
   const send = await readSend(db, id);
   const pitch = send.find((each) => each.id === id);
   if (!pitch) return null;
-  const ofTrack = await readPitchesOfTracks(db, [pitch.trackId]);
-  const conversation = ofTrack.filter(({ labelId }) => labelId === pitch.labelId);
+  const conversation = await readConversation(db, pitch);
+  // Other labels show only beside an acceptance or an old link.
+  const ofTrack =
+    pitch.status === 'accepted' || hasOldLink(pitch)
+      ? await readLivePitchesOf(db, pitch.trackId)
+      : [];
   const events = await readLiveEvents(db, conversation);
   const { steps, edits } = conversationOf(conversation, events);
   const holders = pitch.status === 'accepted' ? holdersIn(ofTrack) : [];

@@ -11,7 +11,7 @@ import type { Db } from '../tables';
 import { lastSaid } from './lastSaid';
 import { withFoundNotes } from './matching';
 import { foundInHistory, mentions } from './pitchSearch';
-import { isClosedByProducer, shownPitches } from './visibility';
+import { isClosedByProducer, isOpenPitch, shownPitches } from './visibility';
 
 /** A pitch that was withdrawn or replaced is listed as withdrawn, and not under its status. */
 export type ListedStatus = Status | 'withdrawn';
@@ -19,9 +19,10 @@ export type ListedStatus = Status | 'withdrawn';
 export interface PitchFilter {
   status?: ListedStatus;
   trackId?: string;
+  versionId?: string;
   labelId?: string;
   search?: string;
-  sort?: SortOf<'pitches'>;
+  sort?: SortOf<'pitches'> | 'byHolder';
 }
 
 export type StatusCounts = Partial<Record<ListedStatus, number>>;
@@ -33,12 +34,13 @@ type PitchQuery = ReturnType<typeof shownPitches>;
  * `byIndex`, unless that is one letter, which nearly all of them have.
  */
 function matching(db: Db, filter: PitchFilter, { byIndex = false } = {}): PitchQuery {
-  const { status, trackId, labelId, search = '' } = filter;
+  const { status, trackId, versionId, labelId, search = '' } = filter;
   let query = shownPitches(db);
   if (status === 'withdrawn') query = query.where(isClosedByProducer);
   else if (status)
     query = query.where('status', '=', status).where(sql<SqlBool>`not ${isClosedByProducer}`);
   if (trackId) query = query.where('trackId', '=', trackId);
+  if (versionId) query = query.where('versionId', '=', versionId);
   if (labelId) query = query.where('labelId', '=', labelId);
   const words = [...new Set(searchWords(search))].sort((a, b) => b.length - a.length);
   for (const [position, word] of words.entries())
@@ -72,25 +74,34 @@ const ORDERS: Record<SortOf<'pitches'>, RawBuilder<unknown>> = {
 
 const newestFirst = (query: PitchQuery) => withNames(query).orderBy(NEWEST);
 
-const inOrder = (query: PitchQuery, { sort = 'newest' }: PitchFilter) =>
-  query.orderBy(ORDERS[sort]);
+const openThenNewest = sql`${isOpenPitch} || sentDate || createdAt || id`;
+
+/** For a track's page: a label's pitches stand together, and labels with an open one come first. */
+const BY_HOLDER = sql`max(${openThenNewest}) over (partition by labelId) desc, ${openThenNewest} desc`;
+
+const inOrder = (db: Db, { sort = 'newest', ...filter }: PitchFilter) =>
+  matching(db, filter).orderBy(sort === 'byHolder' ? BY_HOLDER : ORDERS[sort]);
+
+export type ListedPitch = Awaited<ReturnType<typeof readPitchPage>>[number];
 
 /** The page is chosen first, or SQLite would look up the names of every pitch that it sorts. */
-export function readPitchPage(db: Db, filter: PitchFilter, limit: number) {
-  const page = inOrder(matching(db, filter), filter)
-    .select(sql`rowid`.as('place'))
-    .limit(limit);
-  const pitches = db.selectFrom('submissions').where(sql<SqlBool>`rowid in ${page}`);
-  return withNames(inOrder(pitches, filter))
+export function readPitchPage(db: Db, filter: PitchFilter, limit: number, offset = 0) {
+  const page = inOrder(db, filter)
+    .select(sql`rowid`.as('chosen'))
+    .limit(limit)
+    .offset(offset);
+  const placed = sql<{ place: number }>`(select key as place, value as chosen
+    from json_each((select json_group_array(chosen) from ${page})))`.as('placed');
+  return withNames(db.selectFrom('submissions'))
+    .innerJoin(placed, (join) => join.on(sql<SqlBool>`submissions.rowid = chosen`))
     .select([lastSaid.as('lastSaid'), foundInHistory(filter.search ?? '').as('found')])
+    .orderBy('place')
     .execute()
     .then(withFoundNotes);
 }
 
 export const readPitchesToExport = (db: Db, filter: PitchFilter) =>
-  withNames(inOrder(matching(db, filter), filter))
-    .select(lastSaid.as('lastReply'))
-    .execute();
+  withNames(inOrder(db, filter)).select(lastSaid.as('lastReply')).execute();
 
 /** How many pitches of each status match the rest of the filter. */
 export async function countByStatus(db: Db, filter: Omit<PitchFilter, 'status'>) {
@@ -113,10 +124,17 @@ export async function countByStatus(db: Db, filter: Omit<PitchFilter, 'status'>)
 export const readPitchesOfTracks = (db: Db, trackIds: string[]): Promise<Pitch[]> =>
   newestFirst(shownPitches(db).where('trackId', 'in', listOf(trackIds))).execute();
 
-/** For a page whose rows quote the last reply. */
-export const readQuotedPitchesOf = (db: Db, trackId: string): Promise<Pitch[]> =>
+/** A track's pitches that still matter to its standing: the open and the accepted ones. */
+export const readLivePitchesOf = (db: Db, trackId: string): Promise<Pitch[]> =>
   newestFirst(shownPitches(db).where('trackId', '=', trackId))
+    .where(sql<SqlBool>`(+status = 'accepted' or ${isOpenPitch})`)
     .select(lastSaid.as('lastSaid'))
+    .execute();
+
+/** All that one label got of a track. */
+export const readConversation = (db: Db, { trackId, labelId }: Pitch): Promise<Pitch[]> =>
+  newestFirst(shownPitches(db).where('trackId', '=', trackId))
+    .where(sql<SqlBool>`+labelId = ${labelId}`)
     .execute();
 
 export const readPitchesById = (db: Db, ids: string[]): Promise<Pitch[]> =>

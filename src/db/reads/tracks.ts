@@ -11,8 +11,15 @@ import type { Db } from '../tables';
 import { FIRST_ROWS } from './firstRows';
 import { inDetails, withFoundNotes } from './matching';
 import { foundInVersions, inVersions, pageByName } from './nameSearch';
-import { readPitchesOfTracks, readQuotedPitchesOf } from './pitches';
-import { isAccepted, isVisible, lastLoggedAt, lastSentOfTrack, pitchCountOf } from './visibility';
+import { readPitchesOfTracks, readLivePitchesOf } from './pitches';
+import {
+  isAccepted,
+  isVisible,
+  labelCountOfTrack,
+  lastLoggedAt,
+  lastSentOfTrack,
+  pitchCountOf,
+} from './visibility';
 
 export type TrackChoice = Awaited<ReturnType<typeof readTrackChoices>>[number];
 export type ListedTrack = Awaited<ReturnType<typeof readTracks>>[number];
@@ -94,7 +101,11 @@ export const readTrackChoicesById = (db: Db, ids: string[]) =>
   listedTracks(db).where('id', 'in', listOf(ids)).execute();
 
 const readTrack = async (db: Db, id: string) =>
-  (await visibleTracks(db).selectAll().where('id', '=', id).executeTakeFirst()) ?? null;
+  (await visibleTracks(db)
+    .selectAll()
+    .select([pitchCountOf('tracks').as('pitchCount'), labelCountOfTrack.as('labelCount')])
+    .where('id', '=', id)
+    .executeTakeFirst()) ?? null;
 
 /** Newest first. */
 export const readVersions = (db: Db, trackIds: string[]) =>
@@ -129,9 +140,9 @@ export async function readTrackDetail(db: Db, id: string) {
   if (!track) return null;
   const work = {
     versions: await readVersions(db, [id]),
-    pitches: await readQuotedPitchesOf(db, id),
+    livePitches: await readLivePitchesOf(db, id),
   };
-  const holders = holdersIn(work.pitches);
+  const holders = holdersIn(work.livePitches);
   return {
     track,
     ...work,

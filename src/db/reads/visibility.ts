@@ -29,6 +29,8 @@ export const isVisible = (table: Parent) =>
 
 export const pitchCountOf = (table: Parent) => sql<number>`(select count(*) ${pitchesOf(table)})`;
 
+export const labelCountOfTrack = sql<number>`(select count(distinct pitch.labelId) ${pitchesOf('tracks')})`;
+
 export const isAccepted = sql<SqlBool>`exists (select 1 ${pitchesOf('tracks')}
   and +pitch.status = 'accepted')`;
 
@@ -44,3 +46,7 @@ export const lastMethodOfLabel = sql<Method | null>`(select pitch.method ${pitch
 /** `closeReasonOf` in SQL: whether the producer withdrew or replaced the pitch. */
 export const isClosedByProducer = sql<SqlBool>`(closeReason is not null
   and (followUpDate is null or status not in ('pending', 'interested')))`;
+
+/** `isOpen` in SQL. The plus keeps SQLite from starting with every open pitch. */
+export const isOpenPitch = sql<SqlBool>`(+status in ('pending', 'interested')
+  and (closeReason is null or followUpDate is not null))`;
