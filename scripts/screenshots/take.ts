@@ -1,41 +1,54 @@
-/** Draws the README's pictures from the running app, on invented data. */
-import { editTrack } from '@/db/actions/tracks';
-
+/** Draws the manual's pictures from the running app, on invented data. */
+import { OLD_SHEET, producersYear } from './year';
 import { test } from '../../e2e/support/driver';
-import { fourPitches, respond } from '../../e2e/support/seeds';
 
 test('screenshots', async ({ app, page }) => {
   async function take(name, words) {
     await app.see(words);
-    await page.screenshot({ path: `docs/screens/${name}.png` });
+    await page.mouse.move(0, 0);
+    await page.screenshot({
+      path: `docs/screens/${name}.webp`,
+      quality: 88,
+      animations: 'disabled',
+    });
   }
 
-  await app.start(async (device) => {
-    const { night, v1, pitch, fourth } = await fourPitches(device);
-    await device.write(editTrack(night, { genre: 'Melodic house', bpm: 122, musicalKey: 'Am' }));
-    await respond(
-      device,
-      pitch,
-      'interested',
-      '2027-01-03',
-      'Love the second drop. Can you send a shorter edit?',
-    );
-    await device.logPitch(v1, await device.addLabel('Northbound Audio'), {
-      sentDate: '2026-12-18',
-    });
-    const glass = await device.addVersion(await device.addTrack('Glasshouse'), 'v3 master');
-    await device.logPitch(glass, fourth, { sentDate: '2026-12-22' });
-    await device.addVersion(await device.addTrack('Ember Dub'), 'v2 club');
-  });
-  await take('today', 'Due today');
+  await app.start(producersYear);
+  await take('today', 'Coming up');
+  await app.tap(/^Mark response/);
+  await app.tick('Glasshouse');
+  await app.fill('Note', 'Only Glasshouse is for us. Send the WAV.');
+  await take('response', 'Save note only');
+  await app.fill('Note', '');
+  await app.tap('Close');
+
   await app.tab('Tracks');
   await app.tap(/^Night Drive/);
-  await take('track', 'Who has what');
-  await app.tap(/^Deep Field · v1/);
+  await take('track', 'Who is next');
+  await app.tap(/^Deep Field/);
   await take('pitch', 'History');
   await app.tap('Back');
-  await app.tap('Log pitch');
-  await app.tick('Salt Cellar');
+  await app.tap('Back');
+
+  await app.tab('Labels');
+  await app.tap(/^Paper Moon/);
+  await take('label', /^Wait \d+ days$/);
+  await app.tap('Back');
+
+  await app.tab('Pitches');
+  await page.setViewportSize({ width: 1280, height: 760 });
+  await app.tap(/^Deep Field.*v2/);
+  await take('laptop', 'History');
+  await page.keyboard.press('Escape');
+  await page.setViewportSize({ width: 390, height: 844 });
+
+  await app.tab('Settings');
+  await app.tap('Import a spreadsheet');
+  await app.pickFile('Choose a file', 'demos 2025.csv', OLD_SHEET);
+  await take('import', 'Questions');
+
+  await page.goto(new URL('/log', page.url()).href);
+  await app.tick('Sent 23 Dec');
   await app.tick('Fourth Wall');
-  await take('log', 'Save 2 pitches');
+  await take('log', 'Save 3 pitches');
 });
