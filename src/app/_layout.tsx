@@ -25,17 +25,6 @@ import { HAS_SHORTCUTS } from '@/lib/shortcuts';
 import { useAccountStore } from '@/store/account';
 import { readCache } from '@/store/readCache';
 
-// The router would run each of these modules at its first tap, which would wait for that.
-import './label/[id]';
-import './log';
-import './pitch/[id]';
-import './sheet/action';
-import './sheet/label';
-import './sheet/pitch';
-import './sheet/track';
-import './sheet/version';
-import './track/[id]';
-
 const SHEETS = ['track', 'version', 'label', 'pitch', 'reply', 'follow-up-days', 'action'];
 
 /** A sheet draws and animates itself above the stack. iOS would put an uncontained modal over it. */
@@ -60,8 +49,9 @@ function Reminders() {
 
 /** Quick log is one tap away from everywhere, so it is read whenever no screen is reading. */
 function QuickLogReadAhead() {
-  const idle = useIsFetching() === 0;
-  useEffect(() => void (idle && readQuickLogAhead()), [idle]);
+  const isReading = useIsFetching() > 0;
+  // The screens that are drawn with this have started their reads since it counted.
+  useEffect(() => void (readCache.isFetching() || readQuickLogAhead()), [isReading]);
   return null;
 }
 

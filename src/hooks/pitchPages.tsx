@@ -30,6 +30,8 @@ function LivePage({ filter, page }: { filter: PitchFilter; page: number }) {
 
 const rowsOf = (pages: UseQueryResult<ListedPitch[]>[]) => pages.map(({ data }) => data);
 
+const asItIs = (_pitch: ListedPitch, row: ReactElement) => <>{row}</>;
+
 export function usePitchPages(filter: PitchFilter) {
   const db = useDb();
   const { rows: first, readFor } = useList('pitches', filter);
@@ -46,20 +48,20 @@ export function usePitchPages(filter: PitchFilter) {
   const pages = [first, ...later];
   const { rows, pagesAt } = joinPages(pages);
 
+  const withItsPages = ({ id }: ListedPitch, row: ReactElement) => (
+    <>
+      {row}
+      {pagesAt.get(id)?.map((page, at) => page > 0 && <LivePage key={at} filter={readFor} page={page} />)}
+    </>
+  );
+
   return {
     rows: first && rows,
     readFor,
     loadMore() {
       if (pages.at(-1)?.length === FIRST_ROWS) setScrolled({ key, pages: count + 1 });
     },
-    /** Each row is drawn through this. */
-    live: ({ id }: ListedPitch, row: ReactElement) => (
-      <>
-        {row}
-        {pagesAt
-          .get(id)
-          ?.map((page, at) => page > 0 && <LivePage key={at} filter={readFor} page={page} />)}
-      </>
-    ),
+    /** Each row is drawn through this. While it stays the same, the list redraws only changed rows. */
+    live: count === 0 ? asItIs : withItsPages,
   };
 }

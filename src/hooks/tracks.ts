@@ -22,7 +22,7 @@ export const useFoundTracks = (search: string) =>
   useRead('allTrackChoices', search ? [search, FOUND_TRACKS] : null, { keepPrevious: true });
 
 export const useTrackChoicesById = (ids: string[]) =>
-  useRead('trackChoicesById', [ids], { keepPrevious: true });
+  useRead('trackChoicesById', ids.length > 0 ? [ids] : null, { keepPrevious: true });
 
 export const useTrackDetail = (id: string) => useRead('track', [id]);
 

@@ -14,7 +14,7 @@ export const HAS_PANES = Math.min(width, height) >= TABLET_SIDE;
 
 /** The props of a pane that another screen covers, and of one that shows beneath a sheet. */
 export const OUT_OF_REACH = {
-  covered: { 'aria-hidden': true },
+  covered: { 'aria-hidden': true, pointerEvents: 'none' as const },
   underSheet: { 'aria-hidden': true },
 };
 

@@ -9,8 +9,8 @@ export interface Notice {
 
 interface NoticeState {
   notice: Notice | null;
-  /** The route that first drew a message. No other draws it. */
-  home?: { notice: Notice; routeKey: string };
+  /** The key of the route that first drew it. No other draws it. */
+  home?: string;
 }
 
 export const useNoticeStore = create<NoticeState>(() => ({ notice: null }));
@@ -18,7 +18,7 @@ export const useNoticeStore = create<NoticeState>(() => ({ notice: null }));
 let lastId = 0;
 
 export const showNotice = (text: string, action?: Notice['action']) =>
-  useNoticeStore.setState({ notice: { id: ++lastId, text, action } });
+  useNoticeStore.setState({ notice: { id: ++lastId, text, action }, home: undefined });
 
 export const clearNotice = () => useNoticeStore.setState({ notice: null, home: undefined });
 

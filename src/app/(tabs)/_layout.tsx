@@ -4,19 +4,28 @@ import { useEffect, useState } from 'react';
 
 import { frameTab } from '@/components/ui/RouteFrame';
 import { TabBar, TABS } from '@/components/ui/TabBar';
+import { readCache } from '@/store/readCache';
 import { useSyncStatus } from '@/store/syncStatus';
 
 const PRELOAD_GAP_MS = 120;
 
-/** Tabs are drawn ahead of their first visit, one at a time so that taps get in between. */
+/** The router would run each of these modules at its first tap, which would wait for that. */
+const ROUTES = [
+  () => Promise.all([import('../sheet/action'), import('../log')]),
+  () => Promise.all([import('../pitch/[id]'), import('../track/[id]'), import('../label/[id]')]),
+  () => Promise.all([import('../sheet/pitch'), import('../sheet/track'), import('../sheet/version'), import('../sheet/label')]),
+];
+
+/** Tabs are drawn ahead of their first visit, one at a time so that taps and reads get in between. */
 function usePreloadedCount() {
   const filled = useSyncStatus(({ lastSyncAt }) => lastSyncAt !== null);
   const [count, setCount] = useState(0);
   useEffect(() => {
     if (!filled || count === TABS.length) return;
-    const timer = setTimeout(() => setCount(count + 1), PRELOAD_GAP_MS);
-    return () => clearTimeout(timer);
+    const timer = setInterval(() => readCache.isFetching() || setCount(count + 1), PRELOAD_GAP_MS);
+    return () => clearInterval(timer);
   }, [filled, count]);
+  useEffect(() => void ROUTES[count - 1]?.(), [count]);
   return count;
 }
 

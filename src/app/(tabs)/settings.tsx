@@ -15,7 +15,7 @@ import { TaskRow } from '@/components/settings/TaskRow';
 import { Card, SectionTitle } from '@/components/ui/blocks';
 import { TabTitle } from '@/components/ui/headers';
 import { MenuRow } from '@/components/ui/MenuSheet';
-import { Screen } from '@/components/ui/Screen';
+import { END_ROOM, Screen } from '@/components/ui/Screen';
 import { useProfile } from '@/hooks/profile';
 import { t } from '@/i18n';
 import { space } from '@/theme/tokens';
@@ -64,5 +64,5 @@ export default function SettingsRoute() {
 }
 
 const styles = StyleSheet.create({
-  page: { paddingHorizontal: space.lg, paddingBottom: space.xl },
+  page: { paddingHorizontal: space.lg, paddingBottom: END_ROOM },
 });

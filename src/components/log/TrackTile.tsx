@@ -1,4 +1,5 @@
 /** A track's tile. Once ticked, its end opens the track's versions. */
+import { memo } from 'react';
 import { TrackArtwork } from '@/components/ui/Artwork';
 import type { TrackChoice } from '@/db/reads/tracks';
 import { shortened } from '@/domain/text';
@@ -18,7 +19,7 @@ interface Props {
   onVersions: (id: string) => void;
 }
 
-export function TrackTile(props: Props) {
+export const TrackTile = memo(function TrackTile(props: Props) {
   const { track, shortTitle, versionLabel, checked, onToggle, onVersions } = props;
   const { id, title, accepted, archived } = track;
   const version = versionLabel ?? track.versionLabel ?? t('No version');
@@ -40,4 +41,4 @@ export function TrackTile(props: Props) {
       }
     />
   );
-}
+});

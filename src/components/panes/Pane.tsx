@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   pane: { position: 'absolute', top: 0, bottom: 0, backgroundColor: palette.page },
   whole: { left: 0, right: 0 },
   panel: { overflow: 'hidden', borderRadius: corner.lg, outlineWidth: 0, outlineStyle: 'solid' },
-  covered: { opacity: 0, pointerEvents: 'none' },
+  covered: { opacity: 0 },
   content: { flex: 1, width: '100%', alignSelf: 'center' },
 });

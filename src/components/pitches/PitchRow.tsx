@@ -1,5 +1,5 @@
 /** A pitch in a list. It opens the pitch, and its pill marks a response. */
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { showPitch } from '@/commands/navigation';
@@ -57,7 +57,7 @@ function trackWithin(letters: number, { trackTitle, versionLabel }: Pitch) {
   return trackAndVersion(shortened(trackTitle, left), versionLabel);
 }
 
-export function PitchRow({ pitch, search = '', title, subtitle, leading }: Props) {
+export const PitchRow = memo(function PitchRow({ pitch, search = '', title, subtitle, leading }: Props) {
   const today = useToday();
   const link = useItemLink(showPitch, pitch.id);
   const { trackTitle, versionLabel, labelName, lastSaid, found = [] } = pitch;
@@ -118,4 +118,4 @@ export function PitchRow({ pitch, search = '', title, subtitle, leading }: Props
       </Row>
     </SwipeRow>
   );
-}
+});

@@ -1,4 +1,5 @@
 /** A send that is due, with all that its chaser needs and what can be done about it. */
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { showPitch } from '@/commands/navigation';
@@ -32,7 +33,7 @@ function lastSaidIn(pitches: ListedSend['pitches']) {
   return newest.lastSaid;
 }
 
-export function DueCard({ pitches, overdue }: Pick<ListedSend, 'pitches'> & { overdue: boolean }) {
+export const DueCard = memo(function DueCard({ pitches, overdue }: Pick<ListedSend, 'pitches'> & { overdue: boolean }) {
   const [first] = pitches;
   const { current, onPress } = useItemLink(showPitch, first.id);
   const large = useLargeText();
@@ -87,7 +88,7 @@ export function DueCard({ pitches, overdue }: Pick<ListedSend, 'pitches'> & { ov
       </Card>
     </SwipeRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: {

@@ -15,14 +15,12 @@ import { PAGE_WIDTH, palette, space, TOUCH_SIZE } from '@/theme/tokens';
 import { IconButton } from './buttons';
 import { EmptyState } from './EmptyState';
 import { MenuSheet, type MenuItem } from './MenuSheet';
-import { Screen } from './Screen';
+import { END_ROOM, Screen } from './Screen';
 import { ScrollList, type ScrollListProps } from './ScrollList';
 import { SwipeArea } from './SwipeArea';
 import { Words } from './Words';
 
 const BAR_HEIGHT = TOUCH_SIZE + space.sm;
-/** Lets the last row scroll clear of a message. */
-const END_ROOM = 88;
 
 type Props<Item> = Omit<ScrollListProps<Item>, 'children'> & {
   title: string;

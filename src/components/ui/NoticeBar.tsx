@@ -1,5 +1,5 @@
 /**
- * The bar of a message. It takes its own room in the screen, so it covers nothing. Where the build
+ * The bar of a message. It takes a band of the screen for itself. Where the build
  * has the native bar, that lies on this room until something moves.
  */
 import { useIsFocused } from 'expo-router';
@@ -75,12 +75,11 @@ export function NoticeBar({ notice, above }: { notice: Notice; above: NoticePlac
       aria-live="polite"
       style={[
         styles.room,
-        above === 'edge' && { marginBottom: bottom },
-        isNative && styles.unseen,
+        above === 'edge' && { paddingBottom: bottom },
         fadesIn && motion.fadeIn,
       ]}
     >
-      <View style={styles.bar}>
+      <View style={[styles.bar, isNative && styles.unseen]}>
         <Words maxFontSizeMultiplier={1.5} style={styles.text}>
           {notice.text}
         </Words>
@@ -101,14 +100,15 @@ const motion = css.create({
 });
 
 const styles = StyleSheet.create({
-  room: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  room: { alignItems: 'center', paddingHorizontal: space.lg, backgroundColor: palette.page },
   unseen: { opacity: 0 },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: TOUCH_SIZE,
     marginVertical: space.sm,
-    marginHorizontal: space.lg,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
     borderRadius: corner.md,
     backgroundColor: palette.control,
   },

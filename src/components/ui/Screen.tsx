@@ -8,7 +8,8 @@ import { palette, space, TOUCH_SIZE } from '@/theme/tokens';
 
 import { ScreenNotice } from './ScreenNotice';
 
-export const FLOATING_HEIGHT = TOUCH_SIZE + space.lg;
+/** Lets the end of a list scroll clear of a floating button and a message. */
+export const END_ROOM = 2 * (TOUCH_SIZE + space.xl);
 
 interface Props {
   header?: ReactNode;
@@ -26,11 +27,12 @@ export function Screen({ header, children, footer, floating, inTabs, bleeds }: P
   return (
     <View style={[styles.screen, !bleeds && { paddingTop: insets.top }]}>
       {header && <View style={styles.header}>{header}</View>}
-      <View style={styles.content}>
-        {children}
+      <View style={styles.content}>{children}</View>
+      {/* Over a list, which has room at its end, since giving way would lay out all its rows again. */}
+      <View pointerEvents="box-none" style={(inTabs || bleeds) && styles.overList}>
         {floating && <View style={styles.floating}>{floating}</View>}
+        <ScreenNotice above={footer ? 'footer' : aboveTabs ? 'tabs' : 'edge'} />
       </View>
-      <ScreenNotice above={footer ? 'footer' : aboveTabs ? 'tabs' : 'edge'} />
       {footer && (
         <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
       )}
@@ -42,7 +44,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.page },
   header: { paddingHorizontal: space.lg },
   content: { flex: 1 },
-  floating: { position: 'absolute', right: space.lg, bottom: space.lg },
+  overList: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  floating: { alignSelf: 'flex-end', marginRight: space.lg, marginBottom: space.lg },
   footer: {
     gap: space.xs,
     paddingHorizontal: space.lg,

@@ -6,12 +6,12 @@ import { dragDismissesKeyboard } from '@/lib/keyboard';
 import { ListCell } from '@/lib/ListCell';
 import { space } from '@/theme/tokens';
 
-import { FLOATING_HEIGHT } from './Screen';
+import { END_ROOM } from './Screen';
 import { RowId } from './strayTaps';
 
 export type ScrollListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
-const margins = { paddingHorizontal: space.lg, paddingBottom: FLOATING_HEIGHT + space.xl };
+const margins = { paddingHorizontal: space.lg, paddingBottom: END_ROOM };
 // Holding the visible rows in place would hide one added above them, such as a pitch just logged.
 const noAnchor = { disabled: true };
 // Drawing a screenful at once is faster than FlashList's default of two rows per layout pass.

@@ -1,5 +1,5 @@
 /** Reads of labels. */
-import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 
 import { plusDays, type Day } from '@/domain/days';
 import type { FirstReply, LabelRecord } from '@/domain/labelRecord';
@@ -8,7 +8,7 @@ import type { SortOf } from '@/domain/sorts';
 import { nameKey } from '@/domain/text';
 
 import { listOf } from '../storedRows';
-import type { Db } from '../tables';
+import type { Db, LocalTables } from '../tables';
 import { COMING_UP_DAYS, FIRST_ROWS, NEXT_LABELS } from './firstRows';
 import {
   lastSentDate,
@@ -85,15 +85,17 @@ export const readLabels = (
     .then(withRecords);
 
 /** Favourites first, then those used last. */
-export const readLabelChoices = (db: Db, search = '', limit = FIRST_ROWS) =>
-  pageByName(labelChoices(db).where(isVisible('labels')), search, limit, {
-    alike: looksLike(search),
-  })
-    .orderBy('favorite', 'desc')
-    .orderBy(lastLoggedAt('labels'), 'desc')
-    .orderBy(BY_NAME)
+export function readLabelChoices(db: Db, search = '', limit = FIRST_ROWS) {
+  const page = <Row>(labels: SelectQueryBuilder<LocalTables, 'labels', Row>) =>
+    pageByName(labels, search, limit, { alike: looksLike(search) })
+      .orderBy('favorite', 'desc')
+      .orderBy(lastLoggedAt('labels'), 'desc')
+      .orderBy(BY_NAME);
+  // Chosen first, or SQLite would count the record of every label that it sorts.
+  return page(labelChoices(db).where('id', 'in', page(visibleLabels(db).select('id'))))
     .execute()
     .then(withRecords);
+}
 
 /** One that was merged away is among them: it still stands for the label that remains. */
 export const readLabelChoicesById = (db: Db, ids: string[]) =>
