@@ -37,6 +37,8 @@ export const showLabel: ShowItem = (id, open = router.navigate) => {
 
 export function showQuickLog(start: LogStart = {}) {
   readQuickLogAhead();
+  if (start.trackId) readAhead('trackWork', [[start.trackId]]);
+  if (start.labelIds) readAhead('labelChoicesById', [start.labelIds.split(',')]);
   router.navigate({ pathname: '/log', params: start });
 }
 

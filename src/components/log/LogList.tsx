@@ -8,6 +8,7 @@ import { ScrollList } from '@/components/ui/ScrollList';
 import type { LabelChoice } from '@/domain/pitchDraft';
 import type { LabelItem, LabelSearch } from '@/hooks/labelSearch';
 import type { QuickLog } from '@/hooks/quickLog';
+import { useReadOnce } from '@/hooks/reads';
 import { useRecentSets, useRecentTracks } from '@/hooks/tracks';
 import { useOpenSheets } from '@/lib/openSheets';
 import { useWide } from '@/store/panes';
@@ -34,6 +35,12 @@ function useSideBySide() {
   return sideBySide;
 }
 
+/** A track that is ticked from the start changes every label's row, so they are drawn once it is read. */
+function useStartIsRead(ticked: string[]) {
+  const [trackIds] = useState(ticked.length > 0 ? ticked : null);
+  return useReadOnce('trackWork', trackIds && [trackIds]) !== undefined || !trackIds;
+}
+
 export function LogList({ log, labels, labelBox, onLinkUnused }: Props) {
   const { tracks, toggleLabel } = log;
   const { items, searched } = labels;
@@ -42,7 +49,8 @@ export function LogList({ log, labels, labelBox, onLinkUnused }: Props) {
   const recent = useRecentTracks();
   const sets = useRecentSets();
   const sideBySide = useSideBySide();
-  if (!recent || !sets || !items) return null;
+  const startIsRead = useStartIsRead(tracks.ticked);
+  if (!recent || !sets || !items || !startIsRead) return null;
 
   // The keyboard takes half the screen, so the tracks make way for the matches.
   const scrollPastTracks = () =>

@@ -21,10 +21,14 @@ const statusOf = (pitch: Pitch) => STATUS_NAMES[closeReasonOf(pitch) ?? pitch.st
 const titleOf = ({ trackTitle }: Pitch) => shortened(trackTitle, 20);
 const versionOf = ({ versionLabel }: Pitch) => shortened(versionLabel, 20);
 
+/** A lead that the producer closed keeps the day of its reply, which is not the day of its closing. */
+const statusDay = (pitch: Pitch) =>
+  pitch.status === 'interested' && closeReasonOf(pitch) ? null : pitch.respondedAt;
+
 /** Beside a response, a bare day would read as the reply's, so a sent date says what it is. */
 function lastDayOf(pitches: Pitch[], today: Day) {
-  const day = pitches.map(({ respondedAt, sentDate }) => respondedAt ?? sentDate).reduce(laterDay);
-  const isUndated = pitches.some(({ status, respondedAt }) => status !== 'pending' && !respondedAt);
+  const day = pitches.map((pitch) => statusDay(pitch) ?? pitch.sentDate).reduce(laterDay);
+  const isUndated = pitches.some((pitch) => pitch.status !== 'pending' && !statusDay(pitch));
   return isUndated && pitches.some(({ sentDate }) => sentDate === day)
     ? t('sent {{day}}', { day: dayInSentence(day, today) })
     : dayAlone(day, today);

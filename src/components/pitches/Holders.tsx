@@ -10,6 +10,7 @@ import { closePitch } from '@/db/actions/pitches';
 import { withdrawAll } from '@/db/actions/sends';
 import type { Contact } from '@/domain/contact';
 import type { Pitch } from '@/domain/pitchState';
+import { useFirstFew } from '@/hooks/firstFew';
 import { t } from '@/i18n';
 
 import { PitchRow } from './PitchRow';
@@ -21,6 +22,33 @@ interface Props {
   holders: Pitch[];
   contacts: Record<string, Contact>;
 }
+
+const SCREENFUL = 4;
+
+const HolderCards = ({ holders, contacts }: Props) => (
+  <>
+    {useFirstFew(holders, SCREENFUL).map((held) => {
+      const contact = contacts[held.labelId];
+      return (
+        <Card key={held.id}>
+          <PitchRow
+            pitch={held}
+            subtitle={held.versionLabel}
+            leading={<LabelCircle id={held.labelId} name={held.labelName} />}
+          />
+          {contact && <ContactLine name={held.labelName} contact={contact} />}
+          <ChipWrap>
+            <Chip
+              label={t('Close as withdrawn')}
+              name={`${t('Close as withdrawn')}: ${held.labelName}`}
+              onPress={() => withdraw(held)}
+            />
+          </ChipWrap>
+        </Card>
+      );
+    })}
+  </>
+);
 
 export function Holders({ holders, contacts }: Props) {
   const [first] = holders;
@@ -35,26 +63,7 @@ export function Holders({ holders, contacts }: Props) {
         title={t('Still holding this track')}
         action={<Chip filled label={t('Withdraw all')} onPress={withdrawFromAll} />}
       />
-      {holders.map((held) => {
-        const contact = contacts[held.labelId];
-        return (
-          <Card key={held.id}>
-            <PitchRow
-              pitch={held}
-              subtitle={held.versionLabel}
-              leading={<LabelCircle id={held.labelId} name={held.labelName} />}
-            />
-            {contact && <ContactLine name={held.labelName} contact={contact} />}
-            <ChipWrap>
-              <Chip
-                label={t('Close as withdrawn')}
-                name={`${t('Close as withdrawn')}: ${held.labelName}`}
-                onPress={() => withdraw(held)}
-              />
-            </ChipWrap>
-          </Card>
-        );
-      })}
+      <HolderCards holders={holders} contacts={contacts} />
     </View>
   );
 }

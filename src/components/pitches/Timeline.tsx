@@ -8,12 +8,15 @@ import { IconButton, TextButton } from '@/components/ui/buttons';
 import { Icon } from '@/components/ui/Icon';
 import { Words } from '@/components/ui/Words';
 import type { HistoryEntry } from '@/domain/history';
+import { useFirstFew } from '@/hooks/firstFew';
 import { dotted, t } from '@/i18n';
 import { dayAlone } from '@/i18n/dates';
 import { useToday } from '@/store/today';
 import { palette, space } from '@/theme/tokens';
 
 import { tell } from './historyWords';
+
+const SCREENFUL = 7;
 
 interface ThreadProps {
   entries: HistoryEntry[];
@@ -23,9 +26,10 @@ interface ThreadProps {
 
 function Thread({ entries, namesVersions }: ThreadProps) {
   const today = useToday();
+  const drawn = useFirstFew(entries, SCREENFUL);
   return (
     <View role="list">
-      {entries.map((entry, position) => {
+      {drawn.map((entry, position) => {
         const { icon, tone, sentence, aside } = tell(entry, today, namesVersions);
         const day = entry.day ? dayAlone(entry.day, today) : t('Date unknown');
         return (
