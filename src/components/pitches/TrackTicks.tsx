@@ -11,7 +11,6 @@ export function TrackTicks({ offered, chosen, isAll, tickAll, toggle }: SheetPit
   if (offered.length < 2) return null;
   return (
     <View style={styles.ticks}>
-      {' '}
       <ChipWrap>
         <Chip
           role="checkbox"

@@ -37,7 +37,6 @@ export function LeadRow({ send }: { send: ListedSend }) {
   const count = lastHeard ? daysBetween(lastHeard, today) : 0;
   return (
     <Swiped send={send}>
-      {' '}
       <Row
         {...rowOf(send, count > 0 && t('quiet for {{count}} days', { count }))}
         {...useItemLink(showPitch, send.pitches[0].id)}
@@ -51,7 +50,6 @@ export function LeadRow({ send }: { send: ListedSend }) {
 
 export const ComingRow = ({ send }: { send: ListedSend }) => (
   <Swiped send={send}>
-    {' '}
     <Row
       {...rowOf(send, longDay(firstDueDate(send)))}
       {...useItemLink(showPitch, send.pitches[0].id)}
