@@ -4,16 +4,13 @@ import { readPitchesToExport, type PitchFilter } from '@/db/reads/pitches';
 import { dayOf } from '@/domain/days';
 import { exportRows } from '@/domain/sheets/exportRows';
 import { checkFileSize } from '@/domain/sheets/grid';
-import { loadParsers, readSheetFile, readSheetText } from '@/domain/sheets/readSheets';
+import { readSheetFile, readSheetText } from '@/domain/sheets/readSheets';
 import type { Table } from '@/domain/sheets/table';
 import { localeTag, say, t } from '@/i18n';
 import { METHOD_NAMES, STATUS_NAMES } from '@/i18n/terms';
-import { fetchAfterStart } from '@/lib/afterStart';
 import { shareBackupFile, withPickedFile } from '@/lib/backupFile';
 import { currentAccount } from '@/store/account';
 import { showNotice } from '@/store/notices';
-
-fetchAfterStart(loadParsers);
 
 export interface SheetSource {
   name: string;

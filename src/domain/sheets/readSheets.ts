@@ -30,6 +30,7 @@ function decode(bytes: Uint8Array): string {
 export async function readSheetText(text: string): Promise<Table[]> {
   checkFileSize(text.length);
   refuseIf(text.includes('\0') ? NOT_UTF8 : null);
+  // The parsers are large, and start-up does without them.
   const { readDelimited } = await import('./delimited');
   return tablesOf([readDelimited(text)]);
 }
@@ -42,6 +43,3 @@ export async function readSheetFile(bytes: Uint8Array, name: string): Promise<Ta
   const { readWorkbook } = await import('./workbook');
   return tablesOf(await readWorkbook(bytes));
 }
-
-/** The parsers are large, and start-up does without them. */
-export const loadParsers = () => Promise.all([import('./delimited'), import('./workbook')]);
