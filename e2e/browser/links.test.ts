@@ -78,6 +78,43 @@ test('a new link reaches its version to the letter, and never the address', asyn
   await app.tap(/New version of Low Tide$/);
   await app.seeValue('Demo link', link);
   expect(await historyOf(page)).not.toContain('example');
+  await page.reload();
+  await app.seeValue('Demo link', link);
+
+  await share(page, server, `${link}2`);
+  await app.tap(/New version of Low Tide$/);
+  await app.seeValue('Demo link', `${link}2`);
+  await app.tap('Save');
+  await app.seeControls('checkbox', /./, ['Low Tide · v2'], { checked: true });
+});
+
+test('a share joins a Quick log that was left long ago only if asked to', async ({
+  app,
+  page,
+  server,
+}) => {
+  const shareOn = async (day) => {
+    await app.setTime(new Date(2027, 0, day, 12));
+    await share(page, server, SHARE_TEXT);
+  };
+  await app.start(catalogue);
+  await app.tap('Log pitch');
+  await app.tick('Low Tide');
+  await app.tick('Salt Cellar');
+  await app.see('Save');
+
+  await shareOn(8);
+  await app.see('Last changed: 6 Jan');
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await app.tap('Close');
+  await app.see('Nothing to follow up today');
+  await shareOn(8);
+  await app.tap('Continue with it');
+  await app.see('Save 2 pitches');
+
+  await shareOn(9);
+  await app.tap('Discard it and start afresh');
+  await seeTicked(app);
 });
 
 const WAYS = {
@@ -105,6 +142,18 @@ for (const [name, { prepare, signIn }] of Object.entries(WAYS)) {
     );
   });
 }
+
+test('axe finds no violation while a sign-in is being finished', async ({ app, page, server }) => {
+  const account = await seededAccount(server.url, catalogue);
+  await blockPopups(page);
+  await app.open();
+  // The answer is held back, so the screen stays.
+  await page.route('**/auth/session', () => {});
+  await app.tap('Continue');
+  await signInHere(page, account);
+  await expect(page.getByRole('heading', { name: 'Signing in…' })).toBeVisible();
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+});
 
 test('Cancel and Back both return from the page, and the next try works', async ({
   app,

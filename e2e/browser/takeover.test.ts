@@ -184,3 +184,18 @@ test('drafts go at sign-out, and another account never sees one', async ({ app, 
   await app.see('Continue');
   expect(await storedDrafts(page)).toEqual([]);
 });
+
+test('a draft is kept for a week', async ({ app, page, server }) => {
+  await app.start();
+  await page.goto(`${server.url}/sheet/label`);
+  await app.fill('Label name', 'Afterglow');
+  for (const [day, drafts] of [
+    [12, 1],
+    [14, 0],
+  ]) {
+    await app.setTime(new Date(2027, 0, day, 12));
+    await page.goto(server.url);
+    await app.see('Nothing to follow up today');
+    expect(await storedDrafts(page)).toHaveLength(drafts);
+  }
+});

@@ -1,5 +1,6 @@
 /** The app in a browser's tab: it reloads to give way to another tab, or to a new build. */
 import { claimDatabase, reloadAfter } from '@/lib/appWindow';
+import { forgetExpiredDrafts } from '@/lib/drafts';
 import { watchForUpgrades } from '@/lib/upgrades';
 import { useAccountStore } from '@/store/account';
 import { useNoticeStore } from '@/store/notices';
@@ -23,8 +24,10 @@ const isBusy = () =>
 async function claim() {
   const onWait = () => useAccountStore.setState({ phase: 'waiting' });
   const isOurs = await claimDatabase({ onWait, onAsked: reloadApp });
-  if (isOurs) watchForUpgrades({ isBusy, reload: reloadApp });
-  return isOurs;
+  if (!isOurs) return false;
+  forgetExpiredDrafts();
+  watchForUpgrades({ isBusy, reload: reloadApp });
+  return true;
 }
 
 let claimed: Promise<boolean> | undefined;

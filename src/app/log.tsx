@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 
 import type { LogStart } from '@/commands/navigation';
+import { AskAboutAbandoned } from '@/components/log/AskAboutAbandoned';
 import { confirmLeftovers } from '@/components/log/leftovers';
 import { LogFooter } from '@/components/log/LogFooter';
 import { LogList } from '@/components/log/LogList';
@@ -17,7 +18,7 @@ import { useSave } from '@/hooks/save';
 import { t } from '@/i18n';
 import { tickLightly } from '@/lib/haptics';
 
-export default function QuickLogRoute() {
+function QuickLogForm() {
   const start = useLocalSearchParams<LogStart>();
   const log = useQuickLog(start);
   const labels = useLabelSearch(log);
@@ -56,5 +57,13 @@ export default function QuickLogRoute() {
     >
       <LogList log={log} labels={labels} labelBox={labelBox} onLinkUnused={setLinkUnused} />
     </Screen>
+  );
+}
+
+export default function QuickLogRoute() {
+  return (
+    <AskAboutAbandoned>
+      <QuickLogForm />
+    </AskAboutAbandoned>
   );
 }

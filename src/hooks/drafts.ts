@@ -5,8 +5,11 @@
 import { useRoute } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { forgetDrafts, readDraft, storeDraft } from '@/lib/drafts';
+import { dayOf } from '@/domain/days';
+import { draftsLeftAt, forgetDrafts, readDraft, storeDraft } from '@/lib/drafts';
 import { useAccountStore } from '@/store/account';
+
+const ABANDONED_AFTER_MS = 60 * 60_000;
 
 /** The account and the form's address. */
 function useFormKey() {
@@ -39,4 +42,14 @@ export function useDraftState<Value>(name: string, first: Value | (() => Value))
 export function useForgetDrafts() {
   const form = useFormKey();
   return () => void (form && forgetDrafts(form));
+}
+
+/** The day of this form's drafts, if they are so old that the user may have forgotten them. */
+export function useAbandonedOn() {
+  const form = useFormKey();
+  const [day] = useState(() => {
+    const at = form && draftsLeftAt(form);
+    return at && Date.now() - at > ABANDONED_AFTER_MS ? dayOf(new Date(at)) : null;
+  });
+  return day;
 }

@@ -1,4 +1,5 @@
 /** Adds or edits a version and its demo link. */
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { LinkField } from '@/components/links/LinkField';
@@ -32,14 +33,18 @@ function SameLinkHint({ url, ownId }: { url: string; ownId?: string }) {
   return <Hint tone="warning" text={text} />;
 }
 
-export function VersionFormSheet({ trackId, siblings, version, demoUrl = '' }: Props) {
+export function VersionFormSheet({ trackId, siblings, version, demoUrl }: Props) {
   const { form, editing } = useSchemaForm(versionForm, {
     label: version?.label ?? nextVersionLabel(siblings.map(({ label }) => label)),
-    demoUrl: version?.demoUrl ?? demoUrl,
+    demoUrl: version?.demoUrl ?? '',
     notes: version?.notes ?? '',
     makeCurrent: !version,
   });
-  const { control } = form;
+  const { control, setValue } = form;
+  // Entered as if typed, so that it outlives a reload, and beats the link of an older draft.
+  useEffect(() => {
+    if (demoUrl) setValue('demoUrl', demoUrl, { shouldDirty: true, shouldValidate: true });
+  }, [setValue, demoUrl]);
   const typed = nameKey(useWatch({ control, name: 'label' }));
   const namesake = siblings.find(({ id, label }) => id !== version?.id && nameKey(label) === typed);
   return (
