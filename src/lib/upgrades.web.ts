@@ -50,8 +50,8 @@ export function watchForUpgrades({ isBusy, reload }: UpgradeOptions) {
       .catch(() => {});
 
   void askServer();
-  void upgradeIfQuiet();
   setInterval(askServer, ASK_SERVER_EVERY_MS);
+  // Not at once: while the old worker still serves the start, Chromium may put the change off.
   setInterval(upgradeIfQuiet, TRY_EVERY_MS);
   window.addEventListener('online', askServer);
   document.addEventListener('visibilitychange', () =>
