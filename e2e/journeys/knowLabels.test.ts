@@ -144,8 +144,12 @@ test('a lookalike is offered first, and both labels can still be saved', async (
   await app.tap('Add label');
   await app.fill('Label name', 'The Fóurthwall Music');
   await app.see('You already have Fourth Wall. Save only if this is another label.');
+  await app.fill('Contact note', 'Met at ADE');
   await app.tap('Open Fourth Wall');
-  await app.tap('Discard');
+  await app.tap('Keep editing');
+  await app.seeValue('Label name', 'The Fóurthwall Music');
+  await app.fill('Contact note', '');
+  await app.tap('Open Fourth Wall');
   await app.see('Use the form, never DM');
 });
 

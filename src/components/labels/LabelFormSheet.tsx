@@ -1,5 +1,6 @@
 /** Adds or edits a label. */
-import { useController, useWatch } from 'react-hook-form';
+import { router } from 'expo-router';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 
 import { LinkField } from '@/components/links/LinkField';
 import { METHOD_CHOICES } from '@/components/pitches/MethodChip';
@@ -38,11 +39,18 @@ export function LabelFormSheet({ label }: { label?: Label }) {
   const { field: method } = useController({ control, name: 'preferredMethod' });
   const name = useWatch({ control, name: 'name' });
   const { field: closedUntil } = useController({ control, name: 'closedUntil' });
+  const { dirtyFields } = useFormState({ control });
   const alike = useLabelsAlike(name) ?? [];
   // By name and not by id, since a merge can give the label's name to another row meanwhile.
   const isOwn = (keyOf: (name: string) => string) => label && keyOf(label.name) === keyOf(name);
   const twin = isOwn(nameKey) ? undefined : alike.find((other) => other.nameKey === nameKey(name));
   const lookalike = twin || isOwn(lookalikeKey) ? undefined : alike[0];
+
+  /** The name was only the way to that label, so leaving asks only if more was entered. */
+  function openInstead(id: string) {
+    if (Object.keys(dirtyFields).every((field) => field === 'name')) form.reset();
+    router.replace(`/label/${id}`);
+  }
 
   return (
     <FormSheet
@@ -63,7 +71,7 @@ export function LabelFormSheet({ label }: { label?: Label }) {
         autoCorrect={false}
         autoFocus={!label}
       />
-      {lookalike && <Lookalike label={lookalike} isNew={!label} />}
+      {lookalike && <Lookalike label={lookalike} isNew={!label} onOpen={openInstead} />}
       <FieldFrame label={t('Preferred method')}>
         <ChipWrap>
           <ChoiceChip

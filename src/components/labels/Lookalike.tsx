@@ -1,5 +1,4 @@
 /** Offers the saved label that a typed name looks like. Saving both stays possible. */
-import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Hint } from '@/components/ui/blocks';
@@ -8,7 +7,13 @@ import type { Label } from '@/domain/rows';
 import { shortened } from '@/domain/text';
 import { t } from '@/i18n';
 
-export function Lookalike({ label, isNew }: { label: Pick<Label, 'id' | 'name'>; isNew: boolean }) {
+interface Props {
+  label: Pick<Label, 'id' | 'name'>;
+  isNew: boolean;
+  onOpen: (id: string) => void;
+}
+
+export function Lookalike({ label, isNew, onOpen }: Props) {
   const name = shortened(label.name, 48);
   const advice = isNew
     ? t('You already have {{name}}. Save only if this is another label.', { name })
@@ -18,10 +23,7 @@ export function Lookalike({ label, isNew }: { label: Pick<Label, 'id' | 'name'>;
       <Hint tone="warning" text={advice} />
       {isNew && (
         <ChipWrap>
-          <Chip
-            label={t('Open {{name}}', { name })}
-            onPress={() => router.replace(`/label/${label.id}`)}
-          />
+          <Chip label={t('Open {{name}}', { name })} onPress={() => onOpen(label.id)} />
         </ChipWrap>
       )}
     </View>
