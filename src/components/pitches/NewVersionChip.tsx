@@ -20,6 +20,7 @@ export function NewVersionChip({ pitch: { trackId, labelId, versionId } }: { pit
   return (
     <>
       <Chip
+        snug
         label={t('Log new version')}
         onPress={() => (versions.length === 1 ? add() : setPicking(true))}
       />

@@ -12,6 +12,7 @@ import { useLabel } from '@/hooks/labels';
 import { useTrackChoicesById } from '@/hooks/tracks';
 import { t } from '@/i18n';
 import { STATUS_NAMES } from '@/i18n/terms';
+import { useWide } from '@/store/panes';
 
 const LISTED_STATUSES: ListedStatus[] = [...STATUSES, 'withdrawn'];
 
@@ -65,6 +66,22 @@ export function PitchFilters({ filter, counts, onChange, onClear, searchRef }: P
   const track = useTrackChoicesById(trackId ? [trackId] : [])?.find(({ id }) => id === trackId);
   const label = useLabel(labelId);
   const total = Object.values(counts ?? {}).reduce((sum, count) => sum + count, 0);
+  // Beside an open item the chips wrap, and take fewer lines as one group.
+  const wide = useWide();
+  const statuses = (
+    <>
+      <StatusChip count={counts && total} checked={!status} onChange={onChange} />
+      {LISTED_STATUSES.map((each) => (
+        <StatusChip
+          key={each}
+          status={each}
+          count={counts && (counts[each] ?? 0)}
+          checked={status === each}
+          onChange={onChange}
+        />
+      ))}
+    </>
+  );
 
   return (
     <>
@@ -74,19 +91,10 @@ export function PitchFilters({ filter, counts, onChange, onClear, searchRef }: P
         placeholder={t('Track, label, version or note')}
         onChange={(search) => onChange({ search })}
       />
-      <ChipStrip>
-        <StatusChip count={counts && total} checked={!status} onChange={onChange} />
-        {LISTED_STATUSES.map((each) => (
-          <StatusChip
-            key={each}
-            status={each}
-            count={counts && (counts[each] ?? 0)}
-            checked={status === each}
-            onChange={onChange}
-          />
-        ))}
-      </ChipStrip>
+      {!wide && <ChipStrip>{statuses}</ChipStrip>}
       <ChipWrap>
+        {wide && statuses}
+
         <PickerChip
           kind={t('Track')}
           isSet={!!trackId}

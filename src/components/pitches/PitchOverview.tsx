@@ -64,19 +64,25 @@ export function PitchOverview({ pitch }: { pitch: Pitch }) {
       <ChipWrap>
         <Chip
           filled
+          snug
           label={t('Mark response')}
           onPress={() => showPitchAction('response', pitch)}
         />
         {isOpen(pitch) ? (
           <>
             <Chip
+              snug
               label={due ? t('Postpone') : t('Set follow-up')}
               onPress={() => showPitchAction('postpone', pitch)}
             />
-            <Chip label={t('I followed up')} onPress={() => showPitchAction('followedUp', pitch)} />
+            <Chip
+              snug
+              label={t('I followed up')}
+              onPress={() => showPitchAction('followedUp', pitch)}
+            />
           </>
         ) : (
-          <Chip label={t('Reopen')} onPress={() => showPitchAction('reopen', pitch)} />
+          <Chip snug label={t('Reopen')} onPress={() => showPitchAction('reopen', pitch)} />
         )}
         {pitch.status === 'interested' && isOpen(pitch) && (
           <>
