@@ -10,7 +10,7 @@ import { newAccount, newSignInLink } from '../../server/testing/accounts';
 import { callApi } from '../../server/testing/http';
 import { seededAccount } from '../support/account';
 import { expect, test } from '../support/driver';
-import { catalogue, fourPitches } from '../support/seeds';
+import { catalogue, fourPitches, respond } from '../support/seeds';
 import { LAPTOP, PHONE } from '../support/windows';
 
 const violationsOn = async (page, where) =>
@@ -148,6 +148,38 @@ for (const [size, viewport, leave] of [
       await app.tap('Import 1 pitch');
       await check('1 pitch imported');
       await app.tap('Close');
+      expect(violations).toEqual([]);
+    });
+
+    test('axe finds no violation on a label’s figures, a merge or a sort', async ({
+      app,
+      page,
+    }) => {
+      const violations = [];
+      async function check(words) {
+        await app.see(words);
+        violations.push(...(await violationsOn(page, words)));
+      }
+      await app.start(async (device) => {
+        const { v1, deep } = await catalogue(device);
+        for (const month of ['2026-03', '2026-04', '2026-05']) {
+          const pitch = await device.logPitch(v1, deep, { sentDate: `${month}-01` });
+          await respond(device, pitch, 'rejected', `${month}-20`);
+        }
+      });
+      await app.tab('Labels');
+      await app.tap('Sort: Name');
+      await check('Fastest');
+      await app.choose('Fastest');
+      await app.tap('Add label');
+      await app.fill('Label name', 'Deep Field Music');
+      await check('Open Deep Field');
+      await app.tap('Open Deep Field');
+      await check('They answer after you chase');
+      await app.menu('Merge with another label');
+      await check('Merge with');
+      await app.tap(/^Salt Cellar/);
+      await check('The name that remains');
       expect(violations).toEqual([]);
     });
 

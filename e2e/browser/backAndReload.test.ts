@@ -1,7 +1,7 @@
 /** The browser's Back button and a reload, while a form is open. */
 import { storedDrafts } from '../support/browserStorage';
 import { expect, test } from '../support/driver';
-import { catalogue, onePitch } from '../support/seeds';
+import { catalogue, fourPitches, onePitch } from '../support/seeds';
 
 const back = (page) => page.evaluate(() => history.back());
 
@@ -149,4 +149,25 @@ test('closing a form gives the keyboard’s focus back to its button', async ({ 
   await app.see('Replied today');
   await page.keyboard.press('Escape');
   await expect(page.getByRole('button', { name: 'Mark response' })).toBeFocused();
+});
+
+test('each list keeps its own sort across a reload', async ({ app, page }) => {
+  const sorts = [
+    ['Pitches', 'Newest', 'Oldest'],
+    ['Tracks', 'Newest', 'Most pitched'],
+    ['Labels', 'Name', 'Last sent'],
+  ];
+  await app.start(fourPitches);
+  for (const [tab, usual, chosen] of sorts) {
+    await app.tab(tab);
+    await app.tap(`Sort: ${usual}`);
+    await app.choose(chosen);
+  }
+  await page.reload();
+  for (const [tab, , chosen] of sorts) {
+    await app.tab(tab);
+    await app.seeControls('button', /^Sort/, [`Sort: ${chosen}`]);
+  }
+  await app.tab('Tracks');
+  await app.seeInOrder(/ · v\d$/, ['Night Drive · v2', 'Low Tide · v1']);
 });

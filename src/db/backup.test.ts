@@ -9,6 +9,7 @@ import { ONE_PIECE_BYTES } from '@/domain/backupJson';
 import { Refusal } from '@/domain/phrase';
 import { deleteRow, setRow } from '@/domain/plan';
 
+import { editLabel, mergeTwoLabels } from './actions/labels';
 import { deletePitch, editPitch } from './actions/pitches';
 import { editProfile } from './actions/profile';
 import { deleteTrack } from './actions/tracks';
@@ -126,6 +127,29 @@ describe('restore', () => {
     expect(await readLabels(fresh.db)).toMatchObject([
       { pitchCount: 1 },
       { id: own, pitchCount: 2 },
+    ]);
+  });
+
+  test('of a backup from before a merge brings a pitch back to the label that remains', async () => {
+    const backup = await exported();
+    const other = backup.labels.find(({ id }) => id !== label).id;
+    for (const { id } of backup.submissions) await device.write(deletePitch(id));
+    await device.write(mergeTwoLabels(other, label));
+    await restore(device, backup);
+    expect(await readLabels(device.db)).toMatchObject([{ name: 'Deep Field', pitchCount: 3 }]);
+    expect(await restore(device, backup)).toBe(0);
+  });
+
+  test('keeps a merge, and the day until which a label is closed', async () => {
+    const other = await device.addLabel('Grossstadt Records');
+    await device.logPitch(version, other);
+    await device.write(editLabel(other, { closedUntil: '2027-04-01' }));
+    await device.write(mergeTwoLabels(other, label));
+    const fresh = await openPulledDevice('newcomer');
+    await restore(fresh, await exported());
+    expect(await readLabels(fresh.db)).toMatchObject([
+      { name: 'Deep Field', closedUntil: null },
+      { name: 'Grossstadt Records', closedUntil: '2027-04-01', pitchCount: 3 },
     ]);
   });
 
