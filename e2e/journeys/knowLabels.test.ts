@@ -75,7 +75,7 @@ test('each list is sorted as chosen', async ({ app }) => {
   await app.tap('Sort: Newest');
   await app.choose('Oldest');
   await app.until(
-    async () => (await app.names('button', /^Paper Moon/))[0].includes('1 Mar'),
+    async () => (await app.names('button', /^Paper Moon/, {}))[0].includes('1 Mar'),
     true,
   );
 });
