@@ -53,7 +53,7 @@ function useTrackBoxDraft(box: TrackPicks['box']) {
 export function useQuickLog(start: LogStart) {
   const today = useToday();
   const defaultDays = useDefaultDays();
-  const startIds = start.labelIds?.split(',') ?? [];
+  const [startIds] = useState(() => start.labelIds?.split(',') ?? []);
   const [untouched, setUntouched] = useState(() => startingDraft(start, startIds));
   const { left, store } = useDraft<{ draft: PitchDraft; tapped: Held[] }>('pitches');
   const [draft, setDraft] = useState({ ...untouched, ...left?.draft });
