@@ -74,6 +74,14 @@ module.exports = defineConfig([
         { object: 'Object', property: 'groupBy', message: 'Hermes lacks it.' },
         { object: 'Map', property: 'groupBy', message: 'Hermes lacks it.' },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Words'] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'A phone crashes on text outside a Text, and a browser does not.',
+        },
+      ],
     },
   },
   {

@@ -2,6 +2,7 @@
 import { useIsFocused, useRoute } from 'expo-router';
 import { useDeferredValue, useLayoutEffect, useState } from 'react';
 
+import { useCovered } from '@/lib/FocusScope';
 import { useNoticeStore, type Notice } from '@/store/notices';
 
 import { NoticeBar, type NoticePlace } from './NoticeBar';
@@ -16,14 +17,18 @@ function useSettled(notice: Notice | null, focused: boolean) {
 
 export function ScreenNotice({ above }: { above: NoticePlace }) {
   const { key: routeKey } = useRoute();
-  const focused = useIsFocused();
-  const notice = useNoticeStore((state) => (state.home ?? routeKey) === routeKey ? state.notice : null);
+  const [isFocused, covered] = [useIsFocused(), useCovered()];
+  const focused = isFocused && !covered;
+  const notice = useNoticeStore((state) =>
+    (state.home ?? routeKey) === routeKey ? state.notice : null,
+  );
   const settled = useSettled(notice, focused);
   const [drawn, setDrawn] = useState<Notice>();
   if (notice && focused && settled && drawn !== notice) setDrawn(notice);
 
   useLayoutEffect(() => {
-    if (drawn && drawn === useNoticeStore.getState().notice) useNoticeStore.setState({ home: routeKey });
+    if (drawn && drawn === useNoticeStore.getState().notice)
+      useNoticeStore.setState({ home: routeKey });
   }, [drawn, routeKey]);
 
   return notice === drawn && <NoticeBar key={notice.id} notice={notice} above={above} />;
