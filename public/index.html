@@ -33,15 +33,8 @@
       [data-drawn]::before {
         content: attr(data-drawn);
       }
-      [inert],
-      [data-covered] {
+      [inert] {
         visibility: hidden;
-      }
-      @supports (content-visibility: hidden) {
-        [data-covered] {
-          visibility: inherit;
-          content-visibility: hidden;
-        }
       }
       @media (hover: hover) {
         :is([role='button'], [role='tab'], [role='checkbox'], [role='radio']):hover {

@@ -97,7 +97,7 @@ test('a finger still taps a card, and a mouse selects its text and swipes nothin
   await app.see('+3 days');
 });
 
-test('the message lies between the floating button and the tabs, and the list ends above it', async ({
+test('the message lies between the floating button and the tabs, and the list scrolls clear of both', async ({
   app,
   page,
 }) => {
@@ -110,9 +110,11 @@ test('the message lies between the floating button and the tabs, and the list en
   const button = await page.getByRole('button', { name: 'Log pitch' }).boundingBox();
   expect(button.y + button.height).toBeLessThan(y);
   expect(y + height).toBeLessThan(await topOf(page.getByRole('tablist')));
-  const listEnd = await page.getByRole('group', { name: 'Salt Cellar' }).evaluate((node) => {
+  const last = page.getByRole('button', { name: /^Deep Field/ }).last();
+  await last.evaluate((node) => {
     while (getComputedStyle(node).overflowY !== 'auto') node = node.parentElement;
-    return node.getBoundingClientRect().bottom;
+    node.scrollTop = node.scrollHeight;
   });
-  expect(listEnd).toBeLessThan(y);
+  const row = await last.boundingBox();
+  expect(row.y + row.height).toBeLessThan(button.y);
 });

@@ -219,3 +219,28 @@ test('the keyboard goes from a row into its item, and Escape brings it back', as
   await app.see('Choose a pitch');
   await expect(fourth).toBeFocused();
 });
+
+test('a new track takes the place of the open one', async ({ app, page }) => {
+  await app.start(catalogue);
+  await app.tab('Tracks');
+  await app.tap(/^Low Tide/);
+  await app.tap('Add track');
+  await app.fill('Title', 'Glasshouse');
+  await app.tap('Save');
+  await expect(markedRow(page)).toContainText('Glasshouse');
+  await app.tap('Close');
+  await app.see('Choose a track');
+  await expect(page).toHaveURL(/\/tracks$/);
+});
+
+test('Quick log’s label box stays in sight above a scrolled list', async ({ app, page }) => {
+  const label = (name) => page.getByRole('checkbox', { name });
+  await app.start((device) => manyDue(device, 30));
+  await app.tap('Log pitch');
+  await label('Label 39').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(label('Label 10')).toBeInViewport();
+  await expect(field(page, 'Find or add a label')).toBeInViewport();
+  await app.fill('Find or add a label', 'Label');
+  await expect(page.getByRole('button', { name: /^Save label/ })).toBeInViewport();
+});

@@ -51,7 +51,9 @@ export function usePitchPages(filter: PitchFilter) {
   const withItsPages = ({ id }: ListedPitch, row: ReactElement) => (
     <>
       {row}
-      {pagesAt.get(id)?.map((page, at) => page > 0 && <LivePage key={at} filter={readFor} page={page} />)}
+      {pagesAt
+        .get(id)
+        ?.map((page, at) => page > 0 && <LivePage key={at} filter={readFor} page={page} />)}
     </>
   );
 

@@ -4,13 +4,11 @@ import { useEffect, useRef } from 'react';
 export const HAS_PANES = true;
 
 /**
- * `public/index.html` hides a covered pane and keeps its layout. Under `display: none` a virtualised
- * list would measure its rows as empty, and `inert` restyles all that it holds. A sheet is modal by itself.
+ * `public/index.html` hides what is inert and keeps its layout. Under `display: none` a virtualised
+ * list would measure its rows as empty, and under `content-visibility` Chromium can leave it blank.
+ * A sheet is modal by itself.
  */
-export const OUT_OF_REACH = {
-  covered: { 'aria-hidden': true, dataSet: { covered: '' } },
-  underSheet: {},
-};
+export const OUT_OF_REACH = { covered: { inert: true }, underSheet: {} };
 
 /**
  * Moves the keyboard's focus into a pane as it opens, and back as it closes. The Tab key would

@@ -36,9 +36,7 @@ export function watchShortcuts({ keys, onPaste }: Shortcuts) {
 
 /** Answers whether a screen in sight has one. */
 export function focusSearchBox() {
-  const box = document.querySelector<HTMLInputElement>(
-    '[enterkeyhint=search]:not([inert] *, [data-covered] *)',
-  );
+  const box = document.querySelector<HTMLInputElement>('[enterkeyhint=search]:not([inert] *)');
   box?.focus();
   box?.select();
   return !!box;

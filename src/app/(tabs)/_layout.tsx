@@ -13,7 +13,13 @@ const PRELOAD_GAP_MS = 120;
 const ROUTES = [
   () => Promise.all([import('../sheet/action'), import('../log')]),
   () => Promise.all([import('../pitch/[id]'), import('../track/[id]'), import('../label/[id]')]),
-  () => Promise.all([import('../sheet/pitch'), import('../sheet/track'), import('../sheet/version'), import('../sheet/label')]),
+  () =>
+    Promise.all([
+      import('../sheet/pitch'),
+      import('../sheet/track'),
+      import('../sheet/version'),
+      import('../sheet/label'),
+    ]),
 ];
 
 /** Tabs are drawn ahead of their first visit, one at a time so that taps and reads get in between. */

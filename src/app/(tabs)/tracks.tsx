@@ -1,5 +1,5 @@
 /** Tracks: the catalogue. */
-import { useState } from 'react';
+import { use, useState } from 'react';
 
 import { showTrack } from '@/commands/navigation';
 import { showTrackForm } from '@/commands/sheets';
@@ -13,6 +13,7 @@ import { SortedTitle } from '@/components/ui/SortedTitle';
 import { TabList } from '@/components/ui/TabList';
 import { useTrackKinds, useTracks } from '@/hooks/tracks';
 import { t } from '@/i18n';
+import { InListPane } from '@/store/panes';
 
 export default function TracksRoute() {
   const kinds = useTrackKinds();
@@ -23,7 +24,11 @@ export default function TracksRoute() {
   // The chip leaves with the last archived track, and its tick with it.
   if (showArchived && !anyArchived) setShowArchived(false);
   const { rows, readFor, loadMore } = useTracks(query, showArchived);
-  const add = { label: t('Add track'), onPress: () => showTrackForm({}, showTrack) };
+  const pane = use(InListPane);
+  const add = {
+    label: t('Add track'),
+    onPress: () => showTrackForm({}, (id) => showTrack(id, pane?.choose)),
+  };
 
   const header = (
     <>

@@ -1,6 +1,6 @@
 /** Quick log's scrolling part: the tracks, and below or beside them the labels to tick or add. */
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ComponentRef, type RefObject } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { SearchBoxHandle } from '@/components/ui/inputs';
@@ -50,6 +50,10 @@ export function LogList({ log, labels, labelBox, onLinkUnused }: Props) {
   const sets = useRecentSets();
   const sideBySide = useSideBySide();
   const startIsRead = useStartIsRead(tracks.ticked);
+  // Beside the tracks the box stays in sight, so its matches must come up to it.
+  useEffect(() => {
+    if (sideBySide) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [sideBySide, labels.query]);
   if (!recent || !sets || !items || !startIsRead) return null;
 
   // The keyboard takes half the screen, so the tracks make way for the matches.
@@ -74,14 +78,13 @@ export function LogList({ log, labels, labelBox, onLinkUnused }: Props) {
       />
     </>
   );
+  const finder = <LabelFinder labels={labels} box={labelBox} onFocus={scrollPastTracks} />;
   const header = (
     <>
-      {!sideBySide && (
-        <View ref={tracksBox} collapsable={false}>
-          {trackPart}
-        </View>
-      )}
-      <LabelFinder labels={labels} box={labelBox} onFocus={scrollPastTracks} />
+      <View ref={tracksBox} collapsable={false}>
+        {trackPart}
+      </View>
+      {finder}
     </>
   );
 
@@ -95,6 +98,7 @@ export function LogList({ log, labels, labelBox, onLinkUnused }: Props) {
         </View>
       )}
       <View style={styles.column}>
+        {sideBySide && <View style={styles.finder}>{finder}</View>}
         <ScrollList
           ref={list}
           data={items}
@@ -102,7 +106,7 @@ export function LogList({ log, labels, labelBox, onLinkUnused }: Props) {
           // A short list can scroll only once the keyboard has shrunk it.
           onLayout={() => labelBox.current?.isFocused() && scrollPastTracks()}
           getItemType={(item) => ('offered' in item ? 'offer' : 'label')}
-          ListHeaderComponent={header}
+          ListHeaderComponent={sideBySide ? null : header}
           ListEmptyComponent={<NoLabels labels={labels} />}
           renderItem={({ item }) => <LabelListRow item={item} log={log} onToggle={toggle} />}
         />
@@ -114,5 +118,6 @@ export function LogList({ log, labels, labelBox, onLinkUnused }: Props) {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
+  finder: { paddingHorizontal: space.lg },
   tracks: { paddingTop: space.xs, paddingHorizontal: space.lg, paddingBottom: space.xl },
 });

@@ -1,5 +1,6 @@
 /** A track's tile. Once ticked, its end opens the track's versions. */
 import { memo } from 'react';
+
 import { TrackArtwork } from '@/components/ui/Artwork';
 import type { TrackChoice } from '@/db/reads/tracks';
 import { shortened } from '@/domain/text';

@@ -1,5 +1,5 @@
 /** The box that one route stands in: the whole of a narrow window, or a panel of a wide one. */
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OUT_OF_REACH, useFocusOnOpen } from '@/lib/panes';
@@ -21,7 +21,10 @@ interface Props extends Partial<Panel> {
   children: ReactNode;
 }
 
-export function Pane({ side, width, longestLine, name, takesFocus, standing, children }: Props) {
+export function Pane({ side, width, longestLine, name, takesFocus, children, ...props }: Props) {
+  // Hiding a screen restyles all of it, so the one that covers it is drawn first.
+  const settled = useDeferredValue(props.standing);
+  const standing = props.standing === 'covered' ? settled : props.standing;
   const focus = useFocusOnOpen(!!takesFocus);
   return (
     <View

@@ -57,7 +57,13 @@ function trackWithin(letters: number, { trackTitle, versionLabel }: Pitch) {
   return trackAndVersion(shortened(trackTitle, left), versionLabel);
 }
 
-export const PitchRow = memo(function PitchRow({ pitch, search = '', title, subtitle, leading }: Props) {
+export const PitchRow = memo(function PitchRow({
+  pitch,
+  search = '',
+  title,
+  subtitle,
+  leading,
+}: Props) {
   const today = useToday();
   const link = useItemLink(showPitch, pitch.id);
   const { trackTitle, versionLabel, labelName, lastSaid, found = [] } = pitch;

@@ -33,7 +33,10 @@ function lastSaidIn(pitches: ListedSend['pitches']) {
   return newest.lastSaid;
 }
 
-export const DueCard = memo(function DueCard({ pitches, overdue }: Pick<ListedSend, 'pitches'> & { overdue: boolean }) {
+export const DueCard = memo(function DueCard({
+  pitches,
+  overdue,
+}: Pick<ListedSend, 'pitches'> & { overdue: boolean }) {
   const [first] = pitches;
   const { current, onPress } = useItemLink(showPitch, first.id);
   const large = useLargeText();

@@ -72,14 +72,9 @@ export function NoticeBar({ notice, above }: { notice: Notice; above: NoticePlac
   return (
     <Animated.View
       aria-hidden={isNative}
-      aria-live="polite"
-      style={[
-        styles.room,
-        above === 'edge' && { paddingBottom: bottom },
-        fadesIn && motion.fadeIn,
-      ]}
+      style={[styles.room, above === 'edge' && { paddingBottom: bottom }, fadesIn && motion.fadeIn]}
     >
-      <View style={[styles.bar, isNative && styles.unseen]}>
+      <View aria-live="polite" style={[styles.bar, isNative && styles.unseen]}>
         <Words maxFontSizeMultiplier={1.5} style={styles.text}>
           {notice.text}
         </Words>

@@ -1,5 +1,11 @@
 /** Reads of labels. */
-import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 
 import { plusDays, type Day } from '@/domain/days';
 import type { FirstReply, LabelRecord } from '@/domain/labelRecord';
