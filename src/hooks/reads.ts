@@ -58,18 +58,22 @@ type FilterOf<Name extends ListName> = NonNullable<ArgumentsOf<Name>[0]>;
  * A list is one read of its first rows, twice as many each time that its end is reached. The last
  * rows stay while a new filter is read, and `readFor` is the filter that they answer.
  */
-export function useList<Name extends ListName>(name: Name, filter: FilterOf<Name>) {
-  const [limit, setLimit] = useState(FIRST_ROWS);
+export function useList<Name extends ListName>(
+  name: Name,
+  filter: FilterOf<Name>,
+  first = FIRST_ROWS,
+) {
+  const [limit, setLimit] = useState(first);
   const [readFor, setReadFor] = useState(filter);
   const isNewFilter = hashKey([filter]) !== hashKey([readFor]);
-  const args = [filter, isNewFilter ? FIRST_ROWS : limit] as ArgumentsOf<Name>;
+  const args = [filter, isNewFilter ? first : limit] as ArgumentsOf<Name>;
   const { data: rows, isPlaceholderData } = useReadQuery(name, args, {
     keepPrevious: true,
     isList: true,
   });
   if (isNewFilter && !isPlaceholderData) {
     setReadFor(filter);
-    setLimit(FIRST_ROWS);
+    setLimit(first);
   }
   const loadMore = () => void (rows?.length === limit && setLimit(2 * limit));
   return { rows, readFor, loadMore };

@@ -2,6 +2,7 @@
 import { useState } from 'react';
 
 import { firstDueDate, type ListedSend } from '@/db/reads/due';
+import { FIRST_CARDS } from '@/db/reads/firstRows';
 import type { ReopeningLabel } from '@/db/reads/labels';
 import type { Day } from '@/domain/days';
 import { t } from '@/i18n';
@@ -69,7 +70,7 @@ function useSection(title: string) {
 const totalOf = (sends: ListedSend[]) => sends[0]?.total ?? 0;
 
 export function useTodayItems(today: Day) {
-  const { rows: due, loadMore } = useList('due', today);
+  const { rows: due, loadMore } = useList('due', today, FIRST_CARDS);
   const count = useRead('dueByDay', [today])?.reduce((sum, day) => sum + day.count, 0);
   const leads = useSection(t('Interested, no date'));
   const coming = useSection(t('Coming up'));

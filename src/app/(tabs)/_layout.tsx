@@ -1,6 +1,6 @@
 /** The five tabs. */
 import { Tabs } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { frameTab } from '@/components/ui/RouteFrame';
 import { TabBar, TABS } from '@/components/ui/TabBar';
@@ -25,13 +25,17 @@ const ROUTES = [
 /** Tabs are drawn ahead of their first visit, one at a time so that taps and reads get in between. */
 function usePreloadedCount() {
   const filled = useSyncStatus(({ lastSyncAt }) => lastSyncAt !== null);
-  const [count, setCount] = useState(0);
+  const [count, setCount] = useState(1);
   useEffect(() => {
     if (!filled || count === TABS.length) return;
-    const timer = setInterval(() => readCache.isFetching() || setCount(count + 1), PRELOAD_GAP_MS);
+    const timer = setInterval(
+      () => readCache.isFetching() || startTransition(() => setCount(count + 1)),
+      PRELOAD_GAP_MS,
+    );
     return () => clearInterval(timer);
   }, [filled, count]);
-  useEffect(() => void ROUTES[count - 1]?.(), [count]);
+  // Pitches comes first, and the routes go with the other three.
+  useEffect(() => void ROUTES[count - 3]?.(), [count]);
   return count;
 }
 

@@ -1,5 +1,6 @@
 /** An Ionicon. It is decoration: the control around it carries the name. */
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, Text } from 'react-native';
 
 import { palette } from '@/theme/tokens';
 
@@ -13,6 +14,16 @@ interface Props {
   tone?: Tone;
 }
 
+/** The library's own component is two more for each icon, to wait for a font that the start has loaded. */
 export const Icon = ({ name, size = 22, tone = 'textSoft' }: Props) => (
-  <Ionicons name={name} size={size} color={palette[tone]} aria-hidden />
+  <Text
+    aria-hidden
+    allowFontScaling={false}
+    selectable={false}
+    style={[styles.glyph, { fontSize: size, color: palette[tone] }]}
+  >
+    {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+  </Text>
 );
+
+const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily() } });
