@@ -37,6 +37,8 @@ const phone = (platform) => ({
 module.exports = {
   // On a busy machine a worker needs longer than the default half second to end.
   workerGracefulExitTimeout: 5000,
+  // The main process only waits, so it needs no core of its own.
+  maxWorkers: '100%',
   projects: [node, phone('ios'), phone('android')],
   testTimeout: 120_000,
 };

@@ -6,6 +6,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { NOW, seededAccount } from './account';
 import { SYNCED_TODAY, withSteps } from './steps';
+import { createSession } from '../../server/testing/accounts';
 import { spawnServer } from '../../server/testing/process';
 
 export { expect };
@@ -61,7 +62,8 @@ export function browserApp(page, serverUrl) {
   const app = withSteps(
     {
       opened,
-      async open(now = NOW) {
+      /** With a `session`, the app starts as it does after an earlier sign-in. */
+      async open(now = NOW, session = null) {
         await page.clock.setSystemTime(now);
         // A link opens a new window, which must never reach the real site.
         await page.exposeFunction('recordOpened', (url) => opened.push(url));
@@ -70,12 +72,19 @@ export function browserApp(page, serverUrl) {
           window.open = (url, ...rest) =>
             url.startsWith(location.origin) ? open(url, ...rest) : window.recordOpened(url);
         });
-        await page.goto(serverUrl);
+        if (!session) return page.goto(serverUrl);
+        await page.goto(`${serverUrl}/privacy`);
+        await page.evaluate((kept) => {
+          localStorage.session = JSON.stringify({ ...kept, server: location.origin });
+          location.replace('/');
+        }, session);
+        await page.waitForURL(serverUrl);
       },
+      /** The popup loads the whole app again, so only the tests of signing in go through it. */
       async start(seed, now) {
         const account = await seededAccount(serverUrl, seed);
-        await app.open(now);
-        await app.signIn(account);
+        await app.open(now, await createSession(serverUrl, account));
+        await app.see(SYNCED_TODAY);
         return account;
       },
       async signIn(account, button) {
