@@ -41,6 +41,8 @@ export type LabelDetail = NonNullable<Awaited<ReturnType<typeof readLabelDetail>
 export type NextLabel = Awaited<ReturnType<typeof readNextLabels>>[number];
 export type ReopeningLabel = Awaited<ReturnType<typeof readReopeningLabels>>[number];
 
+type LabelQuery<Row> = SelectQueryBuilder<LocalTables, 'labels', Row>;
+
 const visibleLabels = (db: Db) => db.selectFrom('labels').where(isVisible('labels'));
 
 const LISTED = [
@@ -71,28 +73,36 @@ const BY_NAME = sql`sortName, id`;
 /** A label without the figure comes last. */
 const ORDERS: Record<SortOf<'labels'>, RawBuilder<unknown>> = {
   name: BY_NAME,
-  lastSent: sql`lastSent desc, ${BY_NAME}`,
+  lastSent: sql`${lastSentDate} desc, ${BY_NAME}`,
   mostAnswering: sql`${readinessToAnswer} desc, ${BY_NAME}`,
   fastest: sql`${usualWaitOfLabel} nulls last, ${BY_NAME}`,
 };
 
 /** Favourites come first in every order. A search also looks in contact notes. */
-export const readLabels = (
+export function readLabels(
   db: Db,
   { search = '', sort = 'name' as SortOf<'labels'> } = {},
   limit = FIRST_ROWS,
-) =>
-  pageByName(visibleLabels(db), search, limit, { places: [inDetails], alike: looksLike(search) })
+) {
+  const page = <Row>(labels: LabelQuery<Row>) =>
+    pageByName(labels, search, limit, { places: [inDetails], alike: looksLike(search) })
+      .orderBy('favorite', 'desc')
+      .orderBy(ORDERS[sort]);
+  // Names come in index order. Any other page is chosen first, so that only its records are counted.
+  const among =
+    sort === 'name'
+      ? visibleLabels(db)
+      : db.selectFrom('labels').where('id', 'in', page(visibleLabels(db).select('id')));
+  return page(among)
     .select([...LISTED, 'contactNote', lastSentDate.as('lastSent')])
     .select(pitchCountOf('labels').as('pitchCount'))
-    .orderBy('favorite', 'desc')
-    .orderBy(ORDERS[sort])
     .execute()
     .then(withRecords);
+}
 
 /** Favourites first, then those used last. */
 export function readLabelChoices(db: Db, search = '', limit = FIRST_ROWS) {
-  const page = <Row>(labels: SelectQueryBuilder<LocalTables, 'labels', Row>) =>
+  const page = <Row>(labels: LabelQuery<Row>) =>
     pageByName(labels, search, limit, { alike: looksLike(search) })
       .orderBy('favorite', 'desc')
       .orderBy(lastLoggedAt('labels'), 'desc')
