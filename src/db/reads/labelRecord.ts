@@ -19,19 +19,22 @@ const UNDATED = sql.lit('~');
 const dayAndStatus = (day: RawBuilder<unknown>, status: RawBuilder<unknown>) =>
   sql`iif(${day} >= pitch.sentDate, ${day} || ${status}, ${UNDATED})`;
 
+const earliestInHistory = sql`min(${dayAndStatus(replyDay, sql`toValue`)})`;
+
 /** A pitch's first reply, such as "2027-01-04rejected". Null if it had none. */
-const firstReply = sql`coalesce(
-  nullif((select min(${dayAndStatus(replyDay, sql`toValue`)}) ${repliesToPitch}), ${UNDATED}),
-  case when status ${IS_REPLY} then ${dayAndStatus(sql`respondedAt`, sql`status`)}
-    when exists (select 1 ${repliesToPitch}) then ${UNDATED} end)`;
+const firstReply = sql`(select
+  iif(coalesce(${earliestInHistory}, ${UNDATED}) = ${UNDATED} and status ${IS_REPLY},
+    ${dayAndStatus(sql`respondedAt`, sql`status`)}, ${earliestInHistory})
+  ${repliesToPitch})`;
+
+const isGivenUp = sql`status = 'no_response' and closeReason is null`;
 
 const ownPitches = sql`from submissions as pitch indexed by sendsByLabel
   where pitch.shown and pitch.labelId = labels.id`;
 
-const sends = sql`(select min(${firstReply}) as reply,
-    julianday(substr(min(${firstReply}), 1, 10)) - julianday(sentDate) as days,
-    max(status = 'no_response' and closeReason is null) as givenUp
-  ${ownPitches} group by sentDate)`;
+const sends = sql`(select reply, givenUp, julianday(substr(reply, 1, 10)) - julianday(sentDate) as days
+  from (select sentDate, min(${firstReply}) as reply, max(${isGivenUp}) as givenUp
+    ${ownPitches} group by sentDate))`;
 
 const totals = sql`(select count(reply) as answered,
     count(*) filter (where reply is not null or givenUp) as settled,
@@ -72,5 +75,7 @@ export const usualWaitOfLabel = sql`(select ${usualWait} from ${totals})`;
  * The share of sends answered, counting one more of each kind so that 1 of 1 does not beat 5 of 6.
  * Null where none is settled.
  */
-export const readinessToAnswer = sql`(select (count(reply) + 1.0) / (nullif(count(*), 0) + 2)
-  from ${sends} where reply is not null or givenUp)`;
+export const readinessToAnswer = sql`(select (total(answered) + 1) / (nullif(count(*), 0) + 2)
+  from (select max(case when status ${IS_REPLY} then 1 else exists (select 1 ${repliesToPitch}) end)
+      as answered, max(${isGivenUp}) as givenUp ${ownPitches} group by sentDate)
+  where answered or givenUp)`;
