@@ -29,6 +29,7 @@ export function Pane({ side, width, longestLine, name, takesFocus, children, ...
   return (
     <View
       {...focus}
+      aria-hidden={props.standing === 'covered' || undefined}
       {...(standing && OUT_OF_REACH[standing])}
       // As a region it would become another element in a browser, and its route would mount again.
       role={name ? 'group' : undefined}
