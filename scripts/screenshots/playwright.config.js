@@ -1,3 +1,3 @@
 const tests = require('../../playwright.config.js');
 
-module.exports = { ...tests, testDir: '.', testMatch: 'take.ts' };
+module.exports = { ...tests, projects: [{ testDir: '.', testMatch: 'take.ts' }] };
