@@ -39,6 +39,8 @@ module.exports = {
   workerGracefulExitTimeout: 5000,
   // The main process only waits, so it needs no core of its own.
   maxWorkers: '100%',
+  // Each file of screens leaves 200 MB behind, and a large heap is slow to collect.
+  workerIdleMemoryLimit: '1500MB',
   projects: [node, phone('ios'), phone('android')],
   testTimeout: 120_000,
 };

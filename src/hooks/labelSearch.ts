@@ -26,9 +26,9 @@ function lookingLike(name: string) {
 
 function withLeading(saved: LabelChoice[], leading: LabelChoice[], name: string) {
   const words = searchWords(name);
+  const isAlike = lookingLike(name);
   const first = leading.filter(
-    (label) =>
-      lookingLike(name)(label) || words.every((word) => nameTerms(label.name).includes(word)),
+    (label) => isAlike(label) || words.every((word) => nameTerms(label.name).includes(word)),
   );
   // By name, since a sync can bring the label that was typed.
   const keys = first.map((label) => label.nameKey);

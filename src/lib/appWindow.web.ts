@@ -4,7 +4,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { phrase, Refusal } from '@/domain/phrase';
 
 import type { Claim } from './appWindow';
-import { allowReloadWhileFrozen, reloadHolderIfFrozen } from './frozenTab';
+import { allowReloadWhileFrozen, reloadHolderIfFrozen } from './frozenTab.web';
 
 const DATABASE_LOCK = 'local-copy';
 /** Held by a page that is finishing its work before it reloads. */

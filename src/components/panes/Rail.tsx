@@ -5,7 +5,7 @@ import { showTab } from '@/commands/navigation';
 import { logPitchAction } from '@/components/pitches/LogPitchButton';
 import { PillButton, RoundButton } from '@/components/ui/buttons';
 import { Icon } from '@/components/ui/Icon';
-import { TAB_ROLE, TABS } from '@/components/ui/TabBar';
+import { asTab, TABS } from '@/components/ui/TabBar';
 import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
 import { corner, palette, space } from '@/theme/tokens';
@@ -22,11 +22,7 @@ function RailTab({ tab, current, roomy }: Props & { tab: (typeof TABS)[number] }
   const tone = selected ? 'text' : 'textSoft';
   return (
     <Tappable
-      role={TAB_ROLE}
-      aria-label={title}
-      aria-selected={selected}
-      accessibilityLargeContentTitle={title}
-      accessibilityShowsLargeContentViewer
+      {...asTab(title, selected)}
       onPress={() => showTab(href)}
       style={[styles.tab, roomy ? styles.inLine : styles.stacked, selected && styles.selected]}
     >

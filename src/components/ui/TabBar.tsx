@@ -17,8 +17,15 @@ import { Words } from './Words';
 
 export const TABS_HEIGHT = 60;
 
-/** VoiceOver has no role for a tab. */
-export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+/** What a screen reader is told of a tab. VoiceOver has no role for one. */
+export const asTab = (title: string, selected: boolean) =>
+  ({
+    role: Platform.OS === 'ios' ? 'button' : 'tab',
+    'aria-label': title,
+    'aria-selected': selected,
+    accessibilityLargeContentTitle: title,
+    accessibilityShowsLargeContentViewer: true,
+  }) as const;
 
 /** `opens` is the route of a row's item. */
 export const TABS = [
@@ -44,15 +51,7 @@ export const TABS = [
 function Tab({ href, title, icon, selected }: (typeof TABS)[number] & { selected: boolean }) {
   const tone = selected ? 'text' : 'textSoft';
   return (
-    <Tappable
-      role={TAB_ROLE}
-      aria-label={title}
-      aria-selected={selected}
-      accessibilityLargeContentTitle={title}
-      accessibilityShowsLargeContentViewer
-      onPress={() => router.navigate(href)}
-      style={styles.tab}
-    >
+    <Tappable {...asTab(title, selected)} onPress={() => router.navigate(href)} style={styles.tab}>
       <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
       <Words kind="caption" tone={tone} allowFontScaling={false} numberOfLines={1}>
         {title}

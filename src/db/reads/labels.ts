@@ -170,18 +170,15 @@ export const readReopeningLabels = (db: Db, today: Day) =>
     .orderBy(BY_NAME)
     .execute();
 
+const wholeLabels = (db: Db) =>
+  visibleLabels(db).selectAll().select(pitchCountOf('labels').as('pitchCount'));
+
 export const readLabel = async (db: Db, id: string) =>
-  (await visibleLabels(db)
-    .selectAll()
-    .select(pitchCountOf('labels').as('pitchCount'))
-    .where('id', '=', id)
-    .executeTakeFirst()) ?? null;
+  (await wholeLabels(db).where('id', '=', id).executeTakeFirst()) ?? null;
 
 /** For a screen, where the label can be merged into another at any moment. */
 const labelOrItsTwin = (db: Db, id: string) =>
-  visibleLabels(db)
-    .selectAll()
-    .select(pitchCountOf('labels').as('pitchCount'))
+  wholeLabels(db)
     .where(
       sql<SqlBool>`id in (with recursive merged (id) as (select ${id} union
       select mergedInto from labels as gone join merged using (id)) select id from merged)`,
