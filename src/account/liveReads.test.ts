@@ -27,7 +27,7 @@ const settled = () => new Promise(setImmediate);
 
 function watch(name, args, options) {
   const observer = new QueryObserver(readCache, {
-    ...readOptions(device.db, name, args),
+    ...readOptions(device.read, name, args),
     ...options,
   });
   const close = observer.subscribe(() => {});
@@ -47,7 +47,7 @@ test('a commit repeats only the reads of its tables', async () => {
 });
 
 test('a first read that is under way at a commit is made again', async () => {
-  const { queryFn } = readOptions(device.db, 'labels', [{}, 40]);
+  const { queryFn } = readOptions(device.read, 'labels', [{}, 40]);
   const slowAnswer = Promise.withResolvers();
   const labels = watch('labels', [{}, 40], {
     queryFn: (context) => queryFn(context).finally(() => slowAnswer.promise),

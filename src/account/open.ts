@@ -67,7 +67,7 @@ async function openForScreens(entry: CopyEntry, { profile }: Session): Promise<L
   try {
     await copy.transact((transaction) => ensureProfile(transaction, profile));
     // Due dates depend on it, so it is there before the first screen.
-    await readCache.fetchQuery(readOptions(copy.db, 'profile', []));
+    await readCache.fetchQuery(readOptions(copy.read, 'profile', []));
   } catch (error) {
     // A phone counts each opening of a file, and deletes none that is still open.
     await copy.close();

@@ -4,15 +4,15 @@ import { FIRST_ROWS, RECENT_SETS, RECENT_TRACKS } from '@/db/reads/firstRows';
 import { useAccountStore } from '@/store/account';
 import { readCache, readOptions } from '@/store/readCache';
 
-const openDb = () => useAccountStore.getState().account?.copy.db;
+const openReader = () => useAccountStore.getState().account?.copy.read;
 
 export const readAhead = <Name extends ReadName>(name: Name, args: ArgumentsOf<Name>) =>
-  void readCache.prefetchQuery(readOptions(openDb(), name, args));
+  void readCache.prefetchQuery(readOptions(openReader(), name, args));
 
 /** An answer stays until it is outdated. So does a failure, which would otherwise repeat without end. */
 function keepRead<Name extends ReadName>(name: Name, args: ArgumentsOf<Name>) {
-  const options = readOptions(openDb(), name, args);
-  if (openDb() && !readCache.getQueryState(options.queryKey))
+  const options = readOptions(openReader(), name, args);
+  if (openReader() && !readCache.getQueryState(options.queryKey))
     void readCache.prefetchQuery({ ...options, gcTime: Infinity });
 }
 

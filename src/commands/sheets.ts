@@ -27,10 +27,8 @@ export const showVersionForm = (
 export const showLabelForm = (params: { id?: string }) =>
   router.navigate({ pathname: '/sheet/label', params });
 
-export function showPitchForm(id: string) {
-  readAhead('pitchToCorrect', [id]);
+export const showPitchForm = (id: string) =>
   router.navigate({ pathname: '/sheet/pitch', params: { id } });
-}
 
 export const showFollowUpDaysForm = () => router.navigate('/sheet/follow-up-days');
 

@@ -24,6 +24,13 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** Kysely queues nothing where it expects several connections. */
+class UnqueuedAdapter extends SqliteAdapter {
+  override get supportsMultipleConnections() {
+    return true;
+  }
+}
+
 function createDriver(file: SqliteFile): Driver {
   const connection: DatabaseConnection = {
     executeQuery: async <Row>({ sql, parameters }: CompiledQuery) => ({
@@ -51,4 +58,10 @@ export const sqliteDialect = (file: SqliteFile): Dialect => ({
   createAdapter: () => new TransactionalAdapter(),
   createQueryCompiler: () => new SqliteQueryCompiler(),
   createIntrospector: (db) => new SqliteIntrospector(db),
+});
+
+/** Only for reads, and only while their caller holds the connection of the queued dialect. */
+export const unqueuedDialect = (file: SqliteFile): Dialect => ({
+  ...sqliteDialect(file),
+  createAdapter: () => new UnqueuedAdapter(),
 });

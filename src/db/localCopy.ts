@@ -1,12 +1,13 @@
 /** One account's local copy, and the one path by which the user's changes reach it. */
-import { Kysely, sql } from 'kysely';
+import { Kysely, sql, type Dialect } from 'kysely';
 
 import { applyPlan, undoPlan, type Receipt } from '@/domain/applyPlan';
 import { dayOf, type Day } from '@/domain/days';
 import { NO_CHANGE, type Plan } from '@/domain/plan';
 
-import { sqliteDialect, type SqliteFile } from './dialect';
+import { sqliteDialect, unqueuedDialect, type SqliteFile } from './dialect';
 import { migrate } from './migrations';
+import { createReader, type Reader } from './readTurns';
 import { repairCopy } from './repairs';
 import { openServerClock, type ServerClock } from './serverClock';
 import { loadLookup } from './storedRows';
@@ -30,6 +31,8 @@ export interface LocalCopy extends Feed {
   deviceTime(): Date;
   /** The clock that stamps edits. */
   serverClock: ServerClock;
+  /** Runs one of a screen's reads. */
+  read: Reader;
   /** Stores an action's rows, stamps, events and outbox items together, or nothing. */
   write(action: Action): Promise<Receipt>;
   close(): Promise<void>;
@@ -56,8 +59,12 @@ async function prepare(db: Db, feed: Feed, clock: () => Date) {
   }
 }
 
+const tablesOn = (dialect: Dialect): Db =>
+  new Kysely<LocalTables>({ dialect, plugins: [decodeColumns] });
+
 export async function openLocalCopy({ file, userId, clock, newId }: Options): Promise<LocalCopy> {
-  const db = new Kysely<LocalTables>({ dialect: sqliteDialect(file), plugins: [decodeColumns] });
+  const db = tablesOn(sqliteDialect(file));
+  const read = createReader(db, tablesOn(unqueuedDialect(file)));
   const feed = createFeed(db);
   const serverClock = await prepare(db, feed, clock);
 
@@ -82,7 +89,7 @@ export async function openLocalCopy({ file, userId, clock, newId }: Options): Pr
   // The empty transaction waits for whatever is still running.
   const close = () => feed.transact(async () => {}).finally(() => db.destroy());
 
-  return { ...feed, db, userId, deviceTime: clock, serverClock, write, close };
+  return { ...feed, db, userId, deviceTime: clock, serverClock, read, write, close };
 }
 
 export const undo =

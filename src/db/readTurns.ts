@@ -1,35 +1,34 @@
 /** Takes the screens' reads to the one connection. */
 import type { Db } from './tables';
 
-type Read = (held: Db) => Promise<unknown>;
-
-const nextTurns = new WeakMap<Db, { reads: Read[]; answers: Promise<Promise<unknown>[]> }>();
+export type Reader = <Answer>(read: (db: Db) => Promise<Answer>) => Promise<Answer>;
 
 /**
- * The reads that wait for the one connection take it together, and answer together. So no commit comes
- * between them, and a screen draws their answers once.
+ * The reads that wait for the connection take it together, and answer together. So no commit comes
+ * between them, and a screen draws their answers once. They run on `unqueued`, which hands SQLite all
+ * of their statements at once, so that it works while the screen is being drawn.
  */
-export async function readInTurn<Answer>(
-  db: Db,
-  read: (held: Db) => Promise<Answer>,
-): Promise<Answer> {
-  const turn = nextTurns.get(db) ?? startTurn(db);
-  const place = turn.reads.push(read) - 1;
-  return (await turn.answers)[place] as Promise<Answer>;
-}
+export function createReader(db: Db, unqueued: Db): Reader {
+  let next: { start: Promise<Db>; end: Promise<unknown>; answers: Promise<unknown>[] } | null =
+    null;
 
-function startTurn(db: Db) {
-  const reads: Read[] = [];
-  const answers = db.connection().execute(async (held) => {
-    nextTurns.delete(db);
-    const each: Promise<unknown>[] = [];
-    // One by one, so that a screen which closes meanwhile can still cancel its own.
-    for (const read of reads) {
-      each.push(Promise.resolve(held).then(read));
-      await Promise.allSettled(each.slice(-1));
-    }
-    return each;
-  });
-  nextTurns.set(db, { reads, answers });
-  return { reads, answers };
+  function queueTurn() {
+    const answers: Promise<unknown>[] = [];
+    let begin: (db: Db) => void;
+    const start = new Promise<Db>((resolve) => (begin = resolve));
+    const end = db.connection().execute(() => {
+      next = null;
+      begin(unqueued);
+      return Promise.allSettled(answers);
+    });
+    return { start, end, answers };
+  }
+
+  return async (read) => {
+    const { start, end, answers } = (next ??= queueTurn());
+    const answer = start.then(read);
+    answers.push(answer);
+    await end;
+    return answer;
+  };
 }

@@ -35,15 +35,20 @@ export function jsonOf(table: TableName) {
   return sql.raw(`json_object(${pairs.join(', ')})`);
 }
 
+type TableJson = { table: TableName; json: string };
+
+const rowsAsJson = (table: TableName, which: string[] | Expression<SqlBool>) =>
+  sql<TableJson>`select ${sql.lit(table)} as "table",
+    json_group_array(${jsonOf(table)}) as json from ${sql.table(table)}
+    where ${Array.isArray(which) ? sql`id in ${listOf(which)}` : which} ${ifAny}`;
+
 /** Rows as they are stored, tombstones too: those with these ids, those that match, or all. */
 export async function loadRows<T extends TableName>(
   db: Db,
   table: T,
   which: string[] | Expression<SqlBool> = sql`true`,
 ) {
-  const filter = Array.isArray(which) ? sql`id in ${listOf(which)}` : which;
-  const { rows } = await sql<{ json: string }>`select json_group_array(${jsonOf(table)}) as json
-    from ${sql.table(table)} where ${filter} ${ifAny}`.execute(db);
+  const { rows } = await rowsAsJson(table, which).execute(db);
   return JSON.parse(rows[0]?.json ?? '[]') as RowOf<T>[];
 }
 
@@ -51,12 +56,15 @@ export async function loadLookup(
   db: Db,
   wanted: { table: TableName; id: string }[],
 ): Promise<RowLookup> {
-  const found = new Map<string, AnyRow>();
-  for (const table of TABLES) {
+  const parts = TABLES.flatMap((table) => {
     const ids = wanted.filter((key) => key.table === table).map(({ id }) => id);
-    if (ids.length === 0) continue;
-    for (const row of await loadRows(db, table, ids)) found.set(`${table} ${row.id}`, row);
-  }
+    return ids.length > 0 ? rowsAsJson(table, ids) : [];
+  });
+  if (parts.length === 0) return () => undefined;
+  const { rows } = await sql<TableJson>`${sql.join(parts, sql` union all `)}`.execute(db);
+  const found = new Map<string, AnyRow>();
+  for (const { table, json } of rows)
+    for (const row of JSON.parse(json) as AnyRow[]) found.set(`${table} ${row.id}`, row);
   return (table, id) => found.get(`${table} ${id}`);
 }
 

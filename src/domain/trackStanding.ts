@@ -27,7 +27,9 @@ export const isFreeToPitch = (pitches: Pitch[], today: Day) =>
   !pitches.some((pitch) => isAccepted(pitch) || exclusivityOf(pitch, today));
 
 /** Once a track is accepted: its open pitches, each with the reason that it would be closed for. */
-export function leftOpen(pitches: Pitch[]): { pitch: Pitch; reason: CloseReason }[] {
+export function leftOpen<Held extends Pitch>(
+  pitches: Held[],
+): { pitch: Held; reason: CloseReason }[] {
   const signers = acceptancesIn(pitches).map(({ labelId }) => labelId);
   if (signers.length === 0) return [];
   return pitches.filter(isOpen).map((pitch) => ({
@@ -37,5 +39,5 @@ export function leftOpen(pitches: Pitch[]): { pitch: Pitch; reason: CloseReason 
 }
 
 /** The open pitches at labels that have yet to be told of an acceptance. */
-export const holdersIn = (pitches: Pitch[]) =>
+export const holdersIn = <Held extends Pitch>(pitches: Held[]) =>
   leftOpen(pitches).flatMap(({ pitch, reason }) => (reason === 'withdrawn' ? pitch : []));

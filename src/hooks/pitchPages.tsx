@@ -7,21 +7,21 @@ import { use, useState, type ReactElement } from 'react';
 
 import { FIRST_ROWS } from '@/db/reads/firstRows';
 import type { ListedPitch, PitchFilter } from '@/db/reads/pitches';
-import type { Db } from '@/db/tables';
+import type { Reader } from '@/db/readTurns';
 import { joinPages } from '@/domain/pages';
 import { IsLive } from '@/store/liveScreen';
 import { readOptions } from '@/store/readCache';
 
-import { isUnread, keepEqualRows, useDb, useList } from './reads';
+import { isUnread, keepEqualRows, useReader, useList } from './reads';
 
-const pageOptions = (db: Db | undefined, filter: PitchFilter, page: number) => ({
-  ...readOptions(db, 'pitches', [filter, FIRST_ROWS, page * FIRST_ROWS]),
+const pageOptions = (reader: Reader | undefined, filter: PitchFilter, page: number) => ({
+  ...readOptions(reader, 'pitches', [filter, FIRST_ROWS, page * FIRST_ROWS]),
   structuralSharing: keepEqualRows,
 });
 
 function LivePage({ filter, page }: { filter: PitchFilter; page: number }) {
   useQuery({
-    ...pageOptions(useDb(), filter, page),
+    ...pageOptions(useReader(), filter, page),
     enabled: use(IsLive),
     notifyOnChangeProps: [],
   });
@@ -33,14 +33,14 @@ const rowsOf = (pages: UseQueryResult<ListedPitch[]>[]) => pages.map(({ data }) 
 const asItIs = (_pitch: ListedPitch, row: ReactElement) => <>{row}</>;
 
 export function usePitchPages(filter: PitchFilter) {
-  const db = useDb();
+  const reader = useReader();
   const { rows: first, readFor } = useList('pitches', filter);
   const [scrolled, setScrolled] = useState({ key: '', pages: 0 });
   const key = hashKey([readFor]);
   const count = scrolled.key === key ? scrolled.pages : 0;
   const later = useQueries({
     queries: Array.from({ length: count }, (_, index) => ({
-      ...pageOptions(db, readFor, index + 1),
+      ...pageOptions(reader, readFor, index + 1),
       enabled: isUnread,
     })),
     combine: rowsOf,

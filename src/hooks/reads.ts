@@ -8,7 +8,7 @@ import { useAccountStore } from '@/store/account';
 import { IsLive } from '@/store/liveScreen';
 import { readOptions } from '@/store/readCache';
 
-export const useDb = () => useAccountStore(({ account }) => account?.copy.db);
+export const useReader = () => useAccountStore(({ account }) => account?.copy.read);
 
 export const isUnread = ({ state }: { state: { data: unknown } }) => state.data === undefined;
 
@@ -27,7 +27,7 @@ function useReadQuery<Name extends ReadName>(
   { keepPrevious = false, isList = false } = {},
 ) {
   return useQuery({
-    ...readOptions(useDb(), name, args),
+    ...readOptions(useReader(), name, args),
     // A screen out of sight makes its first read, so that it is ready. Others wait for its return.
     enabled: use(IsLive) || isUnread,
     placeholderData: keepPrevious ? keepPreviousData : undefined,

@@ -9,7 +9,7 @@ import { clearDelivered, mayNotify, replaceNotifications } from '@/lib/notificat
 import { useToday } from '@/store/today';
 
 import { useProfile } from './profile';
-import { useDb, useRead } from './reads';
+import { useReader, useRead } from './reads';
 
 type Reminders = ReturnType<typeof planReminders>;
 
@@ -44,7 +44,7 @@ function useReplaceReminders() {
 }
 
 export function useReminders() {
-  const signedIn = !!useDb();
+  const signedIn = !!useReader();
   const profile = useProfile();
   const { data: permitted, dataUpdatedAt: returnedAt } = useNotifyPermission();
   const off = !signedIn || permitted === false || profile?.reminderEnabled === false;

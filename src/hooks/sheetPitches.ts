@@ -3,7 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { onEach } from '@/db/actions/compose';
-import { revivingPitch } from '@/db/actions/revivingPitch';
+import { revivingPitches } from '@/db/actions/revivingPitches';
 import type { Action } from '@/db/localCopy';
 import { isOpen, type Pitch } from '@/domain/pitchState';
 import { goesWith, withTickToggled, type PitchAction, type Ticks } from '@/domain/sheetChoice';
@@ -76,11 +76,10 @@ export function useSheetPitches(kind: PitchAction, id: string, cardIds?: string[
 }
 
 /** One action for several pitches. One that was deleted elsewhere comes back rather than lose it. */
-export const forEachPitch = (pitches: Pitch[], forOne: (id: string) => Action) =>
-  onEach(
-    pitches.map(({ id }) => id),
-    (id) => revivingPitch(id, forOne(id)),
-  );
+export function forEachPitch(pitches: Pitch[], forOne: (id: string) => Action) {
+  const ids = pitches.map(({ id }) => id);
+  return revivingPitches(ids, onEach(ids, forOne));
+}
 
 export const withCount = (message: string, { length }: Pitch[]) =>
   dotted(message, length > 1 && pitchCount(length));

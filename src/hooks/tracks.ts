@@ -29,6 +29,4 @@ export const useTrackDetail = (id: string) => useRead('track', [id]);
 export const useTrackWork = (trackIds: string[]) =>
   useRead('trackWork', trackIds.length > 0 ? [trackIds] : null, { keepPrevious: true });
 
-export const useVersions = (trackId: string) => useRead('versions', [[trackId]]);
-
 export const useVersionsWithLink = (url: string) => useRead('versionsWithLink', [url]);

@@ -1,4 +1,4 @@
-/** The SQLite file of one local copy. Its caller runs one query at a time. */
+/** The SQLite file of one local copy. */
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import {
   deleteDatabaseAsync,
@@ -36,22 +36,23 @@ export async function openDatabaseFile(name: string) {
   if (Platform.OS === 'web')
     await file.execAsync('pragma page_size = 16384; pragma locking_mode = exclusive');
   // A statement is prepared once, which saves two of a query's five trips to SQLite's thread.
-  const prepared = new Map<string, SQLiteStatement>();
+  // It has one cursor, so it is out of this list while it runs.
+  const idle = new Map<string, SQLiteStatement[]>();
   return {
     async getAllAsync<Row>(source: string, parameters: SQLiteBindParams) {
-      const statement = prepared.get(source) ?? (await file.prepareAsync(source));
-      prepared.set(source, statement);
+      const statement = idle.get(source)?.pop() ?? (await file.prepareAsync(source));
       try {
-        return await (await statement.executeAsync<Row>(parameters)).getAllAsync();
+        const rows = await (await statement.executeAsync<Row>(parameters)).getAllAsync();
+        idle.set(source, [...(idle.get(source) ?? []), statement]);
+        return rows;
       } catch (error) {
         // A failed statement repeats its error when it is reset or finalized, so it is not used again.
-        prepared.delete(source);
         await statement.finalizeAsync().catch(() => {});
         throw error;
       }
     },
     async closeAsync() {
-      await Promise.all([...prepared.values()].map((statement) => statement.finalizeAsync()));
+      await Promise.all([...idle.values()].flat().map((statement) => statement.finalizeAsync()));
       await file.closeAsync();
     },
   };

@@ -2,8 +2,7 @@
 import { QueryClient, queryOptions, skipToken, type Query } from '@tanstack/react-query';
 
 import { READS, type AnswerOf, type ArgumentsOf, type ReadName } from '@/db/reads/catalogue';
-import { readInTurn } from '@/db/readTurns';
-import type { Db } from '@/db/tables';
+import type { Reader } from '@/db/readTurns';
 import type { Changes } from '@/db/transaction';
 
 export const readCache = new QueryClient({
@@ -19,20 +18,20 @@ readCache.getQueryCache().subscribe(({ type, query }) => {
     readCache.getQueryCache().remove(query);
 });
 
-/** Reads nothing without a database or arguments. */
+/** Reads nothing without a reader or arguments. */
 export const readOptions = <Name extends ReadName>(
-  db: Db | undefined,
+  reader: Reader | undefined,
   name: Name,
   args: ArgumentsOf<Name> | null,
 ) =>
   queryOptions({
     queryKey: [name, args],
     queryFn:
-      db && args
+      reader && args
         ? ({ signal }) =>
-            readInTurn<AnswerOf<Name>>(db, (held) => {
+            reader<AnswerOf<Name>>((db) => {
               if (signal.aborted) throw new Error('The read was cancelled while it waited');
-              return READS[name].read(held, ...args);
+              return READS[name].read(db, ...args);
             })
         : skipToken,
   });

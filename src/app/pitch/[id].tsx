@@ -25,7 +25,7 @@ export default function PitchRoute() {
   const detail = usePitchDetail(id);
   if (!detail) return <AbsentPage row={detail} title={t('This pitch is not here')} />;
 
-  const { pitch, history, edits, alsoSent, sentWith, sameVersion, contacts } = detail;
+  const { pitch, history, edits, alsoSent, sentWith, sameVersion, holders, versions } = detail;
   const { labelName, versionLabel } = pitch;
   const url = linkAsSent(pitch);
 
@@ -66,7 +66,7 @@ export default function PitchRoute() {
         )
       }
     >
-      <PitchOverview pitch={pitch} />
+      <PitchOverview pitch={pitch} versions={versions} />
       {pitch.playlistUrl && <LinkCard url={pitch.playlistUrl} of={t('the playlist')} />}
       {url ? (
         <LinkCard url={url} of={versionLabel} />
@@ -78,8 +78,8 @@ export default function PitchRoute() {
       <OldLinkNotice pitches={sameVersion} only={pitch} />
       <Fact name={t('Note')} value={pitch.note} />
       <OtherTexts table="submissions" row={pitch} />
-      <Fact name={t('Contact note')} value={contacts[pitch.labelId]?.contactNote} />
-      <Holders {...detail} />
+      <Fact name={t('Contact note')} value={pitch.contactNote} />
+      <Holders holders={holders} />
       <SectionTitle
         title={t('History')}
         action={<TextButton label={t('Add note')} onPress={() => showPitchAction('note', pitch)} />}

@@ -6,7 +6,7 @@ import { useReadOnce } from '@/hooks/reads';
 
 export default function PitchFormRoute() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  const detail = useReadOnce('pitchToCorrect', [id]);
+  const detail = useReadOnce('pitch', [id]);
   if (detail === null) return <Redirect href={`/pitch/${id}`} />;
-  return detail && <PitchFormSheet pitch={detail.pitch} inSend={detail.sendSize > 1} />;
+  return detail && <PitchFormSheet {...detail} />;
 }

@@ -100,7 +100,7 @@ export default function TrackRoute() {
         onLogPitch={() => showQuickLog({ trackId: id })}
       />
       <TrackStanding pitches={livePitches} labelCount={track.labelCount} />
-      <Holders {...detail} />
+      <Holders holders={detail.holders} />
       <Fact name={t('Notes')} value={track.notes} />
       <OtherTexts table="tracks" row={track} />
       {versions.map((version) => (

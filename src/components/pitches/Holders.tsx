@@ -18,39 +18,33 @@ import { PitchRow } from './PitchRow';
 export const withdraw = ({ id, labelName }: Pitch) =>
   commit(closePitch(id, 'withdrawn'), t('Withdrawn from {{label}}', { label: labelName }));
 
-interface Props {
-  holders: Pitch[];
-  contacts: Record<string, Contact>;
-}
+type Holder = Pitch & Contact;
 
-const SCREENFUL = 4;
+const SCREENFUL = 5;
 
-const HolderCards = ({ holders, contacts }: Props) => (
-  <>
-    {useFirstFew(holders, SCREENFUL).map((held) => {
-      const contact = contacts[held.labelId];
-      return (
-        <Card key={held.id}>
-          <PitchRow
-            pitch={held}
-            subtitle={held.versionLabel}
-            leading={<LabelCircle id={held.labelId} name={held.labelName} />}
-          />
-          {contact && <ContactLine name={held.labelName} contact={contact} />}
-          <ChipWrap>
-            <Chip
-              label={t('Close as withdrawn')}
-              name={`${t('Close as withdrawn')}: ${held.labelName}`}
-              onPress={() => withdraw(held)}
-            />
-          </ChipWrap>
-        </Card>
-      );
-    })}
-  </>
+const HolderCard = ({ held }: { held: Holder }) => (
+  <Card>
+    <PitchRow
+      pitch={held}
+      subtitle={held.versionLabel}
+      leading={<LabelCircle id={held.labelId} name={held.labelName} />}
+    />
+    <ContactLine name={held.labelName} contact={held} />
+    <ChipWrap>
+      <Chip
+        label={t('Close as withdrawn')}
+        name={`${t('Close as withdrawn')}: ${held.labelName}`}
+        onPress={() => withdraw(held)}
+      />
+    </ChipWrap>
+  </Card>
 );
 
-export function Holders({ holders, contacts }: Props) {
+function HolderCards({ holders }: { holders: Holder[] }) {
+  return useFirstFew(holders, SCREENFUL).map((held) => <HolderCard key={held.id} held={held} />);
+}
+
+export function Holders({ holders }: { holders: Holder[] }) {
   const [first] = holders;
   if (!first) return null;
   const count = new Set(holders.map(({ labelId }) => labelId)).size;
@@ -63,7 +57,7 @@ export function Holders({ holders, contacts }: Props) {
         title={t('Still holding this track')}
         action={<Chip filled label={t('Withdraw all')} onPress={withdrawFromAll} />}
       />
-      <HolderCards holders={holders} contacts={contacts} />
+      <HolderCards holders={holders} />
     </View>
   );
 }

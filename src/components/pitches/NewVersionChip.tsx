@@ -5,14 +5,12 @@ import { showQuickLog } from '@/commands/navigation';
 import { showVersionForm } from '@/commands/sheets';
 import { Chip } from '@/components/ui/Chip';
 import { MenuSheet } from '@/components/ui/MenuSheet';
-import type { Pitch } from '@/domain/pitchState';
-import { useVersions } from '@/hooks/tracks';
+import type { PitchDetail } from '@/db/reads/pitchDetail';
 import { t } from '@/i18n';
 
-export function NewVersionChip({ pitch: { trackId, labelId, versionId } }: { pitch: Pitch }) {
-  const versions = useVersions(trackId);
+export function NewVersionChip({ pitch, versions }: Pick<PitchDetail, 'pitch' | 'versions'>) {
+  const { trackId, labelId, versionId } = pitch;
   const [picking, setPicking] = useState(false);
-  if (!versions) return null;
   const others = versions.filter(({ id }) => id !== versionId);
   const log = (id: string) =>
     showQuickLog({ trackId, labelIds: labelId, versionId: id, replaces: 'yes' });

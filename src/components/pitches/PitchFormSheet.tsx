@@ -11,11 +11,12 @@ import { FieldFrame, FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { inTurn } from '@/db/actions/compose';
 import { editPitch } from '@/db/actions/pitches';
-import { revivingPitch } from '@/db/actions/revivingPitch';
+import { revivingPitches } from '@/db/actions/revivingPitches';
 import { setPlaylistLink } from '@/db/actions/sends';
+import type { PitchDetail } from '@/db/reads/pitchDetail';
 import { followUpProblem } from '@/domain/pitchDates';
 import { dateProblems, pitchForm, type PitchValues } from '@/domain/pitchEdit';
-import { isOpen, type Pitch } from '@/domain/pitchState';
+import { isOpen } from '@/domain/pitchState';
 import { useDraftState } from '@/hooks/drafts';
 import { useSchemaForm } from '@/hooks/forms';
 import { useTrackWork } from '@/hooks/tracks';
@@ -28,9 +29,8 @@ import { MethodChip } from './MethodChip';
 
 const CHOICES = ['versionId', 'method', 'sentDate', 'followUpDate', 'respondedAt'] as const;
 
-export function PitchFormSheet({ pitch, inSend }: { pitch: Pitch; inSend: boolean }) {
+export function PitchFormSheet({ pitch, versions, sendSize }: PitchDetail) {
   const today = useToday();
-  const { versions = [], pitches = [] } = useTrackWork([pitch.trackId]) ?? {};
   const opened = {
     ...pitchForm.parse({ ...pitch, note: '', playlistUrl: '' }),
     note: pitch.note ?? '',
@@ -51,7 +51,7 @@ export function PitchFormSheet({ pitch, inSend }: { pitch: Pitch; inSend: boolea
   const [pickingLabel, setPickingLabel] = useState(false);
 
   const isMoved = versionId !== pitch.versionId || label.id !== pitch.labelId;
-  const twin = pitches.find(
+  const twin = useTrackWork(isMoved ? [pitch.trackId] : [])?.pitches.find(
     (other) => isMoved && other.versionId === versionId && other.labelId === label.id,
   );
 
@@ -67,7 +67,7 @@ export function PitchFormSheet({ pitch, inSend }: { pitch: Pitch; inSend: boolea
         title={t('Edit pitch')}
         home={`/pitch/${pitch.id}`}
         form={form}
-        action={(values) => revivingPitch(pitch.id, edit(values))}
+        action={(values) => revivingPitches([pitch.id], edit(values))}
         undoMessage={t('Pitch edited')}
         blocked={problems.length > 0}
       >
@@ -116,7 +116,7 @@ export function PitchFormSheet({ pitch, inSend }: { pitch: Pitch; inSend: boolea
           ))}
         </FieldFrame>
         <FormField control={form.control} field="note" label={t('Note')} multiline />
-        {(inSend || !!opened.playlistUrl) && (
+        {(sendSize > 1 || !!opened.playlistUrl) && (
           <LinkField control={form.control} field="playlistUrl" label={t('One link for all')} />
         )}
       </FormSheet>

@@ -7,7 +7,8 @@ import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { useLargeText } from '@/components/ui/largeText';
 import { Tappable } from '@/components/ui/Tappable';
 import { Words } from '@/components/ui/Words';
-import { dueDateOf, exclusivityOf, isOpen, type Pitch } from '@/domain/pitchState';
+import type { PitchDetail } from '@/db/reads/pitchDetail';
+import { dueDateOf, exclusivityOf, isOpen } from '@/domain/pitchState';
 import { useDefaultDays } from '@/hooks/profile';
 import { dotted, t } from '@/i18n';
 import { dayInSentence } from '@/i18n/dates';
@@ -20,7 +21,7 @@ import { NewVersionChip } from './NewVersionChip';
 import { PitchArtwork } from './PitchRow';
 import { StatusPill } from './StatusPill';
 
-export function PitchOverview({ pitch }: { pitch: Pitch }) {
+export function PitchOverview({ pitch, versions }: Pick<PitchDetail, 'pitch' | 'versions'>) {
   const today = useToday();
   const large = useLargeText();
   const due = dueDateOf(pitch, useDefaultDays());
@@ -86,7 +87,7 @@ export function PitchOverview({ pitch }: { pitch: Pitch }) {
         )}
         {pitch.status === 'interested' && isOpen(pitch) && (
           <>
-            <NewVersionChip pitch={pitch} />
+            <NewVersionChip pitch={pitch} versions={versions} />
             <ExclusivityChip pitch={pitch} />
           </>
         )}

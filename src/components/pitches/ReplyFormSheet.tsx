@@ -5,7 +5,7 @@ import { ChipWrap } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { correctReply } from '@/db/actions/pitches';
-import { revivingPitch } from '@/db/actions/revivingPitch';
+import { revivingPitches } from '@/db/actions/revivingPitches';
 import { replyForm } from '@/domain/forms';
 import type { HistoryEntry } from '@/domain/history';
 import type { Pitch } from '@/domain/pitchState';
@@ -23,7 +23,7 @@ export function ReplyFormSheet({ pitch, entry }: { pitch: Pitch; entry: HistoryE
       home={`/pitch/${pitch.id}`}
       form={form}
       action={editing((changed) =>
-        revivingPitch(pitch.id, correctReply(pitch.id, entry.id, changed)),
+        revivingPitches([pitch.id], correctReply(pitch.id, entry.id, changed)),
       )}
       undoMessage={t('History corrected')}
     >

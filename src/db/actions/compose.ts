@@ -1,5 +1,5 @@
 /** Makes one action of others. It is saved in one transaction, and taken back by one Undo. */
-import { NO_CHANGE } from '@/domain/plan';
+import { joinPlans, NO_CHANGE } from '@/domain/plan';
 
 import type { Action } from '../localCopy';
 
@@ -11,8 +11,14 @@ export const inTurn =
     return NO_CHANGE;
   };
 
-export const onEach = (ids: string[], action: (id: string) => Action) =>
-  inTurn(ids.map((id) => action(id)));
+/** For actions on different rows, which need not see each other, and so are stored in one step. */
+export const onEach =
+  (ids: string[], action: (id: string) => Action): Action =>
+  async (context) => {
+    const plans = [];
+    for (const id of ids) plans.push(await action(id)(context));
+    return joinPlans(plans);
+  };
 
 /** For a form that opened on `seen`: a text that another device has changed since is kept. */
 export const editedFrom =

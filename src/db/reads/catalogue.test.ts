@@ -46,7 +46,6 @@ beforeAll(async () => {
     allTrackChoices: ['low', 40],
     trackChoicesById: [[track]],
     trackWork: [[track]],
-    versions: [[track]],
     versionsWithLink: ['https://example.org'],
     recentSets: [2],
     linkedVersions: ['https://example.org'],

@@ -27,7 +27,6 @@ import {
   readTrackKinds,
   readTracks,
   readTrackWork,
-  readVersions,
   readVersionsWithLink,
 } from './tracks';
 
@@ -63,7 +62,6 @@ const catalogue = {
   allTrackChoices: from(TRACKS, readAllTrackChoices),
   trackChoicesById: from(TRACKS, readTrackChoicesById),
   trackWork: from(PITCHES, readTrackWork),
-  versions: from(['versions', 'submissions'], readVersions),
   versionsWithLink: from(TRACKS, readVersionsWithLink),
   recentSets: from(['submissions', 'tracks'], readRecentSets),
   linkedVersions: from(TRACKS, readLinkedVersions),

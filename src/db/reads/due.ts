@@ -7,7 +7,7 @@ import { FOLLOWED_UP } from '@/domain/eventKinds';
 import type { Db } from '../tables';
 import { COMING_UP_DAYS } from './firstRows';
 import { lastSaid, lastSaidAt } from './lastSaid';
-import { withNames } from './pitches';
+import { CONTACT, withNames } from './pitches';
 import { shownPitches } from './visibility';
 
 /** `dueDateOf` in SQL, so that lists stay short. A test holds the two together. */
@@ -51,8 +51,7 @@ async function readSends(
       timesChased.as('timesChased'),
       lastSaid.as('lastSaid'),
       lastSaidAt.as('lastSaidAt'),
-      sql<string | null>`(select contactNote from labels where id = labelId)`.as('contactNote'),
-      sql<string | null>`(select submissionUrl from labels where id = labelId)`.as('submissionUrl'),
+      ...CONTACT,
     ])
     .orderBy('place')
     .orderBy('createdAt')

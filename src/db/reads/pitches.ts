@@ -112,6 +112,8 @@ export async function countByStatus(db: Db, filter: Omit<PitchFilter, 'status'>)
       fn.countAll<number>().filterWhere(isClosedByProducer).as('closed'),
     ])
     .groupBy('status')
+    // SQLite then counts them all before its first answer, and so while the screen is being drawn.
+    .orderBy('all')
     .execute();
   const counts: StatusCounts = {};
   for (const { status, all, closed } of groups) {
@@ -124,18 +126,27 @@ export async function countByStatus(db: Db, filter: Omit<PitchFilter, 'status'>)
 export const readPitchesOfTracks = (db: Db, trackIds: string[]): Promise<Pitch[]> =>
   newestFirst(shownPitches(db).where('trackId', 'in', listOf(trackIds))).execute();
 
+/** How the label of each pitch is reached. */
+export const CONTACT = [
+  sql<string | null>`(select contactNote from labels where id = labelId)`.as('contactNote'),
+  sql<string | null>`(select submissionUrl from labels where id = labelId)`.as('submissionUrl'),
+] as const;
+
 /** A track's pitches that still matter to its standing: the open and the accepted ones. */
-export const readLivePitchesOf = (db: Db, trackId: string): Promise<Pitch[]> =>
+export const readLivePitchesOf = (db: Db, trackId: string) =>
   newestFirst(shownPitches(db).where('trackId', '=', trackId))
     .where(sql<SqlBool>`(+status = 'accepted' or ${isOpenPitch})`)
-    .select(lastSaid.as('lastSaid'))
+    .select([lastSaid.as('lastSaid'), ...CONTACT])
     .execute();
 
-/** All that one label got of a track. */
-export const readConversation = (db: Db, { trackId, labelId }: Pitch): Promise<Pitch[]> =>
-  newestFirst(shownPitches(db).where('trackId', '=', trackId))
-    .where(sql<SqlBool>`+labelId = ${labelId}`)
-    .execute();
+/** All that the label of pitch `id` got of its track. */
+export const conversationAround = (db: Db, id: string) =>
+  shownPitches(db).where(
+    sql<SqlBool>`(trackId, +labelId) = (select trackId, labelId from submissions where id = ${id})`,
+  );
+
+export const readConversation = (db: Db, id: string) =>
+  newestFirst(conversationAround(db, id)).select(CONTACT).execute();
 
 export const readPitchesById = (db: Db, ids: string[]): Promise<Pitch[]> =>
   withNames(shownPitches(db).where('id', 'in', listOf(ids))).execute();

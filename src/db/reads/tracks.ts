@@ -1,11 +1,10 @@
 /** Reads of tracks and their versions. */
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 
 import { linkKey } from '@/domain/links/services';
 import type { SortOf } from '@/domain/sorts';
 import { holdersIn } from '@/domain/trackStanding';
 
-import { readContacts } from './pitchDetail';
 import { listOf } from '../storedRows';
 import type { Db } from '../tables';
 import { FIRST_ROWS } from './firstRows';
@@ -108,15 +107,24 @@ const readTrack = async (db: Db, id: string) =>
     .executeTakeFirst()) ?? null;
 
 /** Newest first. */
-export const readVersions = (db: Db, trackIds: string[]) =>
+const versionsOf = (db: Db, trackIds: Expression<string>) =>
   db
     .selectFrom('versions')
-    .selectAll()
-    .select(pitchCountOf('versions').as('pitchCount'))
-    .where('trackId', 'in', listOf(trackIds))
+    .where('trackId', 'in', trackIds)
     .where(isVisible('versions'))
     .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
+    .orderBy('id', 'desc');
+
+export const readVersions = (db: Db, trackIds: string[]) =>
+  versionsOf(db, listOf(trackIds))
+    .selectAll()
+    .select(pitchCountOf('versions').as('pitchCount'))
+    .execute();
+
+/** The versions of a pitch's track. */
+export const readVersionsAround = (db: Db, pitchId: string) =>
+  versionsOf(db, sql`(select trackId from submissions where id = ${pitchId})`)
+    .select(['id', 'label'])
     .execute();
 
 export const readVersionsWithLink = (db: Db, url: string) =>
@@ -130,30 +138,21 @@ export const readVersionsWithLink = (db: Db, url: string) =>
     .orderBy('versions.createdAt', 'desc')
     .execute();
 
-const readVersionsAndPitches = async (db: Db, trackIds: string[]) => ({
-  versions: await readVersions(db, trackIds),
-  pitches: await readPitchesOfTracks(db, trackIds),
-});
-
 export async function readTrackDetail(db: Db, id: string) {
-  const track = await readTrack(db, id);
-  if (!track) return null;
-  const work = {
-    versions: await readVersions(db, [id]),
-    livePitches: await readLivePitchesOf(db, id),
-  };
-  const holders = holdersIn(work.livePitches);
-  return {
-    track,
-    ...work,
-    holders,
-    contacts: holders.length > 0 ? await readContacts(db, holders) : {},
-  };
+  const [track, versions, livePitches] = await Promise.all([
+    readTrack(db, id),
+    readVersions(db, [id]),
+    readLivePitchesOf(db, id),
+  ]);
+  return track && { track, versions, livePitches, holders: holdersIn(livePitches) };
 }
 
 /** Some tracks with their versions and pitches. `trackIds` in the answer says which were read. */
-export const readTrackWork = async (db: Db, trackIds: string[]) => ({
-  trackIds,
-  tracks: await readTrackChoicesById(db, trackIds),
-  ...(await readVersionsAndPitches(db, trackIds)),
-});
+export async function readTrackWork(db: Db, trackIds: string[]) {
+  const [tracks, versions, pitches] = await Promise.all([
+    readTrackChoicesById(db, trackIds),
+    readVersions(db, trackIds),
+    readPitchesOfTracks(db, trackIds),
+  ]);
+  return { trackIds, tracks, versions, pitches };
+}
