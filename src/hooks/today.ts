@@ -35,11 +35,11 @@ function dueItems(sends: ListedSend[], today: Day): TodayItem[] {
   ]);
 }
 
-const leadRows = (sends: ListedSend[]) =>
+const leadRows = (sends: ListedSend[] = []) =>
   sends.map((send): TodayItem => ({ kind: 'lead', id: `lead ${send.id}`, send }));
 
 /** Sends and reopening labels, by their days. */
-const comingRows = (sends: ListedSend[], labels: ReopeningLabel[]): TodayItem[] =>
+const comingRows = (sends: ListedSend[] = [], labels: ReopeningLabel[] = []): TodayItem[] =>
   [
     ...labels.map((label) => ({ kind: 'reopening' as const, id: label.id, label, day: label.day })),
     ...sends.map((send) => ({
@@ -67,31 +67,33 @@ function useSection(title: string) {
   return { limit: unfolded ? ALL_ROWS : FOLDED_ROWS, itemsOf };
 }
 
-const totalOf = (sends: ListedSend[]) => sends[0]?.total ?? 0;
+const totalOf = (sends: ListedSend[] = []) => sends[0]?.total ?? 0;
+
+const KEEP_PREVIOUS = { keepPrevious: true };
+
+function useItemsBelow(today: Day, areWanted: boolean) {
+  const leads = useSection(t('Interested, no date'));
+  const coming = useSection(t('Coming up'));
+  const leadSends = useRead('undatedLeads', areWanted ? [leads.limit] : null, KEEP_PREVIOUS);
+  const comingSends = useRead('comingUp', areWanted ? [today, coming.limit] : null, KEEP_PREVIOUS);
+  const reopening = useRead('reopeningLabels', areWanted ? [today] : null);
+  if (!areWanted) return null;
+  return [
+    ...leads.itemsOf(leadRows(leadSends), totalOf(leadSends)),
+    ...coming.itemsOf(
+      comingRows(comingSends, reopening),
+      totalOf(comingSends) + (reopening?.length ?? 0),
+    ),
+  ];
+}
 
 export function useTodayItems(today: Day) {
   const { rows: due, loadMore } = useList('due', today, FIRST_CARDS);
   const count = useRead('dueByDay', [today])?.reduce((sum, day) => sum + day.count, 0);
-  const leads = useSection(t('Interested, no date'));
-  const coming = useSection(t('Coming up'));
   // The sections come after the last card, so they are not read while more cards wait.
-  const hasAllCards = !due || due.length === totalOf(due);
-  const keepPrevious = { keepPrevious: true };
-  const leadSends = useRead('undatedLeads', hasAllCards ? [leads.limit] : null, keepPrevious) ?? [];
-  const comingSends =
-    useRead('comingUp', hasAllCards ? [today, coming.limit] : null, keepPrevious) ?? [];
-  const reopening = useRead('reopeningLabels', hasAllCards ? [today] : null) ?? [];
-  const below = hasAllCards
-    ? [
-        ...leads.itemsOf(leadRows(leadSends), totalOf(leadSends)),
-        ...coming.itemsOf(
-          comingRows(comingSends, reopening),
-          totalOf(comingSends) + reopening.length,
-        ),
-      ]
-    : [];
+  const below = useItemsBelow(today, !due || due.length === totalOf(due));
   return {
-    items: due && [...dueItems(due, today), ...below],
+    items: due && [...dueItems(due, today), ...(below ?? [])],
     count,
     anyDue: !!due?.length,
     loadMore,

@@ -1,6 +1,10 @@
-/** Takes the keyboard and the screen reader from what a sheet covers. Paper takes the back button. */
+/**
+ * Lifts a sheet above the screens, and takes the keyboard and the screen reader from what it covers.
+ * Paper takes the back button.
+ */
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 
 import { useOpenSheets, useSheetPlace } from './openSheets';
 
@@ -13,7 +17,7 @@ export interface FocusScopeProps {
 /** Whether the screens lie under a sheet. */
 export const useCovered = () => useOpenSheets((open) => open.length > 0);
 
-export function FocusScope({ children }: FocusScopeProps) {
+function Scope({ children }: { children: ReactNode }) {
   const id = useSheetPlace();
   const covered = useOpenSheets((open) => open.includes(id) && open.at(-1) !== id);
   useLayoutEffect(() => Keyboard.dismiss(), []);
@@ -23,3 +27,9 @@ export function FocusScope({ children }: FocusScopeProps) {
     </View>
   );
 }
+
+export const FocusScope = ({ children }: FocusScopeProps) => (
+  <Portal>
+    <Scope>{children}</Scope>
+  </Portal>
+);

@@ -1,4 +1,5 @@
-/** Keeps the keyboard's focus inside a sheet, and closes it on Escape. */
+/** Lifts a sheet above the screens, keeps the keyboard's focus inside it, and closes it on Escape. */
+import { useLayoutEffect, useReducer } from 'react';
 import { Modal } from 'react-native';
 
 import type { FocusScopeProps } from './FocusScope';
@@ -9,6 +10,9 @@ export const useCovered = () => false;
 
 export function FocusScope({ name, onEscape, children }: FocusScopeProps) {
   useSheetPlace();
+  // The modal is invisible until its effects have run. A second draw runs them before the first paint.
+  const [, drawAgain] = useReducer(() => true, false);
+  useLayoutEffect(drawAgain, [drawAgain]);
   return (
     <Modal transparent aria-label={name} onRequestClose={onEscape}>
       {children}

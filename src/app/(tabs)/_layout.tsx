@@ -1,6 +1,6 @@
 /** The five tabs. */
 import { Tabs } from 'expo-router';
-import { startTransition, useEffect, useState } from 'react';
+import { memo, startTransition, useEffect, useState, type ReactNode } from 'react';
 
 import { frameTab } from '@/components/ui/RouteFrame';
 import { TabBar, TABS } from '@/components/ui/TabBar';
@@ -39,10 +39,23 @@ function usePreloadedCount() {
   return count;
 }
 
+/** The router draws all five tabs again whenever any route opens or closes, though none of them changed. */
+const UntilTabsChange = memo(
+  function UntilTabsChange(props: { state: object; preloaded: number; children: ReactNode }) {
+    return props.children;
+  },
+  (before, now) => before.state === now.state && before.preloaded === now.preloaded,
+);
+
 export default function MainTabs() {
   const preloaded = usePreloadedCount();
   return (
     <Tabs
+      layout={({ state, children }) => (
+        <UntilTabsChange state={state} preloaded={preloaded}>
+          {children}
+        </UntilTabsChange>
+      )}
       screenLayout={frameTab}
       screenOptions={{ headerShown: false }}
       tabBar={({ state }) => <TabBar current={state.routes[state.index]?.name} />}

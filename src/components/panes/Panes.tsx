@@ -4,6 +4,7 @@
  * so a resize loses nothing.
  */
 import { router, type Href } from 'expo-router';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   SafeAreaInsetsContext,
@@ -27,12 +28,16 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 /** Quick log has two columns. */
 const LOG_WIDTH = 1120;
 
+/** Every row of the list follows this, so it stays the same for as long as it can. */
 function useListPane(shownTab: string | undefined, openId: string | undefined, depth: number) {
-  function choose(href: Href) {
-    if (depth > 1) router.dismiss(depth - 1);
-    if (depth > 0) router.replace(href);
-    else router.navigate(href);
-  }
+  const choose = useCallback(
+    (href: Href) => {
+      if (depth > 1) router.dismiss(depth - 1);
+      if (depth > 0) router.replace(href);
+      else router.navigate(href);
+    },
+    [depth],
+  );
   return { shownTab, openId, choose };
 }
 

@@ -5,7 +5,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import Animated, {
   css,
   Easing,
@@ -20,7 +20,7 @@ import { t } from '@/i18n';
 import { useFocusedFieldInSight } from '@/lib/focusedField';
 import { FocusScope } from '@/lib/FocusScope';
 import { dragDismissesKeyboard } from '@/lib/keyboard';
-import { useWide } from '@/store/panes';
+import { PaneWidth, useWide } from '@/store/panes';
 import { COLUMN_WIDTH, corner, palette, space } from '@/theme/tokens';
 
 import { CloseBar } from './headers';
@@ -114,11 +114,11 @@ function SheetPanel({ title, onClose, header, children, footer, holdsList }: She
 }
 
 export const Sheet = (props: SheetProps) => (
-  <Portal>
-    <FocusScope name={props.title} onEscape={props.onClose}>
+  <FocusScope name={props.title} onEscape={props.onClose}>
+    <PaneWidth value={undefined}>
       <SheetPanel {...props} />
-    </FocusScope>
-  </Portal>
+    </PaneWidth>
+  </FocusScope>
 );
 
 const motion = css.create({
