@@ -27,7 +27,7 @@ const untranspiled = [
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/e2e/{journeys,phone}/*.test.ts'],
+  testMatch: ['<rootDir>/e2e/phone/*.test.ts'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/e2e/support/phoneMocks.ts'],
   moduleNameMapper: { ...alias, '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
@@ -42,5 +42,6 @@ module.exports = {
   // Each file of screens leaves 200 MB behind, and a large heap is slow to collect.
   workerIdleMemoryLimit: '1500MB',
   projects: [node, phone('ios'), phone('android')],
+  testSequencer: '<rootDir>/scripts/journeys-first.cjs',
   testTimeout: 120_000,
 };

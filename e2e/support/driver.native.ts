@@ -14,6 +14,7 @@ import { noonOf } from '@/domain/days';
 import { useAccountStore } from '@/store/account';
 import { withdrawQuestion } from '@/store/confirm';
 import { readCache } from '@/store/readCache';
+import { useSorts } from '@/store/sorts';
 
 import { NOW, seededAccount } from './account';
 import { SYNCED_TODAY, withSteps } from './steps';
@@ -55,6 +56,7 @@ afterEach(async () => {
   await cleanup();
   await act(withdrawQuestion);
   readCache.clear();
+  useSorts.setState(useSorts.getInitialState());
   jest.useRealTimers();
   rmSync(phone.folder, { recursive: true });
 });
