@@ -28,6 +28,8 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/e2e/phone/*.test.ts'],
+  // The preset's mocks remember their calls, and with them every screen that was drawn.
+  clearMocks: true,
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/e2e/support/phoneMocks.ts'],
   moduleNameMapper: { ...alias, '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
